@@ -1,0 +1,231 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { writeInputFile } from '../../test/fixtures/writeInputFile.js';
+import { facilitySchema } from './facilities.schemas.js';
+import { readFacilitySources } from './readFacilitySources.js';
+
+const HEADER = '名称,緯度,経度';
+const ROW = '第1小学校,34.42,138.03';
+
+async function createSource(lines, options = {}) {
+  return { file: await writeInputFile('list.csv', lines.join('\n')), type: 'shelter', ...options };
+}
+
+async function importLines(lines, options = {}) {
+  return readFacilitySources([await createSource(lines, options)]);
+}
+
+/** Imports one valid row with the additional `cellsByHeader`. */
+async function importRow(cellsByHeader, options = {}) {
+  const quoteCell = (text) => `"${text.replaceAll('"', '""')}"`;
+  const header = [HEADER, ...Object.keys(cellsByHeader)].join(',');
+  const row = [ROW, ...Object.values(cellsByHeader).map(quoteCell)].join(',');
+  const { facilities, warnings } = await importLines([header, row], options);
+  return { ...facilities[0], warnings };
+}
+
+describe('facility fields', () => {
+  it.each([
+    [{ 名称_カナ: 'ﾀﾞｲｲﾁ' }, { nameKana: 'ダイイチ' }],
+    [{ 住所: '本町1-1', 方書: '北校舎' }, { address: '本町1-1 北校舎' }],
+    [{ 所在地_連結表記: '', 所在地_町字: '本町', 所在地_番地以下: '1' }, { address: '本町1' }],
+    [{ 想定収容人数: '1,200人' }, { capacity: 1200, notes: '' }],
+    [{ 収容人数: '0', '収容人数（一時）': '40' }, { capacity: 40 }],
+    [{ 収容人数: '屋内20人\n屋外90人' }, { capacity: null, notes: '収容人数：屋内20人 屋外90人' }],
+    [{ 備考: 'ペット可\n駐車場なし', 電話番号: '-' }, { notes: 'ペット可\n駐車場なし' }],
+    [{ 備考: '避難ビル（３階会議\n室）' }, { notes: '避難ビル（３階会議室）' }],
+    [{ '備考（設置台数）': '2' }, { notes: '設置台数：2' }],
+    [{ 受入対象者: '妊産婦' }, { isRestricted: true, conditions: '受入対象者：妊産婦' }],
+    [{ 受入対象者: '制限なし' }, { isRestricted: false, conditions: '' }],
+    [{ 避難種別: '福祉避難所' }, { isRestricted: true }],
+  ])('reads %j as %j', async (cells, expectedFields) => {
+    expect(await importRow(cells)).toMatchObject(expectedFields);
+  });
+
+  it('reads the days and hours of an AED', async () => {
+    const cells = { 利用可能曜日: '土日', 開始時間: '9:00', 終了時間: '17:00' };
+    expect((await importRow(cells, { type: 'aed' })).aedHours).toBe('土日 9:00～17:00');
+  });
+
+  it('produces a valid facility from any text in the optional columns', async () => {
+    const text = fc.oneof(
+      fc.string({ unit: 'grapheme' }),
+      fc.string({ unit: fc.constantFrom(...'19,.人(）○㎡階以上:\n') }),
+    );
+    const cells = fc.record({
+      洪水: text,
+      災害区分: text,
+      収容人数: text,
+      開始時間: text,
+      備考: text,
+    });
+    const importedSchema = facilitySchema.omit({ id: true, openStatus: true, updatedAt: true });
+    await fc.assert(
+      fc.asyncProperty(cells, async (cellsByHeader) => {
+        expect(
+          importedSchema.safeParse(await importRow(cellsByHeader, { type: 'aed' })).error,
+        ).toBeUndefined();
+      }),
+      { seed: 7 },
+    );
+  });
+});
+
+describe('hazards', () => {
+  it.each([
+    [
+      { 災害種別_洪水: '1', '災害種別_崖崩れ、土石流及び地滑り': '○', 災害種別_地震: '' },
+      ['flood', 'sediment'],
+    ],
+    [{ '災害種別（津波）': '可', 大規模な火事: '不可' }, ['tsunami']],
+    [
+      { 災害区分: '地震　崖崩れ・土石流及び地滑り、内水氾濫' },
+      ['sediment', 'earthquake', 'inland_flood'],
+    ],
+    [{ 災害区分: '洪水（不可）、津波※1、地震' }, ['earthquake']],
+    [{ '洪水（計画規模）': '○', '洪水（想定最大規模）': '×' }, []],
+    [{ 洪水浸水想定区域: '○' }, []],
+    [{ '洪水（浸水想定区域）': '○', '津波（浸水深）': '1' }, []],
+  ])('reads %j as %j', async (cells, expectedHazards) => {
+    expect((await importRow(cells)).hazards).toEqual(expectedHazards);
+  });
+
+  it('names the hazard that a floor condition applies to', async () => {
+    expect(await importRow({ 洪水: '２Ｆ以上', 地震: '可' })).toMatchObject({
+      hazards: ['flood', 'earthquake'],
+      conditions: '洪水：２Ｆ以上',
+    });
+  });
+
+  it('reports a mark without a legend and does not count it', async () => {
+    expect(await importRow({ 洪水: '△' })).toMatchObject({
+      hazards: [],
+      warnings: [
+        'list.csv row 2: 第1小学校: unrecognised value "△" in column "洪水" is not counted as yes',
+      ],
+    });
+  });
+
+  it('reports a flag column that it cannot assign', async () => {
+    expect((await importRow({ 風水害: '○' })).warnings).toEqual([
+      expect.stringContaining('column "風水害" is not read'),
+    ]);
+  });
+
+  it('keeps a storm surge designation in notes', async () => {
+    expect((await importRow({ 高潮: '1' })).notes).toBe('その他の対応災害：高潮');
+  });
+
+  it('adds hazardColumns and hazards to the standard columns', async () => {
+    const options = { hazardColumns: { flood: '風水害' }, hazards: ['tsunami'] };
+    expect((await importRow({ 風水害: '○', 地震: '○' }, options)).hazards).toEqual([
+      'flood',
+      'earthquake',
+      'tsunami',
+    ]);
+  });
+
+  it('labels a conditionColumns value with its header', async () => {
+    const facility = await importRow({ 浸水時: '屋上へ避難' }, { conditionColumns: ['浸水時'] });
+    expect(facility.conditions).toBe('浸水時：屋上へ避難');
+  });
+
+  it.each([
+    { hazardColumns: { flood: '水害' } },
+    { conditionColumns: ['水害'] },
+    { hazardExclusions: { flood: { column: '水害', substrings: ['不可'] } } },
+  ])('fails when the file lacks the column of %j', async (options) => {
+    await expect(importRow({}, options)).rejects.toThrow('names the column "水害"');
+  });
+});
+
+describe('rejected rows', () => {
+  it.each([
+    [',34.42,138.03', 'name is missing'],
+    ['港,,138.03', '港: latitude is missing'],
+    ['港,138.03,34.42', '港: latitude 138.03 and longitude 34.42 are swapped'],
+    ['港,0,0', '港: latitude 0 is out of range (20 to 46)'],
+    ['港,34.42,1380.3', '港: longitude 1380.3 is out of range (122 to 154)'],
+    [
+      '港,34度25分,138',
+      '港: latitude "34度25分" is not a number in decimal degrees with a decimal point',
+    ],
+    [
+      '港,34,138,03',
+      '港: the row has 4 fields but the header has 3; quote any value that contains the delimiter',
+    ],
+  ])('rejects %s by row number', async (line, reason) => {
+    const { rejectedRows } = await importLines([HEADER, ROW, line]);
+    expect(rejectedRows).toEqual([{ fileName: 'list.csv', rowNumber: 3, reason }]);
+  });
+
+  it('accepts full-width coordinates', async () => {
+    const { facilities } = await importLines([HEADER, '港,３４．４２,１３８．０３']);
+    expect(facilities).toMatchObject([{ lat: 34.42, lon: 138.03 }]);
+  });
+
+  it('accepts a distant facility with a warning', async () => {
+    expect(await importLines([HEADER, ROW, ROW, '山の家,36.42,138.03'])).toMatchObject({
+      acceptedRowCount: 3,
+      warnings: [expect.stringContaining('row 4: 山の家: 222 km')],
+    });
+  });
+
+  it('fails for a file with no usable row', async () => {
+    await expect(importLines([HEADER, '港,,'])).rejects.toThrow(
+      'list.csv: the file has no usable row; row 2',
+    );
+  });
+});
+
+describe('merging', () => {
+  it.each([
+    ['a name that differs in width and spacing', '第１　小学校,34.42,138.03', 1],
+    ['the same name 99 m away', '第1小学校,34.42089,138.03', 1],
+    ['the same name 101 m away', '第1小学校,34.42091,138.03', 2],
+    ['another name at the same point', '第2小学校,34.42,138.03', 2],
+  ])('counts the facilities for %s', async (_, line, expectedCount) => {
+    expect((await importLines([HEADER, ROW, line])).facilities).toHaveLength(expectedCount);
+  });
+
+  it('keeps the types of one site apart', async () => {
+    const source = await createSource([HEADER, ROW]);
+    const { facilities } = await readFacilitySources([source, { ...source, type: 'aed' }]);
+    expect(facilities.map(({ type }) => type)).toEqual(['shelter', 'aed']);
+  });
+
+  it('unites hazards and notes, and takes the first non-empty value of other fields', async () => {
+    const { facilities } = await importLines([
+      `${HEADER},洪水,地震,備考,住所,定員`,
+      `${ROW},1,,体育館,,80`,
+      `${ROW},,1,校庭,本町1,90`,
+    ]);
+    expect(facilities).toMatchObject([
+      { hazards: ['flood', 'earthquake'], notes: '体育館\n校庭', address: '本町1', capacity: 80 },
+    ]);
+  });
+
+  it('lists each AED location once', async () => {
+    const lines = [`${HEADER},設置位置`, `${ROW},１階`, `${ROW},体育館`, `${ROW},1階`];
+    expect((await importLines(lines, { type: 'aed' })).facilities[0].notes).toBe(
+      '設置場所：１階、体育館',
+    );
+  });
+
+  it('gives each AED location its hours where they differ', async () => {
+    const lines = [`${HEADER},設置位置,利用可能時間`, `${ROW},職員室,平日`, `${ROW},正門,24時間`];
+    expect((await importLines(lines, { type: 'aed' })).facilities[0].notes).toBe(
+      '設置場所：職員室［平日］、正門［24時間］',
+    );
+  });
+
+  it('applies hazardExclusions to a hazard from another file', async () => {
+    const hazardExclusions = { flood: { column: '浸水時', substrings: ['使えません'] } };
+    const { facilities } = await readFacilitySources([
+      await createSource([`${HEADER},浸水時`, `${ROW},浸水すると使えません`], { hazardExclusions }),
+      await createSource([`${HEADER},洪水,地震`, `${ROW},1,1`]),
+    ]);
+    expect(facilities[0].hazards).toEqual(['earthquake']);
+  });
+});

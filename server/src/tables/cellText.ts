@@ -1,0 +1,28 @@
+const DECIMAL_NUMBER_PATTERN = /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i;
+const DASHES_PATTERN = /^[\p{Dash}ーｰ─]*$/u;
+
+/** Composes kana that macOS decomposed, and removes invisible characters and outer spaces. */
+export function cleanCellText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\t', ' ')
+    .replace(/[^\P{Cc}\n]|[\u200B\uFEFF]/gu, '')
+    .trim();
+}
+
+/** The form in which typed text is compared: NFKC, without spaces. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFKC').replace(/\s/g, '');
+}
+
+/** Whether the cell is empty or holds only dashes, which officers type for "none". */
+export function isBlankCell(text: string): boolean {
+  return DASHES_PATTERN.test(text);
+}
+
+/** Unlike `Number`, reads full-width digits and refuses an empty or hexadecimal `text`. */
+export function parseNumberCell(text: string): number | undefined {
+  const numberText = text.normalize('NFKC');
+  return DECIMAL_NUMBER_PATTERN.test(numberText) ? Number(numberText) : undefined;
+}

@@ -1,0 +1,4 @@
+/** A file that cannot be read as the expected table. The message names the cause. */
+export class TableError extends Error {
+  override readonly name = 'TableError';
+}
