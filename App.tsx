@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Provider } from 'react-redux';
+
+import { AppContent } from '@/components/common/AppContent';
+import { AppProviders } from '@/components/common/AppProviders';
+import { CrashView } from '@/components/common/CrashView';
+import type { AppStore } from '@/redux/store';
+import type { AppServices } from '@/services/appServices';
+
+interface AppProps {
+  services: AppServices;
+  store: AppStore;
+}
+
+/** The entry point supplies the services, the store and the safe-area provider. */
+export function App({ services, store }: AppProps): ReactElement {
+  return (
+    <Provider store={store}>
+      <AppProviders services={services}>
+        <ErrorBoundary FallbackComponent={CrashView}>
+          <AppContent />
+        </ErrorBoundary>
+      </AppProviders>
+    </Provider>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Typography } from '@/components/ui/Typography';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme';
+
+interface FieldErrorProps {
+  message: string | undefined;
+}
+
+export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  const { feedback } = useServices();
+
+  useEffect(() => {
+    if (message) feedback.announceToScreenReader(message);
+  }, [feedback, message]);
+
+  if (!message) return null;
+  return (
+    <View style={styles.row}>
+      <Icon name="alert-circle" size={18} color="danger" />
+      <Typography role="alert" variant="caption" color="danger" isBold>
+        {message}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xxs },
+});

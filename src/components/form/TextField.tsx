@@ -1,0 +1,99 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTheme } from '@/hooks/useTheme';
+import { fontFamilies, radius, spacing, textSizes } from '@/theme';
+
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** For a field whose purpose the surrounding screen states, such as search. */
+  isLabelHidden?: boolean;
+  errorMessage?: string;
+  /** Shown at the end of the label's line, such as a character count. */
+  counterText?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  errorMessage,
+  counterText,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const language = useLanguage();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.controlBorder;
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <Typography variant="caption" color="textSecondary" isBold>
+            {label}
+          </Typography>
+          {counterText ? (
+            <Typography variant="caption" color={errorMessage ? 'danger' : 'textSecondary'}>
+              {counterText}
+            </Typography>
+          ) : null}
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        accessibilityHint={errorMessage}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multilineInput,
+          {
+            color: colors.text,
+            backgroundColor: colors.surface,
+            borderColor: errorMessage ? colors.danger : validBorderColor,
+            fontFamily: fontFamilies[language].regular,
+          },
+        ]}
+      />
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xxs },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  input: {
+    minHeight: 52,
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    fontSize: textSizes.subheading.fontSize,
+    includeFontPadding: false,
+    // The border colour already marks the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 80, textAlignVertical: 'top' },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+export interface RowContentProps {
+  label: string;
+  icon?: IconName;
+  /** Drawn where the icon would be. */
+  leading?: ReactNode;
+  description?: string;
+  value?: string;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+/** The layout that ListRow and SwitchRow share. */
+export function RowContent({
+  label,
+  icon,
+  leading,
+  description,
+  value,
+  trailing,
+  isDestructive = false,
+}: RowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {leading}
+      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />}
+      <View style={styles.texts}>
+        <View style={styles.firstLine}>
+          <Typography color={isDestructive ? 'danger' : 'text'}>{label}</Typography>
+          {value ? <Typography isBold>{value}</Typography> : null}
+        </View>
+        {description ? (
+          <Typography variant="caption" color="textSecondary">
+            {description}
+          </Typography>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, paddingVertical: spacing.sm },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,50 @@
+import type { JapaneseTranslation } from '../../translationTypes';
+import type { common as english } from '../en/common';
+
+const compassPoints = {
+  n: '北',
+  ne: '北東',
+  e: '東',
+  se: '南東',
+  s: '南',
+  sw: '南西',
+  w: '西',
+  nw: '北西',
+};
+
+export const common: JapaneseTranslation<typeof english> = {
+  appName: 'しるべ防災ナビ',
+  tabs: { Map: '地図', Notices: 'お知らせ', Safety: '安否', Settings: '設定' },
+  tabWithUnread: '{{label}}、未読{{unreadCount}}件',
+  back: '戻る',
+  close: '閉じる',
+  cancel: 'キャンセル',
+  save: '保存',
+  delete: '削除',
+  share: '共有',
+  retry: 'もう一度試す',
+  loading: '読み込み中…',
+  offline: 'オフライン',
+  openSettings: '端末の設定を開く',
+  call119: '119番に電話',
+  callFailed: 'この端末からは発信できません。電話で {{phoneNumber}} におかけください。',
+  saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  listSeparator: '・',
+  factSeparator: ' ・ ',
+  compassPoints,
+  shortCompassPoints: compassPoints,
+  discard: {
+    title: '入力した内容を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄する',
+  },
+  storageFault: {
+    read: '保存した記録の一部を読み込めませんでした。記録は変更も削除もされていません。',
+    write: '変更を保存できませんでした。端末の空き容量を確認してください。',
+  },
+  crash: {
+    title: '問題が発生しました',
+    message: '保存した記録とオフラインデータは、端末に残っています。',
+    restart: '再起動する',
+  },
+};

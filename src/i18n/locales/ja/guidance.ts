@@ -1,0 +1,4 @@
+import type { JapaneseTranslation } from '../../translationTypes';
+import type { guidance as english } from '../en/guidance';
+
+export const guidance: JapaneseTranslation<typeof english> = {};

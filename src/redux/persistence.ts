@@ -1,0 +1,100 @@
+import type { Store, UnknownAction } from '@reduxjs/toolkit';
+import { type Persistor, persistStore, REHYDRATE } from 'redux-persist';
+
+import type { SliceStorage } from '@/services/sliceStorage.service';
+
+import type { RootState } from './rootReducer';
+import { resetUserState } from './storedReducer';
+import {
+  pickStoredFields,
+  STORED_SLICE_NAMES,
+  STORED_SLICE_SCHEMAS,
+  type StoredSliceName,
+} from './storedSlices';
+
+export interface Persistence {
+  /** Resolves when the read of every stored slice has succeeded or failed. */
+  waitForRehydration(): Promise<void>;
+  /** Writes pending changes now. A failure is recorded in `storageFaults`, not thrown. */
+  flushWrites(): Promise<void>;
+  /** Dispatches `action` and resolves once it is stored. A failed write undoes it and rejects. */
+  saveChange(sliceName: StoredSliceName, action: UnknownAction): Promise<void>;
+  /** Repeats the failed read or write of each slice in `storageFaults`. */
+  retryFailedSlices(): Promise<void>;
+  deleteAllSlices(): Promise<void>;
+}
+
+function waitForBootstrap(persistor: Persistor): Promise<void> {
+  return new Promise((resolve) => {
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) resolve();
+    });
+  });
+}
+
+export function createPersistence(
+  store: Store<RootState>,
+  sliceStorage: SliceStorage,
+): Persistence {
+  const persistor = persistStore(store);
+  const rehydration = waitForBootstrap(persistor);
+  let latestSave: Promise<unknown> = rehydration;
+
+  function getStoredFields(sliceName: StoredSliceName): object {
+    return pickStoredFields(sliceName, store.getState()[sliceName]);
+  }
+
+  function restoreFields(sliceName: StoredSliceName, fields: object | undefined): void {
+    store.dispatch({ type: REHYDRATE, key: sliceName, payload: fields });
+  }
+
+  async function flushWrites(): Promise<void> {
+    await persistor.flush();
+  }
+
+  async function writeOrRollBack(sliceName: StoredSliceName, action: UnknownAction): Promise<void> {
+    const previousFields = getStoredFields(sliceName);
+    store.dispatch(action);
+    try {
+      await flushWrites();
+      await sliceStorage.waitForWrite(sliceName);
+    } catch (error) {
+      restoreFields(sliceName, previousFields);
+      throw error;
+    }
+  }
+
+  async function retrySlice(sliceName: StoredSliceName): Promise<void> {
+    const fault = store.getState().storageFaults[sliceName];
+    if (fault === 'read') {
+      restoreFields(
+        sliceName,
+        await sliceStorage.readSlice(sliceName, STORED_SLICE_SCHEMAS[sliceName]),
+      );
+    } else if (fault === 'write') {
+      await sliceStorage.writeSlice(sliceName, getStoredFields(sliceName));
+    }
+  }
+
+  return {
+    flushWrites,
+
+    waitForRehydration: () => rehydration,
+
+    saveChange(sliceName, action) {
+      // Saves run one at a time, so that a rollback never undoes a later, successful save.
+      const save = latestSave.then(() => writeOrRollBack(sliceName, action));
+      latestSave = Promise.allSettled([save]);
+      return save;
+    },
+
+    async retryFailedSlices() {
+      await Promise.allSettled(STORED_SLICE_NAMES.map(retrySlice));
+    },
+
+    async deleteAllSlices() {
+      store.dispatch(resetUserState());
+      await Promise.all(STORED_SLICE_NAMES.map((sliceName) => sliceStorage.removeSlice(sliceName)));
+    },
+  };
+}
