@@ -1,0 +1,10 @@
+import type { TypedResponse } from 'hono';
+
+/** Answers 200 with JSON that was serialised once for many requests. Proxies must not reuse it. */
+export function createSerializedJsonResponse<Body>(
+  json: string | Uint8Array,
+): Response & TypedResponse<Body, 200, 'json'> {
+  return new Response(json, {
+    headers: { 'Content-Type': 'application/json', 'Cache-Control': 'no-cache' },
+  }) as Response & TypedResponse<Body, 200, 'json'>;
+}

@@ -1,0 +1,74 @@
+import { and, countDistinct, eq, inArray, ne } from 'drizzle-orm';
+
+import type { Database } from '../db/database.js';
+import { pushSubscriptionsTable, pushTokensTable } from './push.table.js';
+
+type Subscription = typeof pushSubscriptionsTable.$inferSelect;
+
+/** Idempotent. */
+export function insertSubscription(
+  database: Database,
+  { tokenId, meshCode }: Subscription,
+  maxCountPerToken: number,
+): Promise<'subscribed' | 'unknown_token' | 'limit_exceeded'> {
+  return database.transaction(async (transaction) => {
+    // The token's row lock keeps concurrent requests from exceeding the limit together.
+    const [token] = await transaction
+      .select({ id: pushTokensTable.id })
+      .from(pushTokensTable)
+      .where(eq(pushTokensTable.id, tokenId))
+      .for('update');
+    if (!token) {
+      return 'unknown_token';
+    }
+    const otherCount = await transaction.$count(
+      pushSubscriptionsTable,
+      and(
+        eq(pushSubscriptionsTable.tokenId, tokenId),
+        ne(pushSubscriptionsTable.meshCode, meshCode),
+      ),
+    );
+    if (otherCount >= maxCountPerToken) {
+      return 'limit_exceeded';
+    }
+    await transaction.insert(pushSubscriptionsTable).ignore().values({ tokenId, meshCode });
+    return 'subscribed';
+  });
+}
+
+export async function deleteSubscription(
+  database: Database,
+  { tokenId, meshCode }: Subscription,
+): Promise<void> {
+  await database
+    .delete(pushSubscriptionsTable)
+    .where(
+      and(
+        eq(pushSubscriptionsTable.tokenId, tokenId),
+        eq(pushSubscriptionsTable.meshCode, meshCode),
+      ),
+    );
+}
+
+export async function listSubscriberTokenIds(
+  database: Database,
+  meshCodes: string[],
+): Promise<number[]> {
+  const rows = await database
+    .selectDistinct({ tokenId: pushSubscriptionsTable.tokenId })
+    .from(pushSubscriptionsTable)
+    .where(inArray(pushSubscriptionsTable.meshCode, meshCodes));
+  return rows.map(({ tokenId }) => tokenId);
+}
+
+/** Empty `meshCodes` means city-wide, which every token receives. */
+export async function countSubscribers(database: Database, meshCodes: string[]): Promise<number> {
+  if (meshCodes.length === 0) {
+    return database.$count(pushTokensTable);
+  }
+  const [row] = await database
+    .select({ subscriberCount: countDistinct(pushSubscriptionsTable.tokenId) })
+    .from(pushSubscriptionsTable)
+    .where(inArray(pushSubscriptionsTable.meshCode, meshCodes));
+  return row?.subscriberCount ?? 0;
+}
