@@ -1,0 +1,101 @@
+import type { MultiPolygon } from 'geojson';
+
+import { expandBounds, getBounds } from '../../datapack/bounds.js';
+import type { BoundingBox } from '../../geo/geo.schemas.js';
+import { ACTIVE_FAULT_CLASS } from '../../hazards/hazardClasses.js';
+import type { HazardFeature, HazardLayer } from '../../hazards/hazardLayer.js';
+import type { HazardLayerId } from '../../hazards/hazards.schemas.js';
+import type { HazardLayerConfig, HazardSource } from '../cityConfig.js';
+import type { GisFeature } from '../gis/gdal.js';
+import { readArea, readPolygons, touchesBounds } from '../gis/readArea.js';
+import { readGisFeatures } from '../gis/readGisFeatures.js';
+import { InputFileError } from '../inputFileError.js';
+import { classifyAttributes } from './classifyAttributes.js';
+
+// Sources often cover a prefecture or the country. Features beyond these margins are left out.
+const ZONE_MARGIN_M = 1000;
+const FAULT_MARGIN_M = 10_000;
+
+function assertAttributeExists(
+  { file, valueAttribute }: HazardSource,
+  features: GisFeature[],
+): void {
+  if (valueAttribute === undefined || features.length === 0) return;
+  if (features.some(({ properties }) => Object.hasOwn(properties, valueAttribute))) return;
+  const names = new Set(features.flatMap(({ properties }) => Object.keys(properties)));
+  throw new InputFileError(
+    file,
+    `no feature has the attribute "${valueAttribute}"; attributes found: ${[...names].join(', ') || 'none'}`,
+  );
+}
+
+async function readZones(
+  layerId: HazardLayerId,
+  source: HazardSource,
+  coverageBounds: BoundingBox,
+): Promise<HazardFeature[]> {
+  const bounds = expandBounds(coverageBounds, ZONE_MARGIN_M);
+  const polygons = await readPolygons(source, bounds);
+  assertAttributeExists(source, polygons);
+  return polygons
+    .filter((polygon) => touchesBounds(polygon, bounds))
+    .flatMap(({ geometry, properties }): HazardFeature[] => {
+      const hazardClass = classifyAttributes(layerId, source, properties);
+      if (hazardClass === null) return [];
+      const { value, level } = hazardClass;
+      return [{ type: 'Feature', geometry, properties: { value, level } }];
+    });
+}
+
+function getFaultName(source: HazardSource, { properties }: GisFeature): string | undefined {
+  const attribute = source.valueAttribute ? properties[source.valueAttribute] : source.value;
+  if (typeof attribute !== 'string' && typeof attribute !== 'number') return undefined;
+  const name = String(attribute).trim();
+  if (name.includes('\uFFFD')) {
+    throw new InputFileError(source.file, `the name "${name}" is not valid text; set "encoding"`);
+  }
+  return source.valueMap?.[name] ?? name;
+}
+
+async function readFaults(
+  source: HazardSource,
+  coverageBounds: BoundingBox,
+): Promise<HazardFeature[]> {
+  const bounds = expandBounds(coverageBounds, FAULT_MARGIN_M);
+  const features = await readGisFeatures(source);
+  assertAttributeExists(source, features);
+  const { value, level } = ACTIVE_FAULT_CLASS;
+  return features.flatMap((feature): HazardFeature[] => {
+    const { geometry } = feature;
+    if (geometry.type !== 'LineString') {
+      throw new InputFileError(source.file, `has a ${geometry.type} feature; expected only lines`);
+    }
+    if (!touchesBounds(feature, bounds)) return [];
+    const name = getFaultName(source, feature);
+    return [
+      { type: 'Feature', geometry, properties: name ? { value, level, name } : { value, level } },
+    ];
+  });
+}
+
+/** Reads and classifies all sources of one layer of city.json. */
+export async function readHazardLayer(
+  id: HazardLayerId,
+  { dataYear, attribution, coverageFile, sources }: HazardLayerConfig,
+  boundary: MultiPolygon,
+): Promise<HazardLayer> {
+  const coverage = coverageFile ? await readArea(coverageFile, getBounds([boundary])) : boundary;
+  const coverageBounds = getBounds([coverage]);
+  const featureLists: HazardFeature[][] = [];
+  for (const source of sources) {
+    featureLists.push(
+      id === 'active_fault'
+        ? await readFaults(source, coverageBounds)
+        : await readZones(id, source, coverageBounds),
+    );
+  }
+  const features = featureLists
+    .flat()
+    .sort((first, second) => first.properties.level - second.properties.level);
+  return { id, dataYear, attribution, coverage, features };
+}
