@@ -59,10 +59,12 @@ CREATE TABLE `notices` (
 	`issued_at` datetime(3) NOT NULL,
 	`expires_at` datetime(3),
 	`is_cancellation` boolean NOT NULL,
+	`superseded_notice_id` varchar(128) CHARACTER SET utf8mb4 COLLATE utf8mb4_bin,
 	`is_superseded` boolean NOT NULL DEFAULT false,
 	`publisher_token_id` int,
 	CONSTRAINT `notices_sequence` PRIMARY KEY(`sequence`),
-	CONSTRAINT `notices_id_unique` UNIQUE(`id`)
+	CONSTRAINT `notices_id_unique` UNIQUE(`id`),
+	CONSTRAINT `superseded_notice_id_unique` UNIQUE(`superseded_notice_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `publisher_tokens` (
