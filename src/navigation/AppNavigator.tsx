@@ -21,13 +21,17 @@ import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { AlertSetupScreen } from '@/screens/watchAreas/AlertSetupScreen';
 import { WatchPlaceFormScreen } from '@/screens/watchAreas/WatchPlaceFormScreen';
-import type { RootStackParamList } from '@/types/navigation';
+import type { NavigationRef, RootStackParamList } from '@/types/navigation';
 
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-export function AppNavigator(): ReactElement {
+interface AppNavigatorProps {
+  navigationRef?: NavigationRef;
+}
+
+export function AppNavigator({ navigationRef }: AppNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const hasCompletedOnboarding = useStoreSelector((state) => state.settings.hasCompletedOnboarding);
@@ -38,7 +42,7 @@ export function AppNavigator(): ReactElement {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

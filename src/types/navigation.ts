@@ -1,6 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  CompositeScreenProps,
+  NavigationContainerRef,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Ref } from 'react';
 
 import type { AvoidableHazardType, Coordinate } from './api';
 
@@ -35,6 +40,8 @@ export type RootStackParamList = {
   About: undefined;
   Privacy: undefined;
 };
+
+export type NavigationRef = Ref<NavigationContainerRef<RootStackParamList>>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,

@@ -6,12 +6,17 @@ import { useServices } from '@/hooks/useServices';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { useAppStore, useStoreSelector } from '@/redux/hooks';
 import { FONT_ASSETS } from '@/theme/fontAssets';
+import type { NavigationRef } from '@/types/navigation';
 
 import { AppSync } from './AppSync';
 import { LoadingIndicator } from './LoadingIndicator';
 import { ToastHost } from './ToastHost';
 
-export function AppContent(): ReactElement {
+interface AppContentProps {
+  navigationRef?: NavigationRef;
+}
+
+export function AppContent({ navigationRef }: AppContentProps): ReactElement {
   const { system } = useServices();
   const { persistence } = useAppStore();
   const [isRehydrated, setIsRehydrated] = useState(false);
@@ -33,7 +38,11 @@ export function AppContent(): ReactElement {
     <>
       <StatusBar style="auto" />
       {isRehydrated && !isDeletingData && <AppSync />}
-      {isReady && !isDeletingData ? <AppNavigator /> : <LoadingIndicator />}
+      {isReady && !isDeletingData ? (
+        <AppNavigator navigationRef={navigationRef} />
+      ) : (
+        <LoadingIndicator />
+      )}
       <ToastHost />
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 // React Native's own ScrollView loses the gesture to a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
@@ -7,12 +7,14 @@ import { SCREEN_INSET, spacing } from '@/theme';
 
 interface ChipRowProps {
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** Scrolls sideways from edge to edge, inside a parent that has the screen inset. */
-export function ChipRow({ children }: ChipRowProps): ReactElement {
+export function ChipRow({ children, ref }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
