@@ -9,6 +9,7 @@ import type { Block } from './streetGrid.js';
 const SEED = 53;
 const SETBACK_M = 5;
 const MAX_LOT_DEPTH_M = 26;
+const MAX_PLAYGROUND_AREA_M2 = 4500;
 const MAX_FARMLAND_DENSITY = 0.3;
 
 /** Fills each block with its facility's grounds, or with houses, shops or fields. */
@@ -17,17 +18,15 @@ export function createBlockAreas(blocks: Block[], sites: FacilitySite[]): MapAre
   const sitesByBlock = new Map(sites.map((site) => [site.block, site]));
   return blocks.flatMap((block) => {
     const site = sitesByBlock.get(block);
-    switch (site?.kind.grounds) {
+    if (!site) return createOrdinaryBlock(block, random);
+    switch (site.kind.grounds) {
       case 'park':
         return createGrounds(block, { leisure: 'park', name: site.name });
       case 'school':
         return createSchool(block, site.name);
       case 'hall':
-        return createBuilding(block, createRelativeLot(block, 0.22, 0.22, 0.78, 0.78));
+        return [createHall(site)];
       default:
-        if (!site && block.density < MAX_FARMLAND_DENSITY && random.isBelow(0.78)) {
-          return createGrounds(block, { landuse: 'farmland' });
-        }
         return createHouses(block, random);
     }
   });
@@ -52,11 +51,28 @@ function createSchool(block: Block, name: string): MapArea[] {
   ];
 }
 
+function createHall({ block, name, kind: { amenity } }: FacilitySite): MapArea {
+  return {
+    polygon: [createRelativeLot(block, 0.22, 0.22, 0.78, 0.78)],
+    tags: { building: 'public', ...(amenity && { amenity, name }) },
+  };
+}
+
+function createOrdinaryBlock(block: Block, random: Random): MapArea[] {
+  if (block.density < MAX_FARMLAND_DENSITY && random.getBoolean(0.78)) {
+    return createGrounds(block, { landuse: 'farmland' });
+  }
+  if (block.widthM * block.depthM < MAX_PLAYGROUND_AREA_M2 && random.getBoolean(0.07)) {
+    return createGrounds(block, { leisure: 'park' });
+  }
+  return createHouses(block, random);
+}
+
 function createHouses(block: Block, random: Random): MapArea[] {
   const usableDepthM = block.depthM - 2 * SETBACK_M;
   const rowCount = Math.max(2, Math.round(usableDepthM / MAX_LOT_DEPTH_M));
   const rowDepthM = usableDepthM / rowCount;
-  const isCommercial = random.isBelow(
+  const isCommercial = random.getBoolean(
     block.density > 0.85 || block.district.setting === 'coast' ? 0.35 : 0.08,
   );
   const houses: MapArea[] = [];
@@ -71,7 +87,7 @@ function createHouses(block: Block, random: Random): MapArea[] {
       const depthM =
         rowDepthM * (isCommercial ? random.getNumber(0.75, 0.92) : random.getNumber(0.5, 0.85));
       const frontY = rowIndex === 0 ? minY : minY + rowDepthM - depthM;
-      if (random.isBelow(occupancy)) {
+      if (random.getBoolean(occupancy)) {
         houses.push(...createBuilding(block, block.createLot(minX, frontY, maxX, frontY + depthM)));
       }
       minX = maxX + random.getNumber(2, 4.5);

@@ -71,7 +71,11 @@ export function createDistricts(
     const isUrban = terrain.getUrbanDensity(center) > 0.25;
     if (areaM2 < (isUrban ? MAX_URBAN_DISTRICT_AREA_M2 : MAX_RURAL_DISTRICT_AREA_M2)) {
       return [
-        { region, center, angle: angle + (random.isBelow(0.3) ? random.getNumber(-0.5, 0.5) : 0) },
+        {
+          region,
+          center,
+          angle: angle + (random.getBoolean(0.3) ? random.getNumber(-0.5, 0.5) : 0),
+        },
       ];
     }
     const cutAngle = angle + (right - left > bottom - top ? Math.PI / 2 : 0);

@@ -10,7 +10,7 @@ type Row = Record<string, string | number | null | undefined>;
 type ListName = 'shelters' | 'welfareShelters' | 'emergencySites' | 'tsunamiBuildings' | 'aeds';
 
 const MAX_UPPER_FLOOR_FLOOD_DEPTH_M = 3;
-const MAX_ELEVATION_CLEAR_OF_SLOPES_M = 6;
+const MAX_ELEVATION_CLEAR_OF_SLOPES_M = 2;
 const TSUNAMI_REACH_M = 1200;
 
 /** Returns CSV documents with the column names of the government's open data layouts. */
@@ -22,7 +22,7 @@ export function formatFacilityLists(
   function getHazardColumns({ point, kind }: FacilitySite): Row {
     const isIndoors = kind.grounds !== 'park';
     return {
-      災害種別_洪水: isIndoors ? getFloodFlag(getFloodDepth(point)) : '',
+      災害種別_洪水: isIndoors ? getFloodFlag(kind, getFloodDepth(point)) : '',
       '災害種別_崖崩れ、土石流及び地滑り': formatFlag(
         isIndoors && terrain.getElevation(point) < MAX_ELEVATION_CLEAR_OF_SLOPES_M,
       ),
@@ -88,8 +88,9 @@ function getAedRows(site: FacilitySite): Row[] {
   ];
 }
 
-function getFloodFlag(depthM: number): string {
-  if (depthM >= 0 && depthM < MAX_UPPER_FLOOR_FLOOD_DEPTH_M) return '2階以上';
+function getFloodFlag(kind: FacilityKind, depthM: number): string {
+  const hasUpperFloor = kind.grounds === 'school' || kind.amenity === 'library';
+  if (hasUpperFloor && depthM >= 0 && depthM < MAX_UPPER_FLOOR_FLOOD_DEPTH_M) return '2階以上';
   return formatFlag(depthM < 0);
 }
 

@@ -9,11 +9,15 @@ import type { Terrain } from './terrain.js';
 
 const SEED = 97;
 const CANDIDATE_COUNT = 5;
+/** Browser tests and screenshots name the facilities around the city hall, so none is random. */
+const LANDMARK_ONLY_RADIUS_M = 600;
 const MAX_TSUNAMI_BUILDING_COAST_DISTANCE_M = 800;
+/** Keeps schools, halls and parks out of the sediment zones along the foothills. */
+const MAX_GROUNDS_ELEVATION_M = 7;
 const BLOCK_AREA_RANGES_M2 = {
   school: [6500, 30_000],
   park: [4500, 30_000],
-  hall: [2500, 7000],
+  hall: [2500, 16_000],
 } as const;
 
 export interface FacilitySite extends PlaceName {
@@ -75,7 +79,9 @@ export function createFacilitySites(
   }
 
   for (const kind of DISTRIBUTED_KINDS) {
-    let suitableBlocks = findSuitableBlocks(kind);
+    let suitableBlocks = findSuitableBlocks(kind).filter(
+      ({ center }) => Math.hypot(center.x, center.y) > LANDMARK_ONLY_RADIUS_M,
+    );
     for (let count = 0; count < kind.count * areaScale && suitableBlocks.length > 0; count++) {
       // The most isolated of a few random blocks: sites spread out, yet follow the population.
       const candidates = Array.from(
@@ -98,6 +104,7 @@ function isSuitable(terrain: Terrain, block: Block, kind: FacilityKind): boolean
   const isInland = terrain.getCoastDistance(block.center) > MAX_TSUNAMI_BUILDING_COAST_DISTANCE_M;
   if (isInland && kind.roles.includes('tsunami_building')) return false;
   if (!kind.grounds) return true;
+  if (terrain.getElevation(block.center) > MAX_GROUNDS_ELEVATION_M) return false;
   const [minAreaM2, maxAreaM2] = BLOCK_AREA_RANGES_M2[kind.grounds];
   const areaM2 = block.widthM * block.depthM;
   return areaM2 >= minAreaM2 && areaM2 <= maxAreaM2;

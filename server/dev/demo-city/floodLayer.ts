@@ -1,9 +1,9 @@
 import type { Feature } from 'geojson';
 
+import { getPlanarDistance } from '../../src/routing/planarGeometry.js';
 import { cacheField, createDistanceField, type Field, getFalloff, traceRegions } from './fields.js';
 import { createPolygonFeatures } from './geoJsonDocument.js';
 import { FORMER_RIVER_CHANNEL, LOWLAND } from './layout.js';
-import { getPlanarDistance } from '../../src/routing/planarGeometry.js';
 import { createRandom } from './random.js';
 import { intersectRegions, smoothLine, subtractRegion } from './shapes.js';
 import type { Terrain } from './terrain.js';
@@ -25,7 +25,7 @@ export function createFloodDepthField(terrain: Terrain): Field {
   const getBroadNoise = random.createNoise(620);
   const getFineNoise = random.createNoise(130);
   const channel = smoothLine(FORMER_RIVER_CHANNEL.map(terrain.scalePoint), 2);
-  const linearScale = terrain.scalePoint([1, 0]).x;
+  const { linearScale } = terrain;
   const getChannelDistance = cacheField(
     createDistanceField([channel]),
     terrain.city,
@@ -36,9 +36,9 @@ export function createFloodDepthField(terrain: Terrain): Field {
     const spread = linearScale * (1 + 0.25 * getBroadNoise(point));
     const waterLevelM =
       Math.max(
-        4.1 * getFalloff(terrain.getMainRiverDistance(point), 340 * spread),
+        4.1 * getFalloff(terrain.getMainRiverDistance(point), 290 * spread),
         2.2 * getFalloff(terrain.getStreamDistance(point), 220 * spread),
-        2.6 * getFalloff(getChannelDistance(point), 105 * spread),
+        2.6 * getFalloff(getChannelDistance(point), 72 * spread),
       ) +
       4.6 * getFalloff(getPlanarDistance(point, lowlandCenter), 620 * spread);
     return (

@@ -1,7 +1,7 @@
 import { areaPathsD } from 'clipper2-ts';
 
 import type { District } from './districts.js';
-import { HILLS, STATIONS, TOWN_CENTERS } from './layout.js';
+import { HILLS, PORT_BASIN, STATIONS, TOWN_CENTERS } from './layout.js';
 import type { MapArea, MapFeatures, MapNode, Tags } from './osmDocument.js';
 import { createWays } from './roadNetwork.js';
 import {
@@ -22,6 +22,9 @@ const PLATFORM_HALF_LENGTH_M = 90;
 /** Returns the water, woods, riverbanks, stations and place labels. */
 export function createLandscape(terrain: Terrain, districts: District[]): MapFeatures {
   const riverbed = intersectRegions(bufferLines([terrain.rivers[0]!.line], 70), terrain.land);
+  const shore = intersectRegions(bufferLines([terrain.coastline], 46), terrain.land);
+  const port = bufferRegion([PORT_BASIN.map(terrain.scalePoint)], 240);
+  const beaches = subtractRegion(subtractRegion(shore, port), terrain.riverWater);
   return {
     nodes: createLabels(terrain, districts),
     ways: terrain.rivers.flatMap(({ name, line }) =>
@@ -32,6 +35,7 @@ export function createLandscape(terrain: Terrain, districts: District[]): MapFea
         natural: 'wood',
       }),
       ...createAreas(subtractRegion(riverbed, terrain.riverWater), { landuse: 'grass' }),
+      ...createAreas(beaches, { natural: 'beach' }),
       ...createAreas(terrain.riverWater, { natural: 'water', water: 'river' }),
       ...createAreas(createStationBuildings(terrain), { building: 'train_station' }),
     ],

@@ -18,8 +18,6 @@ export const EXTRACT_CORNERS: ControlPoint[] = [
   [-6000, 6000],
 ];
 
-// The tables below keep one feature on a line or two.
-
 // prettier-ignore
 export const BOUNDARY: ControlPoint[] = [
   [-2900, -3600], [-3150, -1700], [-2850, -500], [-3200, 700], [-2900, 2100], [-2300, 3150], [-1100, 3500],
@@ -120,7 +118,9 @@ export const MAIN_ROADS: MainRoadPlan[] = [
 
 /** Low ground that carries flood water through the town centre. */
 // prettier-ignore
-export const FORMER_RIVER_CHANNEL: ControlPoint[] = [[-420, 250], [-100, 60], [90, -120], [130, -420], [-100, -750], [-500, -1000]];
+export const FORMER_RIVER_CHANNEL: ControlPoint[] = [
+  [-420, 150], [-120, 30], [90, -110], [250, -300], [230, -580], [-50, -830], [-500, -1000],
+];
 
 /** The centre of the basin that floods deepest. */
 export const LOWLAND: ControlPoint = [-1150, -950];

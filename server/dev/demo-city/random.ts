@@ -5,7 +5,7 @@ import type { Field } from './fields.js';
 
 export interface Random {
   getNumber(min: number, max: number): number;
-  isBelow(probability: number): boolean;
+  getBoolean(probability: number): boolean;
   /** Smooth noise from -1 to 1. */
   createNoise(wavelengthM: number): Field;
 }
@@ -15,7 +15,7 @@ export function createRandom(seed: number): Random {
   const getFraction = randomLcg(seed);
   return {
     getNumber: (min, max) => min + getFraction() * (max - min),
-    isBelow: (probability) => getFraction() < probability,
+    getBoolean: (probability) => getFraction() < probability,
     createNoise(wavelengthM) {
       const getNoise = createNoise2D(getFraction);
       // Simplex noise is always 0 at its origin, so the origin is moved away from the city hall.

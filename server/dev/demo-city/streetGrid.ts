@@ -59,9 +59,9 @@ export function createStreetGrid(
     maxY,
     crossings: columnOffsets
       .filter(
-        (_, index) => index === 0 || index === columnOffsets.length - 1 || random.isBelow(0.86),
+        (_, index) => index === 0 || index === columnOffsets.length - 1 || random.getBoolean(0.86),
       )
-      .map((x) => (random.isBelow(0.2) ? x + random.getNumber(14, 28) : x)),
+      .map((x) => (random.getBoolean(0.2) ? x + random.getNumber(14, 28) : x)),
   }));
 
   const crossStreets = rows.flatMap(({ minY, maxY, crossings }) =>

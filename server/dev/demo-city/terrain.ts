@@ -29,6 +29,8 @@ const DISTANCE_CELL_SIZE_M = 70;
 const ELEVATION_CELL_SIZE_M = 30;
 
 export interface Terrain {
+  /** The square root of `areaScale`. */
+  linearScale: number;
   /** Converts a control point of the layout to this city's scale. */
   scalePoint: (controlPoint: ControlPoint) => Point;
   extract: Region;
@@ -102,6 +104,7 @@ export function createTerrain(areaScale: number): Terrain {
     0.12 * getDensityNoise(point);
 
   return {
+    linearScale,
     scalePoint,
     extract,
     land,
