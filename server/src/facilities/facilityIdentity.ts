@@ -1,6 +1,4 @@
-import { distance } from '@turf/distance';
-
-import type { Coordinate } from '../geo/geo.schemas.js';
+import { getDistanceM } from '../geo/distance.js';
 import { normalizeText } from '../tables/cellText.js';
 import type { Facility } from './facilities.schemas.js';
 
@@ -8,10 +6,6 @@ export type FacilityIdentity = Pick<Facility, 'type' | 'name' | 'lat' | 'lon'>;
 
 const SAME_SITE_RADIUS_M = 100;
 const ID_MATCH_RADIUS_M = 500;
-
-export function getDistanceM(from: Coordinate, to: Coordinate): number {
-  return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
-}
 
 /** Whether two records name one site, whatever their types. */
 export function isSameSite(first: FacilityIdentity, second: FacilityIdentity): boolean {

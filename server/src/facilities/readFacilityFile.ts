@@ -1,3 +1,4 @@
+import { getDistanceM } from '../geo/distance.js';
 import { getCell, readTable, type TableRow } from '../tables/readTable.js';
 import {
   listIgnoredColumns,
@@ -5,7 +6,6 @@ import {
   resolveFacilityColumns,
   type FacilityColumns,
 } from './facilityColumns.js';
-import { getDistanceM } from './facilityIdentity.js';
 import type { FacilitySource } from './facilitySource.schemas.js';
 import { containsHazardName } from './hazardNames.js';
 import { parseFlag } from './parseFlag.js';

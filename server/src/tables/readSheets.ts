@@ -56,8 +56,13 @@ function readDelimitedText(bytes: Buffer, requiredColumns: RequiredColumns<strin
   }
 }
 
+/** A workbook's date has no time zone, and as a day fraction it can be a millisecond short. */
+function formatWorkbookDate(date: Date): string {
+  return new Date(Math.round(date.getTime() / 1000) * 1000).toISOString().replace('.000Z', '');
+}
+
 function formatWorkbookCell(cell: unknown): string {
-  if (cell instanceof Date) return cell.toISOString();
+  if (cell instanceof Date) return formatWorkbookDate(cell);
   if (typeof cell === 'number' || typeof cell === 'boolean') return String(cell);
   return typeof cell === 'string' ? cleanCellText(cell) : '';
 }
