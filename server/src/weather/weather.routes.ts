@@ -1,0 +1,56 @@
+import { createRoute } from '@hono/zod-openapi';
+
+import type { ServerContext } from '../context.js';
+import { describeErrors, describeJson } from '../http/errors.js';
+import { createRouter, PUBLISHER_ERRORS, PUBLISHER_SECURITY, type Router } from '../http/router.js';
+import {
+  forecastQuerySchema,
+  forecastSchema,
+  forecastUploadResultSchema,
+  forecastUploadSchema,
+} from './weather.schemas.js';
+import { getForecast, publishForecasts } from './weather.service.js';
+
+const getForecastRoute = createRoute({
+  method: 'get',
+  path: '/weather',
+  operationId: 'getForecast',
+  tags: ['Weather'],
+  summary: 'The hourly forecast of the nearest point, from the current hour on',
+  request: { query: forecastQuerySchema },
+  responses: {
+    200: describeJson(forecastSchema, 'Valid until `expires`.'),
+    ...describeErrors(400, 404, 503),
+  },
+});
+
+const publishForecastsRoute = createRoute({
+  method: 'put',
+  path: '/publisher/forecasts',
+  operationId: 'publishForecasts',
+  tags: ['Publisher'],
+  summary: 'Replace all forecasts',
+  security: PUBLISHER_SECURITY,
+  request: {
+    body: { ...describeJson(forecastUploadSchema, 'Hourly forecasts per point.'), required: true },
+  },
+  responses: {
+    200: describeJson(forecastUploadResultSchema, 'The forecasts are stored.'),
+    ...PUBLISHER_ERRORS,
+  },
+});
+
+export function createWeatherRoutes(context: ServerContext): Router {
+  const router = createRouter();
+
+  router.openapi(getForecastRoute, async (c) =>
+    c.json(await getForecast(context, c.req.valid('query')), 200),
+  );
+
+  router.openapi(publishForecastsRoute, async (c) => {
+    const options = { publisher: c.get('publisher') };
+    return c.json(await publishForecasts(context, c.req.valid('json'), options), 200);
+  });
+
+  return router;
+}
