@@ -2,6 +2,8 @@ import { type ApiClient, createApiClient } from './api/client';
 import { createCityPushService } from './cityPush.service';
 import { type ContentService, createContentService } from './content.service';
 import { createDataPackService, type DataPackService } from './dataPack.service';
+import { createNoticeStorage, type NoticeStorage } from './noticeStorage.service';
+import { createNoticeSyncService, type NoticeSyncService } from './noticeSync.service';
 import type { PlatformServices } from './platformServices';
 import type { PushService } from './push.service';
 
@@ -9,6 +11,8 @@ export interface AppServices extends PlatformServices {
   api: ApiClient;
   content: ContentService;
   dataPack: DataPackService;
+  noticeStorage: NoticeStorage;
+  noticeSync: NoticeSyncService;
   push: PushService;
 }
 
@@ -22,6 +26,8 @@ export function createAppServices(platform: PlatformServices, apiBaseUrl: string
     api,
     content,
     dataPack: createDataPackService({ content, files }),
+    noticeStorage: createNoticeStorage(storage),
+    noticeSync: createNoticeSyncService(),
     push: createCityPushService({ api, network, storage }),
   };
 }
