@@ -1,5 +1,6 @@
 import type { ServerContext } from './context.js';
 import type { Router } from './http/router.js';
+import { schedulePruning } from './maintenance/pruning.js';
 import { startServer } from './server.js';
 
 function waitForShutdownSignal(): Promise<NodeJS.Signals> {
@@ -10,9 +11,11 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 /** Serves `app` until SIGTERM or SIGINT, then drains. */
 export async function serveUntilSignal(context: ServerContext, app: Router): Promise<void> {
   const server = await startServer(context, app);
+  const cancelPruning = schedulePruning(context);
   const shutdownSignal = waitForShutdownSignal();
   context.logger.info({ port: server.port }, 'Listening');
 
   context.logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  cancelPruning();
   await server.close();
 }

@@ -4,6 +4,8 @@ import { japanmesh } from 'japanmesh';
 import type { AreaGeometry, BoundingBox, Coordinate } from './geo.schemas.js';
 
 const MESH_SIZE_M = 1000;
+/** The south and west edges belong to a mesh, but japanmesh's rounding can miss them. */
+const EDGE_EPSILON_DEG = 1e-9;
 
 /** Whether `value` is a JIS X 0410 third-level (1 km) mesh code within Japan. */
 export function isMeshCode(value: string): boolean {
@@ -17,7 +19,7 @@ export const meshCodeSchema = z
 
 /** Throws outside Japan. */
 export function getMeshCode({ lat, lon }: Coordinate): string {
-  return japanmesh.toCode(lat, lon, MESH_SIZE_M);
+  return japanmesh.toCode(lat + EDGE_EPSILON_DEG, lon + EDGE_EPSILON_DEG, MESH_SIZE_M);
 }
 
 export function getMeshBounds(meshCode: string): BoundingBox {

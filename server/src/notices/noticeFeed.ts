@@ -25,7 +25,7 @@ interface PageIndex {
 }
 
 /** Resolves to the JSON of a `NoticePage`. */
-export type NoticeFeed = (query: NoticeQuery) => Promise<Buffer>;
+export type NoticeFeed = (query: NoticeQuery) => Promise<Buffer<ArrayBuffer>>;
 
 async function resolveCursor(database: Database, since: string): Promise<NoticeCursor> {
   const cursor = parseCursor(since);
@@ -63,7 +63,7 @@ async function loadPageIndex(database: Database, filter: FeedFilter): Promise<Pa
 async function loadPageBody(
   database: Database,
   { sequences, cursor, hasMore }: PageIndex,
-): Promise<Buffer> {
+): Promise<Buffer<ArrayBuffer>> {
   const payloads = await listPayloads(database, sequences);
   return Buffer.from(`{"notices":[${payloads.join()}],"cursor":"${cursor}","hasMore":${hasMore}}`);
 }
@@ -83,7 +83,7 @@ export function createNoticeFeed({
     4 * MEBIBYTE,
     (page) => 8 * page.sequences.length,
   );
-  const getPageBody = createQueryCache<Buffer>(16 * MEBIBYTE, (body) => body.length);
+  const getPageBody = createQueryCache<Buffer<ArrayBuffer>>(16 * MEBIBYTE, (body) => body.length);
 
   return async ({ since = '', meshCodes = [] }) => {
     const head = await getHead();

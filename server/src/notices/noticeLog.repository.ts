@@ -66,6 +66,7 @@ function createRow(notice: Notice, sequence: number): typeof noticesTable.$infer
     issuedAt: new Date(notice.issuedAt),
     expiresAt: notice.expiresAt === null ? null : new Date(notice.expiresAt),
     isCancellation: notice.isCancellation,
+    supersededNoticeId: notice.supersededNoticeId,
   };
 }
 

@@ -11,7 +11,8 @@ import type { Publisher } from '../publisher-tokens/publisher.js';
 import { noticeInputSchema, type NoticeInput } from './noticeInput.schemas.js';
 import { insertLogEntries, lockLogHead } from './noticeLog.repository.js';
 import { acceptNotice, type AppendResult } from './noticeRules.js';
-import { findNoticesById } from './notices.repository.js';
+import { findChainHeads, findNoticesById } from './notices.repository.js';
+import type { Notice } from './notices.schemas.js';
 
 export interface PublishOptions {
   publisher: Publisher;
@@ -24,8 +25,8 @@ export interface NoticeTransaction {
   transaction: Transaction;
   appendNotice: (input: NoticeInput) => Promise<AppendResult>;
   appendNotices: (inputs: NoticeInput[]) => Promise<AppendResult[]>;
-  /** Omits the notices that were pruned or already superseded, for example by an officer. */
-  findSupersedableIds: (noticeIds: string[]) => Promise<Set<string>>;
+  /** Maps each id that the log holds to the newest notice of its supersession chain. */
+  findChainHeads: (noticeIds: string[]) => Promise<Map<string, Notice>>;
 }
 
 /** Holds the notices that the server composes to the same limits as a publisher's. */
@@ -71,10 +72,7 @@ async function lockNoticeLog(
       }
       return results;
     },
-    findSupersedableIds: async (noticeIds) => {
-      const storedById = await findNoticesById(transaction, noticeIds);
-      return new Set(noticeIds.filter((id) => storedById.get(id)?.isSuperseded === false));
-    },
+    findChainHeads: (noticeIds) => findChainHeads(transaction, noticeIds),
   };
 }
 

@@ -25,22 +25,56 @@ export function isActiveAt(now: Date): SQL {
     AND (${expiresAt} IS NULL OR ${expiresAt} > ${sql.param(now, expiresAt)}))`;
 }
 
-export async function findNoticesById(
+async function findNoticesByColumn(
+  executor: QueryExecutor,
+  columnName: 'id' | 'supersededNoticeId',
+  values: string[],
+): Promise<Map<string, StoredNotice>> {
+  const column = noticesTable[columnName];
+  const storedByValue = new Map<string, StoredNotice>();
+  for (const batch of splitIntoBatches(values)) {
+    const rows = await executor
+      .select({
+        value: sql<string>`${column}`,
+        payload: noticesTable.payload,
+        isSuperseded: noticesTable.isSuperseded,
+      })
+      .from(noticesTable)
+      .where(inArray(column, batch));
+    for (const { value, payload, isSuperseded } of rows) {
+      storedByValue.set(value, { notice: parsePayload(payload), isSuperseded });
+    }
+  }
+  return storedByValue;
+}
+
+export function findNoticesById(
   executor: QueryExecutor,
   ids: string[],
 ): Promise<Map<string, StoredNotice>> {
-  const storedById = new Map<string, StoredNotice>();
-  for (const idBatch of splitIntoBatches(ids)) {
-    const rows = await executor
-      .select({ payload: noticesTable.payload, isSuperseded: noticesTable.isSuperseded })
-      .from(noticesTable)
-      .where(inArray(noticesTable.id, idBatch));
-    for (const { payload, isSuperseded } of rows) {
-      const notice = parsePayload(payload);
-      storedById.set(notice.id, { notice, isSuperseded });
-    }
+  return findNoticesByColumn(executor, 'id', ids);
+}
+
+/** Maps each id that the log holds to the newest notice of its supersession chain. */
+export async function findChainHeads(
+  executor: QueryExecutor,
+  ids: string[],
+): Promise<Map<string, Notice>> {
+  const storedById = await findNoticesById(executor, ids);
+  const headById = new Map<string, Notice>();
+  let openChains = [...storedById];
+  while (openChains.length > 0) {
+    openChains.forEach(([id, { notice }]) => headById.set(id, notice));
+    const supersededIds = openChains
+      .filter(([, { isSuperseded }]) => isSuperseded)
+      .map(([, { notice }]) => notice.id);
+    const successors = await findNoticesByColumn(executor, 'supersededNoticeId', supersededIds);
+    openChains = openChains.flatMap(([id, { notice }]) => {
+      const successor = successors.get(notice.id);
+      return successor ? [[id, successor]] : [];
+    });
   }
-  return storedById;
+  return headById;
 }
 
 /** Oldest first. */

@@ -36,6 +36,7 @@ export const noticesTable = mysqlTable(
     issuedAt: datetime({ fsp: 3 }).notNull(),
     expiresAt: datetime({ fsp: 3 }),
     isCancellation: boolean().notNull(),
+    supersededNoticeId: binaryVarchar({ length: 128 }).unique('superseded_notice_id_unique'),
     isSuperseded: boolean().notNull().default(false),
     /** `null` for the CLI. */
     publisherTokenId: int().references(() => publisherTokensTable.id),
