@@ -10,7 +10,9 @@ import {
   clipLines,
   containsPoint,
   createRectangle,
+  getAngle,
   type Line,
+  movePoint,
   type Region,
   rotatePoint,
 } from './shapes.js';
@@ -77,9 +79,9 @@ export function createStreetGrid(
     return [...junctions].sort((first, second) => first - second).map((x) => ({ x, y }));
   });
   const interior = bufferRegion(district.region, -MIN_BORDER_DISTANCE_M);
-  const streets = [...crossStreets, ...longStreets].flatMap((line) =>
-    keepSegmentsTouching(line.map(transformPoint), interior),
-  );
+  const streets = [...crossStreets, ...longStreets]
+    .flatMap((line) => keepSegmentsTouching(line.map(transformPoint), interior))
+    .map((line) => extendToBorder(line, district.region));
 
   const blocks = rows.flatMap(({ minY, maxY, crossings }) =>
     getConsecutivePairs(crossings).flatMap(([minX, maxX]): Block[] => {
@@ -140,4 +142,17 @@ function keepSegmentsTouching(line: Line, region: Region): Line[] {
     else runs.push([start, end]);
   }
   return runs;
+}
+
+/** Lengthens each end that stops just short of the border of `region`. */
+function extendToBorder(line: Line, region: Region): Line {
+  const getExtension = (previous: Point, end: Point): Point[] => {
+    const extendedEnd = movePoint(end, getAngle(previous, end), MIN_BORDER_DISTANCE_M + 5);
+    return containsPoint(region, extendedEnd) ? [] : [extendedEnd];
+  };
+  return [
+    ...getExtension(line[1]!, line[0]!),
+    ...line,
+    ...getExtension(line.at(-2)!, line.at(-1)!),
+  ];
 }
