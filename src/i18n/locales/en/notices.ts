@@ -1,1 +1,39 @@
-export const notices = {} as const;
+export const notices = {
+  categories: {
+    evacuation: 'Evacuation',
+    weather: 'Weather',
+    sediment_alert: 'Landslide risk',
+    general: 'City news',
+  },
+  states: { expired: 'Expired', superseded: 'Replaced', lifted: 'Lifted' },
+  levels: { info: 'Notice', advisory: 'Advisory', warning: 'Warning', emergency: 'Emergency' },
+  weatherLevels: {
+    info: 'Notice',
+    advisory: 'Advisory',
+    warning: 'Warning',
+    emergency: 'Emergency',
+  },
+  orderLevel: 'Alert level {{alertLevel}}',
+  equivalentLevel: 'Equivalent to level {{alertLevel}}',
+  cancellation: 'Lifted',
+  levelActions: {
+    1: 'Be ready for a possible disaster',
+    2: 'Check how you would evacuate',
+    3: 'Older people and anyone who needs more time: evacuate from dangerous places',
+    4: 'Everyone: evacuate from dangerous places',
+    5: 'Your life is in danger. Protect yourself now!',
+  },
+  drill: 'Drill',
+  drillPrefix: '[Drill] ',
+  places: {
+    currentPosition: 'your location',
+    around: 'Around {{placeNames}}',
+    aroundWithArea: 'Around {{placeNames}} ({{areaName}})',
+  },
+  channels: {
+    info: 'Notices and lifted alerts',
+    advisory: 'Advisories',
+    warning: 'Warnings (level 3)',
+    emergency: 'Emergencies (levels 4 and 5)',
+  },
+} as const;

@@ -1,1 +1,73 @@
-export const watchAreas = {} as const;
+export const watchAreas = {
+  title: 'Watch areas',
+  footnote:
+    'You get the alerts for the 1 km square around each place. Notices for the whole city always arrive.',
+  currentPosition: 'Where I am',
+  addPlace: 'Add a place',
+  placeCount: '{{placeCount}} of {{maxCount}}',
+  limitReached: 'To add another place, delete one first.',
+  nothingWatched: 'No area is being watched, so you will not get local alerts such as landslides.',
+  currentPositionStatus: {
+    searching: 'Waiting for your position',
+    outsideJapan: 'You are outside Japan, so only saved places are watched',
+  },
+  location: {
+    label: 'Location is not allowed',
+    reason: 'Only your saved places are watched.',
+    action: 'Allow location',
+  },
+  backgroundLocation: {
+    label: 'Follow me when the app is closed',
+    reason:
+      'Alerts follow you as you move and arrive sooner. The city gets only your 1 km square, never your exact position.',
+    settingsHint: 'In your phone’s settings, allow location at all times.',
+    action: 'Allow background location',
+    enabled: 'On',
+  },
+  foregroundService: {
+    title: 'Watching for alerts where you are',
+    body: 'You can turn this off under Watch areas in Settings.',
+  },
+  categories: {
+    title: 'Notify me about',
+    footnote: 'Anything you turn off still appears in Notices, without a notification.',
+    evacuationOff: 'You will not be notified when the city tells you to evacuate.',
+  },
+  setup: {
+    title: 'Set up alerts',
+    heading: 'Get alerts for the places that matter',
+    introduction: 'Add your home or a relative’s. You can change this later in Settings.',
+    delayTitle: 'Alerts can be late',
+    delayMessage:
+      'While the app is closed, an alert can take 15 minutes or much longer to arrive. Keep your phone’s own emergency alerts (緊急速報メール) turned on.',
+    done: 'Done',
+  },
+  form: {
+    addTitle: 'Add a place',
+    editTitle: 'Edit place',
+    label: 'Name',
+    labelPlaceholder: 'For example, Home',
+    suggestions: { home: 'Home', parents: 'Parents’ home', work: 'Work', school: 'School' },
+    location: 'Location',
+    search: 'Search by facility or district',
+    searchHint: 'Choose a facility close to your place.',
+    noResults: 'No facility matches. Try a school or a district name, or choose on the map.',
+    mapHint: 'Tap the map to put the pin on your place.',
+    noPack: 'The map and search need the offline data. You can still use your current position.',
+    useCurrentPosition: 'Use my current position',
+    chosen: 'Location chosen',
+    nearFacility: 'About {{distance}} from {{facilityName}}',
+    hazards: 'Hazards at this place',
+    saved: 'Place saved',
+    deleted: 'Place deleted',
+    delete: 'Delete this place',
+    deleteTitle: 'Delete “{{label}}”?',
+    deleteMessage: 'You will no longer get the alerts for this place.',
+    errors: {
+      labelRequired: 'Enter a name.',
+      labelTooLong: 'Use {{maxLength}} characters or fewer.',
+      pointRequired: 'Choose the location.',
+      pointOutsideJapan: 'Choose a location in Japan.',
+    },
+  },
+} as const;

@@ -1,4 +1,76 @@
 import type { JapaneseTranslation } from '../../translationTypes';
 import type { watchAreas as english } from '../en/watchAreas';
 
-export const watchAreas: JapaneseTranslation<typeof english> = {};
+export const watchAreas: JapaneseTranslation<typeof english> = {
+  title: '通知を受け取る場所',
+  footnote:
+    'それぞれの場所を含む約1km四方の情報をお届けします。市内全域へのお知らせは、場所にかかわらず届きます。',
+  currentPosition: '現在地',
+  addPlace: '場所を追加',
+  placeCount: '{{placeCount}} / {{maxCount}}か所',
+  limitReached: '追加するには、登録済みの場所を削除してください。',
+  nothingWatched: '対象の場所がないため、土砂災害など地域ごとの情報が届きません。',
+  currentPositionStatus: {
+    searching: '現在地を確認しています',
+    outsideJapan: '日本国外では、登録した場所の情報だけが届きます',
+  },
+  location: {
+    label: '位置情報が許可されていません',
+    reason: '登録した場所の情報だけが届きます。',
+    action: '位置情報を許可する',
+  },
+  backgroundLocation: {
+    label: 'アプリを閉じても現在地を使う',
+    reason:
+      '移動した先の情報も、より早く届きます。市に送るのは約1km四方の区画だけで、正確な位置は送りません。',
+    settingsHint: '端末の設定で、位置情報を「常に許可」にしてください。',
+    action: '位置情報を常に許可する',
+    enabled: 'オン',
+  },
+  foregroundService: {
+    title: '現在地の防災情報を受信しています',
+    body: '設定の「通知を受け取る場所」で停止できます。',
+  },
+  categories: {
+    title: '通知する情報',
+    footnote: 'オフにした情報は通知されませんが、「お知らせ」には表示されます。',
+    evacuationOff: '市が避難指示などを発令しても、通知されません。',
+  },
+  setup: {
+    title: '通知の設定',
+    heading: '大切な場所の情報を受け取る',
+    introduction: 'ご自宅やご家族の家を登録できます。あとから「設定」で変更できます。',
+    delayTitle: '通知は遅れることがあります',
+    delayMessage:
+      'アプリを閉じている間は、通知が15分以上、場合によっては大幅に遅れます。端末の「緊急速報メール」は、オンのままにしてください。',
+    done: '完了',
+  },
+  form: {
+    addTitle: '場所を追加',
+    editTitle: '場所を編集',
+    label: '名前',
+    labelPlaceholder: '例：自宅',
+    suggestions: { home: '自宅', parents: '実家', work: '職場', school: '学校' },
+    location: '位置',
+    search: '施設名・町名で検索',
+    searchHint: '登録したい場所に近い施設を選んでください。',
+    noResults: '該当する施設がありません。学校名や町名で検索するか、地図から選んでください。',
+    mapHint: '地図をタップして、登録したい場所にピンを置いてください。',
+    noPack: '地図と検索には、オフラインデータが必要です。現在地は、このまま登録できます。',
+    useCurrentPosition: '現在地を使う',
+    chosen: '位置を選びました',
+    nearFacility: '{{facilityName}}から約{{distance}}',
+    hazards: 'この場所の災害リスク',
+    saved: '場所を保存しました',
+    deleted: '場所を削除しました',
+    delete: 'この場所を削除',
+    deleteTitle: '「{{label}}」を削除しますか？',
+    deleteMessage: 'この場所の情報は届かなくなります。',
+    errors: {
+      labelRequired: '名前を入力してください。',
+      labelTooLong: '{{maxLength}}文字以内で入力してください。',
+      pointRequired: '位置を選んでください。',
+      pointOutsideJapan: '日本国内の位置を選んでください。',
+    },
+  },
+};

@@ -1,0 +1,103 @@
+import { isEvacuationOrder } from '@/domain/notices/urgency';
+import type { LocalNotification } from '@/services/notification.service';
+import type { PublishedNotice } from '@/types/api';
+import type { Language } from '@/types/device';
+import type { UserPlace } from '@/types/notices';
+
+import { composeEnglishHeadline } from './englishHeadline';
+import { getTranslator } from './index';
+
+const ALERT_LEVELS = [1, 2, 3, 4, 5] as const;
+
+export interface PublishedText {
+  title: string;
+  body: string;
+  areaName: string;
+  /** Japanese when the notice has no text in the requested language. */
+  language: Language;
+}
+
+export function getPublishedText(notice: PublishedNotice, language: Language): PublishedText {
+  const { title, body, areaName, translations } = notice;
+  return language === 'en' && translations.en
+    ? { ...translations.en, language }
+    : { title, body, areaName, language: 'ja' };
+}
+
+/** Always in `language`, and prefixed for a drill. */
+export function formatHeadline(notice: PublishedNotice, language: Language): string {
+  const text = getPublishedText(notice, language);
+  const headline = text.language === language ? text.title : composeEnglishHeadline(notice);
+  const drillPrefix = getTranslator(language)('notices.drillPrefix');
+  return notice.isDrill && !headline.startsWith(drillPrefix) ? drillPrefix + headline : headline;
+}
+
+export function formatLevelLabel(notice: PublishedNotice, language: Language): string {
+  const t = getTranslator(language);
+  const { category, level, alertLevel, isCancellation } = notice;
+  if (isCancellation) return t('notices.cancellation');
+  if (alertLevel === null) {
+    // 注意報 and 警報 are JMA's terms, so other categories do not use them.
+    return category === 'weather'
+      ? t(`notices.weatherLevels.${level}`)
+      : t(`notices.levels.${level}`);
+  }
+  return isEvacuationOrder(notice)
+    ? t('notices.orderLevel', { alertLevel })
+    : t('notices.equivalentLevel', { alertLevel });
+}
+
+/** What the alert level asks of people. Null for a cancellation, and without an alert level. */
+export function formatLevelAction(notice: PublishedNotice, language: Language): string | null {
+  const alertLevel = ALERT_LEVELS.find((level) => level === notice.alertLevel);
+  if (alertLevel === undefined || notice.isCancellation) return null;
+  return getTranslator(language)(`notices.levelActions.${alertLevel}`);
+}
+
+/** For use inside a sentence: the English name of the current position is in lower case. */
+export function formatPlaceName(place: UserPlace, language: Language): string {
+  return place.useCurrent ? getTranslator(language)('notices.places.currentPosition') : place.label;
+}
+
+/** Names `coveredPlaces` for an evacuation notice or a sediment alert, and otherwise the area. */
+export function formatPlaceLabel(
+  notice: PublishedNotice,
+  coveredPlaces: UserPlace[],
+  language: Language,
+): string {
+  const t = getTranslator(language);
+  const { areaName } = getPublishedText(notice, language);
+  if (coveredPlaces.length === 0) return areaName;
+  const placeNames = coveredPlaces
+    .map((place) => formatPlaceName(place, language))
+    .join(t('common.listSeparator'));
+  switch (notice.category) {
+    case 'evacuation':
+      return t('notices.places.aroundWithArea', { placeNames, areaName });
+    case 'sediment_alert':
+      return t('notices.places.around', { placeNames });
+    default:
+      return areaName;
+  }
+}
+
+export function composeNotification(
+  notice: PublishedNotice,
+  coveredPlaces: UserPlace[],
+  language: Language,
+): LocalNotification {
+  const text = getPublishedText(notice, language);
+  const summary = [
+    formatLevelLabel(notice, language),
+    formatPlaceLabel(notice, coveredPlaces, language),
+  ].join(getTranslator(language)('common.factSeparator'));
+  const untranslatedLines =
+    text.language === language ? [] : [formatLevelAction(notice, language), text.title];
+  return {
+    noticeId: notice.id,
+    title: formatHeadline(notice, language),
+    body: [summary, ...untranslatedLines, text.body].filter(Boolean).join('\n'),
+    // A lift must not sound like the emergency that it ends.
+    level: notice.isCancellation ? 'info' : notice.level,
+  };
+}
