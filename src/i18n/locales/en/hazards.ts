@@ -1,1 +1,114 @@
-export const hazards = {} as const;
+const sedimentKinds = {
+  steep_slope: 'Slope failure',
+  debris_flow: 'Debris flow',
+  landslide: 'Landslide',
+} as const;
+
+export const hazards = {
+  layers: {
+    inundation: 'Inundation depth',
+    sediment_warning: 'Landslide warning area',
+    sediment_special: 'Landslide special warning area',
+    seismic_intensity: 'Predicted seismic intensity',
+    liquefaction: 'Liquefaction risk',
+    active_fault: 'Active faults',
+  },
+  classes: {
+    inundation: {
+      '0-0.5': 'under 0.5 m',
+      '0.5-3': '0.5–3.0 m',
+      '3-5': '3.0–5.0 m',
+      '5-10': '5.0–10.0 m',
+      '5+': '5.0 m or more',
+      '10-20': '10.0–20.0 m',
+      '20+': '20.0 m or more',
+    },
+    sediment_warning: sedimentKinds,
+    sediment_special: sedimentKinds,
+    seismic_intensity: {
+      '4': '4',
+      '5-': '5 lower',
+      '5+': '5 upper',
+      '6-': '6 lower',
+      '6+': '6 upper',
+      '7': '7',
+    },
+    liquefaction: { very_low: 'very low', low: 'low', high: 'high', very_high: 'very high' },
+    active_fault: { active_fault: 'Fault line' },
+  },
+  zones: {
+    inundation: 'Inundation {{value}}',
+    sediment_warning: 'Landslide warning area',
+    sediment_special: 'Landslide special warning area',
+    seismic_intensity: 'Intensity {{value}}',
+    liquefaction: 'Liquefaction risk: {{value}}',
+    active_fault: 'Active fault within 500 m',
+  },
+  summary: {
+    moreZones: '{{zones}} and {{zoneCount}} more',
+    outsideZones: 'Outside the mapped zones',
+    noData: 'No data for this location',
+    error: 'Hazard data cannot be read',
+    noPack: 'Offline data is needed',
+    loading: 'Checking…',
+  },
+  bannerCaptions: {
+    currentPosition: 'Predicted hazards where you are',
+    markedPoint: 'Predicted hazards at the marked point',
+    cityHall: 'Predicted hazards at city hall',
+  },
+  pointLabels: {
+    currentPosition: 'Where you are',
+    markedPoint: 'Marked point',
+    cityHall: 'City hall',
+  },
+  summaryRowLabel: 'Hazards here',
+  picker: {
+    title: 'Hazard maps',
+    notPublished: 'The city does not publish this map.',
+    opacity: 'Opacity',
+    decreaseOpacity: 'Lighter colours',
+    increaseOpacity: 'Stronger colours',
+    legend: 'Legend: {{classes}}',
+    depthUpTo: '<{{depthM}} m',
+    depthFrom: '{{depthM}} m+',
+  },
+  check: {
+    title: 'Hazard Check',
+    floodCaption: 'Flood · Predicted inundation depth',
+    outsideZone: 'Outside the zone',
+    noData: 'No data',
+    noFault: 'None within 500 m',
+    faultDistance: 'About {{distance}} away',
+    noDataMessage:
+      'The city’s hazard maps do not cover this location. There may still be danger, so check the local authority’s hazard map.',
+    errorMessage:
+      'The hazards here are unknown because the data on this phone is damaged. Please download it again.',
+    predictionNote: 'These are predictions. Disasters can also happen outside the zones.',
+    tsunamiNote: 'These maps do not cover tsunami or storm surge.',
+    sourcesTitle: 'Data sources',
+    sourceLayers: '{{layers}} ({{dataYear}})',
+    showFacilities: {
+      flood: 'Where to go in a flood',
+      sediment: 'Where to go in a landslide',
+      earthquake: 'Where to go in an earthquake',
+      any: 'Facilities near this point',
+    },
+    depthMeanings: {
+      belowFloor: 'Water could reach an adult’s knees and make walking dangerous.',
+      groundFloor: 'Water could rise almost to the ceiling of the ground floor.',
+      upperFloor: 'Water could also flood the upper floor of a two-storey house.',
+      roof: 'Water could cover the roof of a two-storey house.',
+      apartmentBlock: 'Water could cover a building of three to six storeys.',
+      highRise: 'Water could cover even a six-storey building.',
+    },
+    sedimentMeanings: {
+      sediment_warning: 'In heavy rain, earth and rocks could reach this point. Leave early.',
+      sediment_special: 'Earth and rocks could destroy buildings here. Leave early in heavy rain.',
+    },
+  },
+  missingTiles: {
+    coarse: 'No detailed map of this area is saved.',
+    none: 'There is no map of this area. Pins, the list and the compass still work.',
+  },
+} as const;

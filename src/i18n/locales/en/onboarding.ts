@@ -1,1 +1,36 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  step: 'Step {{stepNumber}} of {{stepCount}}',
+  otherLanguage: '日本語',
+  skip: 'Skip',
+  later: 'Later',
+  openMap: 'Open the map',
+  continueToApp: 'Continue',
+  location: {
+    title: 'Find the nearest place to evacuate',
+    message:
+      'Your location is used to find shelters and AEDs near you, and the hazards where you are.',
+    note: 'The city does not record where you go.',
+    allow: 'Allow location',
+  },
+  camera: {
+    title: 'See the way through your camera',
+    message: 'Hold up your phone to see the direction and distance of nearby shelters.',
+    note: 'Nothing that the camera sees is saved or sent.',
+    allow: 'Allow camera',
+  },
+  notifications: {
+    title: 'Know when it is time to evacuate',
+    message: 'Get evacuation information, weather warnings and landslide alerts from the city.',
+    note: 'While the app is closed, alerts can be 15 minutes late or more. Also follow TV, radio and emergency alerts.',
+    allow: 'Allow notifications',
+  },
+  download: {
+    title: 'Be ready for when there is no signal',
+    message: 'Save the map, shelters and hazard maps to this phone.',
+  },
+  ready: {
+    title: 'You are ready',
+    message: 'The map, shelters and hazard maps now work with no signal.',
+    note: 'Saved to this phone: {{size}}',
+  },
+} as const;

@@ -1,4 +1,38 @@
 import type { JapaneseTranslation } from '../../translationTypes';
 import type { onboarding as english } from '../en/onboarding';
 
-export const onboarding: JapaneseTranslation<typeof english> = {};
+export const onboarding: JapaneseTranslation<typeof english> = {
+  step: 'ステップ{{stepNumber}}（全{{stepCount}}ステップ）',
+  otherLanguage: 'English',
+  skip: 'スキップ',
+  later: 'あとで',
+  openMap: '地図を開く',
+  continueToApp: '先に進む',
+  location: {
+    title: 'いちばん近い避難先へ\nご案内します',
+    message: '近くの避難所やAED、いまいる場所の危険を調べるために、位置情報を使います。',
+    note: '市があなたの移動を記録することはありません。',
+    allow: '位置情報を許可する',
+  },
+  camera: {
+    title: 'カメラをかざすと\n避難先がわかります',
+    message: 'まわりの景色に重ねて、近くの避難先の方向と距離を表示します。',
+    note: '映像を保存したり送信したりすることはありません。',
+    allow: 'カメラを許可する',
+  },
+  notifications: {
+    title: '避難が必要なときに\nお知らせします',
+    message: '避難情報や気象警報、土砂災害の危険の高まりを、市から通知でお届けします。',
+    note: 'アプリを閉じている間は、15分以上遅れることがあります。緊急速報メールやテレビ、ラジオもご確認ください。',
+    allow: '通知を許可する',
+  },
+  download: {
+    title: '電波がなくても\n使えるようにします',
+    message: '地図、避難所、ハザードマップを、この端末に保存します。',
+  },
+  ready: {
+    title: '準備ができました',
+    message: '電波がないときも、地図や避難所、ハザードマップを確認できます。',
+    note: '端末に保存しました（{{size}}）',
+  },
+};

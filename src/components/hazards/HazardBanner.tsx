@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { hasHazardData, isWarningZone, listZonesWorstFirst } from '@/domain/hazards/hazardReport';
+import { useHazardReport } from '@/hooks/hazards/useHazardReport';
+import { useTheme } from '@/hooks/useTheme';
+import { formatHazardSummary } from '@/i18n/hazardFormat';
+import { type ColorToken, spacing } from '@/theme';
+import type { Coordinate } from '@/types/api';
+import type { HazardReportState } from '@/types/hazards';
+
+/** The window width that a zone's name needs for the summary to stay within two lines. */
+const WIDTH_PER_ZONE = 125;
+
+interface BannerAppearance {
+  icon: IconName;
+  iconColor: ColorToken;
+  background: ColorToken;
+}
+
+function getAppearance(state: HazardReportState): BannerAppearance {
+  if (state.status === 'error') {
+    return { icon: 'alert-circle', iconColor: 'danger', background: 'surface' };
+  }
+  if (state.status !== 'ready' || !hasHazardData(state.report)) {
+    return { icon: 'help-circle-outline', iconColor: 'textSecondary', background: 'surface' };
+  }
+  return listZonesWorstFirst(state.report).some(isWarningZone)
+    ? { icon: 'warning', iconColor: 'caution', background: 'cautionTint' }
+    : { icon: 'information-circle-outline', iconColor: 'primary', background: 'surface' };
+}
+
+interface HazardBannerProps {
+  point: Coordinate;
+  source: 'currentPosition' | 'markedPoint' | 'cityHall';
+}
+
+/** A row of the Map's status card. It names the zones at `point` and opens Hazard Check. */
+export function HazardBanner({ point, source }: HazardBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const navigation = useNavigation();
+  const state = useHazardReport(point);
+  if (state.status === 'noPack') return null;
+
+  const { icon, iconColor, background } = getAppearance(state);
+  const caption = t(`hazards.bannerCaptions.${source}`);
+  const maxZoneCount = Math.max(1, Math.floor(width / fontScale / WIDTH_PER_ZONE));
+
+  return (
+    <Touchable
+      accessibilityLabel={`${caption}, ${formatHazardSummary(t, state)}`}
+      onPress={() =>
+        navigation.navigate('HazardCheck', {
+          point: { lat: point.lat, lon: point.lon },
+          pointLabel: t(`hazards.pointLabels.${source}`),
+        })
+      }
+      style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={24} color={iconColor} />
+      <View style={styles.texts}>
+        <Typography variant="caption" color="textSecondary">
+          {caption}
+        </Typography>
+        <Typography isBold>{formatHazardSummary(t, state, maxZoneCount)}</Typography>
+      </View>
+      <Icon name="chevron-forward" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flex: 1 },
+});

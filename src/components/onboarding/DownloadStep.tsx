@@ -1,0 +1,66 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DataPackDownloadActions } from '@/components/dataPack/DataPackDownloadActions';
+import { DataPackUpdateStatus } from '@/components/dataPack/DataPackUpdateStatus';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { useDataPack } from '@/hooks/dataPack/useDataPack';
+import { useDataPackUpdate } from '@/hooks/dataPack/useDataPackUpdate';
+import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
+import { useServices } from '@/hooks/useServices';
+import { formatFileSize } from '@/i18n/numberFormat';
+
+import { OnboardingLayout } from './OnboardingLayout';
+
+/** The user may leave at any time: a requested download continues behind the tabs. */
+export function DownloadStep(): ReactElement {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const pack = useDataPack();
+  const { isPending, failure } = useDataPackUpdate();
+  const { completeOnboarding } = useOnboarding();
+  const outcome = pack
+    ? t('onboarding.ready.title')
+    : failure && t(`dataPack.failures.${failure}.title`);
+
+  useEffect(() => {
+    if (outcome) feedback.announceToScreenReader(outcome);
+  }, [feedback, outcome]);
+
+  if (pack) {
+    return (
+      <OnboardingLayout
+        step="download"
+        illustration="arrived"
+        title={t('onboarding.ready.title')}
+        message={t('onboarding.ready.message')}
+        actions={
+          <Button icon="map" label={t('onboarding.openMap')} onPress={completeOnboarding} />
+        }>
+        <Callout
+          tone="success"
+          message={t('onboarding.ready.note', { size: formatFileSize(pack.sizeBytes) })}
+        />
+      </OnboardingLayout>
+    );
+  }
+
+  const leaveLabel = t(isPending ? 'onboarding.continueToApp' : 'onboarding.later');
+  return (
+    <OnboardingLayout
+      step="download"
+      illustration="download"
+      title={t('onboarding.download.title')}
+      message={t('onboarding.download.message')}
+      actions={
+        <DataPackDownloadActions
+          secondaryAction={
+            <Button variant="text" isCompact label={leaveLabel} onPress={completeOnboarding} />
+          }
+        />
+      }>
+      <DataPackUpdateStatus />
+    </OnboardingLayout>
+  );
+}

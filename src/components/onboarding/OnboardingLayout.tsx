@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IllustrationName } from '@/components/illustrations/Illustration';
+import { ScreenContainer } from '@/components/layout/ScreenContainer';
+import { Typography } from '@/components/ui/Typography';
+import type { OnboardingStep } from '@/constants/onboardingSteps';
+import { SCREEN_INSET, spacing } from '@/theme';
+
+import { OnboardingHeader } from './OnboardingHeader';
+import { OnboardingIllustration } from './OnboardingIllustration';
+
+/** Below this window height, in units of text size, the layout uses smaller type. */
+const COMPACT_HEIGHT = 660;
+
+interface OnboardingLayoutProps {
+  step: OnboardingStep;
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+export function OnboardingLayout({
+  step,
+  illustration,
+  title,
+  message,
+  actions,
+  children,
+}: OnboardingLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const paddingHorizontal = isCompact ? SCREEN_INSET : spacing.xl;
+  const paddingBottom = Math.max(insets.bottom, spacing.xs);
+
+  return (
+    <ScreenContainer>
+      <View style={{ paddingHorizontal, paddingTop: insets.top }}>
+        <OnboardingHeader step={step} />
+      </View>
+      <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
+        <OnboardingIllustration name={illustration} />
+        <View style={styles.texts}>
+          <Typography role="heading" variant={isCompact ? 'heading' : 'title'}>
+            {title}
+          </Typography>
+          <Typography
+            variant={isCompact ? 'body' : 'subheading'}
+            isBold={false}
+            color="textSecondary">
+            {message}
+          </Typography>
+          {children}
+        </View>
+      </ScrollView>
+      <View style={[styles.actions, { paddingHorizontal, paddingBottom }]}>{actions}</View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.xs },
+  texts: { gap: spacing.sm },
+  actions: { gap: spacing.xxs, paddingTop: spacing.xs },
+});
