@@ -1,4 +1,63 @@
 import type { JapaneseTranslation } from '../../translationTypes';
 import type { map as english } from '../en/map';
 
-export const map: JapaneseTranslation<typeof english> = {};
+export const map: JapaneseTranslation<typeof english> = {
+  controls: {
+    layers: 'ハザードマップ',
+    ar: 'ARで見る',
+    recenter: '現在地に戻る',
+    centerOnCityHall: '市役所を表示',
+  },
+  sampleData: 'サンプルデータ',
+  highlightedArea: '対象地域：{{areaName}}',
+  hideHighlightedArea: '対象地域の表示を消す',
+  markers: {
+    position: '現在地',
+    stalePosition: '最後に確認できた位置',
+    markedPoint: '選んだ地点',
+    cluster: '{{facilityCount}}件の施設',
+    site: '{{name}} ほか{{otherCount}}件',
+  },
+  unavailable: 'この端末では地図を表示できません。施設の一覧とコンパスは使えます。',
+  sheet: { expand: '一覧を広げる', collapse: '地図を広げる' },
+  nearby: {
+    title: '近くの施設',
+    backToNearby: '近くの施設に戻る',
+    noneWithinRadius: '5 km 以内に施設はありません',
+    nearestBeyondRadius: 'いちばん近い施設を表示しています。',
+    noMatchTitle: '条件に合う施設がありません',
+    noMatchMessage: '選んだ種類と災害にあてはまる施設は、登録されていません。',
+    noTypeMessage: '施設の種類を1つ以上選んでください。',
+    resetFilter: 'すべての施設を表示',
+  },
+  origin: {
+    cityHall: '市役所からの距離です。',
+    markedPoint: '選んだ地点からの距離です。',
+    denied: '位置情報が許可されていないため、市役所からの距離です。',
+    unavailable: '現在地を確認できないため、市役所からの距離です。',
+    searching: '現在地を確認中です。いまは市役所からの距離です。',
+    stale: '{{time}} に確認できた位置からの距離です。',
+    clear: '解除',
+    clearMarkedPoint: '選んだ地点を解除',
+    allow: '許可する',
+    allowLocation: '位置情報を許可する',
+    settings: '設定',
+  },
+  favourites: {
+    title: 'お気に入り',
+    emptyTitle: 'お気に入りはまだありません',
+    emptyMessage: '施設の画面で星のボタンを押すと、ここに表示されます。',
+  },
+  site: { title: 'この場所の施設' },
+  search: {
+    title: '施設を検索',
+    fieldLabel: '名称・よみがな・住所',
+    results: '検索結果',
+    promptTitle: '避難先やAEDを探す',
+    promptMessage: '名称や住所の一部を入力してください。通信がなくても検索できます。',
+    noResultsTitle: '施設が見つかりません',
+    noResultsMessage: '名称の一部や、町名でお試しください。',
+    resultCount_other: '{{count}}件',
+    resultLimit: '{{limit}}件まで表示しています。言葉を足すと絞り込めます。',
+  },
+};

@@ -1,0 +1,56 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HazardSummaryRow } from '@/components/hazards/HazardSummaryRow';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatInteger } from '@/i18n/numberFormat';
+import type { Facility } from '@/types/api';
+
+import { PublishedTextRow } from './PublishedTextRow';
+
+interface FacilityFactsCardProps {
+  facility: Facility;
+}
+
+export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { lat, lon, name, type, address, capacity, aedHours, notes } = facility;
+  const point = useMemo(() => ({ lat, lon }), [lat, lon]);
+  const capacityText =
+    capacity === null
+      ? t('facility.detail.notStated')
+      : t('facility.detail.capacityValue', {
+          count: capacity,
+          formattedCount: formatInteger(capacity, language),
+        });
+
+  return (
+    <ListCard>
+      <PublishedTextRow
+        icon="location-outline"
+        label={t('facility.detail.address')}
+        text={address}
+      />
+      {type === 'aed' ? (
+        <PublishedTextRow
+          icon="time-outline"
+          label={t('facility.detail.aedHours')}
+          text={aedHours}
+        />
+      ) : (
+        <ListRow icon="people-outline" label={t('facility.detail.capacity')} value={capacityText} />
+      )}
+      <HazardSummaryRow point={point} pointLabel={name} />
+      {notes !== '' && (
+        <PublishedTextRow
+          icon="document-text-outline"
+          label={t('facility.detail.notes')}
+          text={notes}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Pill } from '@/components/ui/Pill';
+import { Typography } from '@/components/ui/Typography';
+import { measureFacility } from '@/domain/facilities/facilityIndex';
+import { getCompassPoint } from '@/domain/geo/angles';
+import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
+import { formatDistance } from '@/i18n/numberFormat';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectNearbyOrigin } from '@/redux/selectors/mapSelectors';
+import { facilityColors, spacing } from '@/theme';
+import type { Coordinate, Facility } from '@/types/api';
+
+import { OpenStatusPill } from './OpenStatusPill';
+
+/** A longer name would take more than two lines at the title size. */
+const MAX_TITLE_LENGTH = 20;
+
+interface FacilityHeadingProps {
+  facility: Facility;
+  cityHall: Coordinate;
+}
+
+export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const romanizedName = useRomanizedName(facility);
+  const origin = useStoreSelector((state) => selectNearbyOrigin(state, cityHall));
+  const { distanceM, bearingDeg } = measureFacility(origin.point, facility);
+  const reading = romanizedName || facility.nameKana;
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.pills}>
+        <Pill
+          label={t(`facility.types.${facility.type}`)}
+          fixedColors={{
+            foreground: facilityColors.symbol,
+            background: facilityColors[facility.type],
+          }}
+        />
+        <OpenStatusPill facility={facility} hasTime />
+      </View>
+      <Typography
+        role="heading"
+        variant={facility.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        language="ja">
+        {facility.name}
+      </Typography>
+      <View style={styles.facts}>
+        {reading !== '' && (
+          <Typography variant="caption" color="textSecondary">
+            {reading}
+          </Typography>
+        )}
+        <Typography color="primary" isBold>
+          {t(`facility.detail.distanceFrom.${origin.kind}`, {
+            distance: formatDistance(distanceM),
+            direction: t(`common.compassPoints.${getCompassPoint(bearingDeg)}`).toLowerCase(),
+          })}
+        </Typography>
+      </View>
+      <Typography variant="caption" color="textSecondary">
+        {t(`facility.typeExplanations.${facility.type}`)}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2 },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+    marginBottom: 2,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,110 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Pill } from '@/components/ui/Pill';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import type { MeasuredFacility } from '@/domain/facilities/facilityIndex';
+import { getCompassPoint } from '@/domain/geo/angles';
+import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
+import { useOpenStatusLabels } from '@/hooks/facilityStatuses/useOpenStatusLabels';
+import { formatSuitedHazards } from '@/i18n/facilityFormat';
+import { formatDistance } from '@/i18n/numberFormat';
+import { spacing } from '@/theme';
+import type { Facility } from '@/types/api';
+
+import { FacilityDistance } from './FacilityDistance';
+import { FacilityTypeIcon } from './FacilityTypeIcon';
+import { OpenStatusPill } from './OpenStatusPill';
+
+/** From this scale, a distance column would leave the name only a few characters a line. */
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
+
+interface FacilityRowProps extends MeasuredFacility {
+  onPress: (facility: Facility) => void;
+}
+
+export const FacilityRow = memo(function FacilityRow({
+  facility,
+  distanceM,
+  bearingDeg,
+  onPress,
+}: FacilityRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isSingleColumn = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const romanizedName = useRomanizedName(facility);
+  const statusLabels = useOpenStatusLabels(facility);
+  const suitedHazards = formatSuitedHazards(facility, t);
+  const distance = (
+    <FacilityDistance distanceM={distanceM} bearingDeg={bearingDeg} isInline={isSingleColumn} />
+  );
+  const spokenFacts = [
+    facility.name,
+    romanizedName,
+    t(`facility.types.${facility.type}`),
+    formatDistance(distanceM),
+    t(`common.compassPoints.${getCompassPoint(bearingDeg)}`),
+    statusLabels?.statusLabel,
+    statusLabels?.timeLabel,
+    facility.isRestricted && t('facility.restricted'),
+    suitedHazards,
+    facility.aedHours,
+  ];
+
+  return (
+    <Touchable
+      accessibilityLabel={spokenFacts.filter(Boolean).join(', ')}
+      onPress={() => onPress(facility)}
+      style={styles.row}>
+      <View style={styles.icon}>
+        <FacilityTypeIcon type={facility.type} />
+      </View>
+      <View style={styles.texts}>
+        <Typography variant="subheading" language="ja">
+          {facility.name}
+        </Typography>
+        {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
+        {isSingleColumn && distance}
+        <View style={styles.facts}>
+          <Typography variant="caption" color="textSecondary">
+            {t(`facility.shortTypes.${facility.type}`)}
+          </Typography>
+          {facility.aedHours ? (
+            <Typography variant="caption" color="textSecondary" language="ja" numberOfLines={2}>
+              {facility.aedHours}
+            </Typography>
+          ) : null}
+          <OpenStatusPill facility={facility} hasTime />
+          {facility.isRestricted && (
+            <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
+          )}
+        </View>
+        {suitedHazards !== null && (
+          <Typography variant="caption" color="textSecondary">
+            {suitedHazards}
+          </Typography>
+        )}
+      </View>
+      {!isSingleColumn && distance}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  icon: { paddingVertical: spacing.xxs },
+  texts: { flex: 1, gap: 2, paddingVertical: 2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: 2,
+  },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useFavouriteActions } from '@/hooks/facilities/useFavouriteActions';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectIsFavourite } from '@/redux/slices/favouritesSlice';
+import type { Facility } from '@/types/api';
+
+interface FavouriteButtonProps {
+  facility: Facility;
+}
+
+export function FavouriteButton({ facility }: FavouriteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { saveFavourite, deleteFavourite } = useFavouriteActions();
+  const isFavourite = useStoreSelector((state) => selectIsFavourite(state, facility.id));
+  return (
+    <IconButton
+      isFloating
+      icon={isFavourite ? 'star' : 'star-outline'}
+      isChecked={isFavourite}
+      accessibilityLabel={t('facility.favourite.save')}
+      onPress={() => (isFavourite ? deleteFavourite(facility.id) : saveFavourite(facility))}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Typography } from '@/components/ui/Typography';
+import { useTheme } from '@/hooks/useTheme';
+import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
+import { clearHighlightedArea, selectHighlightedArea } from '@/redux/slices/mapSlice';
+import { spacing } from '@/theme';
+
+export function HighlightedAreaRow(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const area = useStoreSelector(selectHighlightedArea);
+  if (area === null) return null;
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.primaryTint }]}>
+      <Icon name="scan-outline" size={22} />
+      <Typography color="primary" isBold style={styles.label}>
+        {t('map.highlightedArea', { areaName: area.name })}
+      </Typography>
+      <IconButton
+        icon="close"
+        color="primary"
+        accessibilityLabel={t('map.hideHighlightedArea')}
+        onPress={() => dispatch(clearHighlightedArea())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
+  label: { flex: 1, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { HazardBanner } from '@/components/hazards/HazardBanner';
+import { useDataPack } from '@/hooks/dataPack/useDataPack';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectPositionFix } from '@/redux/slices/locationSlice';
+import { selectMarkedPoint } from '@/redux/slices/mapSlice';
+
+/** It reads the exact fix, because a step of 50 m can cross the edge of a zone. */
+export function OriginHazardBanner(): ReactElement | null {
+  const pack = useDataPack();
+  const markedPoint = useStoreSelector(selectMarkedPoint);
+  const fix = useStoreSelector(selectPositionFix);
+
+  if (markedPoint) return <HazardBanner point={markedPoint} source="markedPoint" />;
+  if (fix) return <HazardBanner point={fix} source="currentPosition" />;
+  return pack && <HazardBanner point={pack.manifest.cityHall} source="cityHall" />;
+}

@@ -1,0 +1,74 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PinnedEvacuationAdvice } from '@/components/alerts/PinnedEvacuationAdvice';
+import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
+import { FacilityList } from '@/components/facility/FacilityList';
+import { Callout } from '@/components/ui/Callout';
+import { WeatherStrip } from '@/components/weather/WeatherStrip';
+import { useSheetItems } from '@/hooks/facilities/useSheetItems';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectSheetView } from '@/redux/slices/mapSlice';
+import { spacing } from '@/theme';
+import type { DataPack } from '@/types/dataPack';
+
+import { EmptyListMessage } from './EmptyListMessage';
+import { FilterChips } from './FilterChips';
+import { NearbyTitle } from './NearbyTitle';
+import { OriginNote } from './OriginNote';
+
+interface NearbyListProps extends Pick<
+  ComponentProps<typeof FacilityList>,
+  'renderScrollComponent'
+> {
+  pack: DataPack;
+  /** Scrolls with the list, above its header. */
+  children?: ReactNode;
+}
+
+/** The header scrolls with the rows, so that large text never leaves them without room. */
+export function NearbyList({
+  pack,
+  renderScrollComponent,
+  children,
+}: NearbyListProps): ReactElement {
+  const { t } = useTranslation();
+  const tabBarHeight = useBottomTabBarHeight();
+  const view = useStoreSelector(selectSheetView);
+  const { items, isBeyondRadius } = useSheetItems(pack);
+
+  return (
+    <FacilityList
+      items={items}
+      bottomInset={tabBarHeight}
+      renderScrollComponent={renderScrollComponent}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          <PinnedEvacuationAdvice />
+          <StorageFaultCallout />
+          <View>
+            <NearbyTitle />
+            {view.kind === 'nearby' && <FilterChips facilities={pack.facilityIndex.facilities} />}
+          </View>
+          <OriginNote />
+          {isBeyondRadius && (
+            <Callout
+              tone="caution"
+              title={t('map.nearby.noneWithinRadius')}
+              message={t('map.nearby.nearestBeyondRadius')}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={EmptyListMessage}
+      ListFooterComponent={view.kind === 'nearby' ? WeatherStrip : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xxs },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useLanguage } from '@/hooks/useLanguage';
+import { usePositionStatus } from '@/hooks/usePositionStatus';
+import { useServices } from '@/hooks/useServices';
+import { formatRecentTime } from '@/i18n/dateFormat';
+import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
+import { recenterMap, selectMarkedPoint } from '@/redux/slices/mapSlice';
+import { enablePermission } from '@/redux/thunks/deviceThunks';
+import type { Tone } from '@/theme';
+
+interface OriginNoteContent {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  action?: { label: string; accessibilityLabel: string; onPress: () => void };
+}
+
+/** Says where distances are measured from. Null when that is the user's current position. */
+export function useOriginNote(): OriginNoteContent | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { permissions } = useServices();
+  const dispatch = useStoreDispatch();
+  const nowMs = useCurrentTime();
+  const markedPoint = useStoreSelector(selectMarkedPoint);
+  const status = usePositionStatus();
+  const staleFixTimeMs = useStoreSelector(({ location }) =>
+    status === 'stale' ? location.fix?.timestampMs : undefined,
+  );
+
+  if (markedPoint) {
+    return {
+      tone: 'info',
+      icon: 'locate',
+      message: t('map.origin.markedPoint'),
+      action: {
+        label: t('map.origin.clear'),
+        accessibilityLabel: t('map.origin.clearMarkedPoint'),
+        onPress: () => dispatch(recenterMap()),
+      },
+    };
+  }
+  switch (status) {
+    case 'current':
+      return null;
+    case 'searching':
+      return { tone: 'info', icon: 'navigate-circle-outline', message: t('map.origin.searching') };
+    case 'stale': {
+      const time = formatRecentTime(staleFixTimeMs ?? nowMs, language, nowMs);
+      return { tone: 'caution', icon: 'time-outline', message: t('map.origin.stale', { time }) };
+    }
+    case 'denied':
+      return {
+        tone: 'caution',
+        icon: 'business-outline',
+        message: t('map.origin.denied'),
+        action: {
+          label: t('map.origin.allow'),
+          accessibilityLabel: t('map.origin.allowLocation'),
+          onPress: () => void dispatch(enablePermission('location')),
+        },
+      };
+    case 'unavailable':
+      return {
+        tone: 'caution',
+        icon: 'business-outline',
+        message: t('map.origin.unavailable'),
+        action: {
+          label: t('map.origin.settings'),
+          accessibilityLabel: t('common.openSettings'),
+          onPress: () => void permissions.openSystemSettings(),
+        },
+      };
+  }
+}

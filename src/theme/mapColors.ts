@@ -1,0 +1,21 @@
+/** What is drawn over the tiles, which stay light in the dark theme. */
+export const mapColors = {
+  position: '#1F6FEB',
+  accuracyFill: 'rgba(31, 111, 235, 0.14)',
+  accuracyStroke: 'rgba(31, 111, 235, 0.35)',
+  stalePosition: '#64748B',
+  staleAccuracyFill: 'rgba(100, 116, 139, 0.14)',
+  staleAccuracyStroke: 'rgba(100, 116, 139, 0.35)',
+  selection: '#174A84',
+  selectionFill: 'rgba(23, 74, 132, 0.16)',
+  markerOutline: '#FFFFFF',
+  markerShadow: '#0B1726',
+  closedPin: '#64748B',
+  openBadge: '#0B7A4B',
+  closedBadge: '#16283B',
+  fullBadge: '#A34E00',
+  offlineBadge: { foreground: '#FFFFFF', background: '#16283B', border: '#FFFFFF' },
+  labelText: '#3D5066',
+  labelBackground: 'rgba(255, 255, 255, 0.82)',
+  statusBarScrim: ['rgba(255, 255, 255, 0.92)', 'rgba(255, 255, 255, 0)'],
+} as const;
