@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { Readable } from 'node:stream';
+import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 
 import type { Context } from 'hono';
 import parseRange from 'range-parser';
@@ -33,6 +33,11 @@ function selectRange(
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
+/** Opens the file at the first read, so a body that is never read (HEAD) holds no descriptor. */
+async function* readFileRange(file: string, range: parseRange.Range): AsyncGenerator<Buffer> {
+  yield* createReadStream(file, range);
+}
+
 /** Streams the pack's zip. Hono's `serveStatic` supports neither ETag nor If-Range. */
 export function sendPack(c: Context, { directory, sizeBytes, sha256 }: StoredPack): Response {
   const entityTag = `"${sha256}"`;
@@ -50,10 +55,7 @@ export function sendPack(c: Context, { directory, sizeBytes, sha256 }: StoredPac
   headers.set('Content-Length', String(end - start + 1));
   if (range) headers.set('Content-Range', `bytes ${start}-${end}/${sizeBytes}`);
 
-  // Hono drops the body of a HEAD response without closing it, which would leak the open file.
-  const body =
-    c.req.method === 'HEAD'
-      ? null
-      : Readable.toWeb(createReadStream(path.join(directory, ARCHIVE_FILE_NAME), { start, end }));
+  const chunks = readFileRange(path.join(directory, ARCHIVE_FILE_NAME), { start, end });
+  const body = NodeReadableStream.from(chunks) as ReadableStream;
   return new Response(body, { status: range ? 206 : 200, headers });
 }

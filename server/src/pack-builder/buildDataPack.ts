@@ -34,6 +34,9 @@ async function buildMapEntries(
 ): Promise<PackEntry[]> {
   const { boundary, baseMap, hazardLayers } = city;
 
+  reportProgress('Slicing the hazard layers into vector tiles');
+  const vectorTiles = createVectorTiles(hazardLayers);
+
   reportProgress('Building the walking graph');
   const ways = selectHighways(baseMap.osmFeatures);
   await buildWalkingGraph({ ways, hazardLayers, outputDirectory: build.stagingDirectory });
@@ -48,11 +51,10 @@ async function buildMapEntries(
     rasterTileLists.push(await renderHazardTiles(layer));
   }
 
-  reportProgress('Slicing the hazard layers into vector tiles');
   return [
     createJsonEntry('manifest.json', createManifest(city, build, baseTiles)),
     createJsonEntry('faults.json', listFaults(hazardLayers)),
-    ...createVectorTiles(hazardLayers),
+    ...vectorTiles,
     ...(await readBaseTiles(build.stagingDirectory, baseTiles)),
     ...rasterTileLists.flat(),
   ];

@@ -61,15 +61,9 @@ const LABEL_STYLES: [LabelClass, LabelStyle][] = [
   ['street', { minZoom: 16, size: 10 }],
 ];
 
-const STATION_MARKER = formatElement('MarkersSymbolizer', {
-  width: 7,
-  height: 7,
-  fill: COLOURS.road,
-  stroke: COLOURS.label,
-  'stroke-width': 2,
-  'allow-overlap': true,
-  'ignore-placement': true,
-});
+const STATION_MARKER =
+  formatElement('DotSymbolizer', { width: 9, height: 9, fill: COLOURS.label }) +
+  formatElement('DotSymbolizer', { width: 5, height: 5, fill: COLOURS.road });
 
 const LINE_PLACEMENT = {
   placement: 'line',

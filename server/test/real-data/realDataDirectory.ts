@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+function readRealDataDirectory() {
+  const directory = process.env.REAL_DATA_DIRECTORY ?? '';
+  if (!path.isAbsolute(directory)) {
+    throw new Error(`REAL_DATA_DIRECTORY must be an absolute path; received "${directory}"`);
+  }
+  return directory;
+}
+
+export const REAL_DATA_DIRECTORY = readRealDataDirectory();
