@@ -51,7 +51,7 @@ export function formatLevelLabel(notice: PublishedNotice, language: Language): s
 export function formatLevelAction(notice: PublishedNotice, language: Language): string | null {
   const alertLevel = ALERT_LEVELS.find((level) => level === notice.alertLevel);
   if (alertLevel === undefined || notice.isCancellation) return null;
-  return getTranslator(language)(`notices.levelActions.${alertLevel}`);
+  return getTranslator(language)(`notices.levelActions.level${alertLevel}`);
 }
 
 /** For use inside a sentence: the English name of the current position is in lower case. */

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { findMeshCode } from '@/domain/geo/mesh';
 import type { UserPlace } from '@/types/notices';
 
 import type { RootState } from '../rootReducer';
@@ -27,4 +28,18 @@ export function selectIsWatchingInBackground({ device, watchAreas }: RootState):
     location === 'granted' &&
     backgroundLocation === 'granted'
   );
+}
+
+/** Why there is no current mesh although the user has allowed and chosen to watch it. */
+export function selectMissingCurrentMeshReason({
+  device,
+  location,
+  watchAreas,
+}: RootState): 'searching' | 'unavailable' | 'outsideJapan' | null {
+  const isExpected =
+    watchAreas.isCurrentPositionWatched && device.permissions.location === 'granted';
+  if (!isExpected || watchAreas.currentArea !== null) return null;
+  if (location.coarsePosition === null)
+    return location.hasPositioningError ? 'unavailable' : 'searching';
+  return findMeshCode(location.coarsePosition) === null ? 'outsideJapan' : null;
 }

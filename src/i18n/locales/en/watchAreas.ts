@@ -5,10 +5,12 @@ export const watchAreas = {
   currentPosition: 'Where I am',
   addPlace: 'Add a place',
   placeCount: '{{placeCount}} of {{maxCount}}',
+  allPlacesSaved: '{{placeCount}} of {{maxCount}} places saved',
   limitReached: 'To add another place, delete one first.',
   nothingWatched: 'No area is being watched, so you will not get local alerts such as landslides.',
   currentPositionStatus: {
     searching: 'Waiting for your position',
+    unavailable: 'Turn on your phone’s location services',
     outsideJapan: 'You are outside Japan, so only saved places are watched',
   },
   location: {

@@ -8,10 +8,12 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   currentPosition: '現在地',
   addPlace: '場所を追加',
   placeCount: '{{placeCount}} / {{maxCount}}か所',
+  allPlacesSaved: '{{maxCount}}か所すべて登録済みです',
   limitReached: '追加するには、登録済みの場所を削除してください。',
   nothingWatched: '対象の場所がないため、土砂災害など地域ごとの情報が届きません。',
   currentPositionStatus: {
     searching: '現在地を確認しています',
+    unavailable: '端末の位置情報サービスをオンにしてください',
     outsideJapan: '日本国外では、登録した場所の情報だけが届きます',
   },
   location: {
