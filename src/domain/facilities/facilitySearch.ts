@@ -1,26 +1,26 @@
 import type { Coordinate, Facility } from '@/types/api';
 
 import { type FacilityIndex, findNearestFacilities, type MeasuredFacility } from './facilityIndex';
+import { convertHiraganaToRomaji } from './romanization';
 import {
-  convertRomajiToHiragana,
-  createPhoneticKey,
+  createRomajiKey,
+  enlargeSmallKana,
   normalizeBlockNumbers,
   normalizeSearchText,
 } from './searchText';
 
 export const SEARCH_RESULT_LIMIT = 50;
 
-const ROMAJI_PATTERN = /^[a-zāīūēōâîûêô'’-]+$/;
-
 interface SearchFields {
   name: string;
-  phoneticKey: string;
+  romajiKey: string;
   address: string;
 }
 
 interface SearchTerm {
   text: string;
-  phoneticKey: string;
+  nameText: string;
+  romajiKey: string;
   addressText: string;
 }
 
@@ -36,8 +36,8 @@ function getSearchFields(facility: Facility): SearchFields {
   const address = normalizeSearchText(facility.address);
   // A term contains no space, so it cannot match across two joined parts.
   const fields = {
-    name: `${name} ${reading} ${facility.type === 'aed' ? 'aed' : ''}`,
-    phoneticKey: createPhoneticKey(`${name} ${reading}`),
+    name: enlargeSmallKana(`${name} ${reading} ${facility.type === 'aed' ? 'aed' : ''}`),
+    romajiKey: createRomajiKey(convertHiraganaToRomaji(`${name} ${reading}`)),
     address: `${address} ${normalizeBlockNumbers(address)}`,
   };
   searchFieldCache.set(facility, fields);
@@ -51,17 +51,16 @@ function parseSearchTerms(query: string): SearchTerm[] {
     .filter((text) => text !== '')
     .map((text) => ({
       text,
-      phoneticKey: createPhoneticKey(
-        ROMAJI_PATTERN.test(text) ? convertRomajiToHiragana(text) : text,
-      ),
+      nameText: enlargeSmallKana(text),
+      romajiKey: createRomajiKey(text),
       addressText: normalizeBlockNumbers(text),
     }));
 }
 
 function matchesName(facility: Facility, term: SearchTerm): boolean {
-  const { name, phoneticKey } = getSearchFields(facility);
+  const { name, romajiKey } = getSearchFields(facility);
   return (
-    name.includes(term.text) || (term.phoneticKey !== '' && phoneticKey.includes(term.phoneticKey))
+    name.includes(term.nameText) || (term.romajiKey !== '' && romajiKey.includes(term.romajiKey))
   );
 }
 

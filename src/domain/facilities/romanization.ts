@@ -29,7 +29,7 @@ const COMMON_NOUNS = [
   'ひなん',
   'たわー',
 ];
-const COMMON_NOUN_PATTERN = new RegExp(`(${COMMON_NOUNS.join('|')})`);
+const WORD_PATTERN = new RegExp(`(${COMMON_NOUNS.join('|')}|[a-z]+|[0-9]+)`);
 
 /** Syllables of loanwords, which wanakana would spell kana by kana. */
 const ROMAJI_OPTIONS = {
@@ -46,10 +46,25 @@ const ROMAJI_OPTIONS = {
   },
 };
 
-function romanizeWord(hiragana: string): string {
-  const romaji = toRomaji(hiragana.replace(/ー/g, ''), ROMAJI_OPTIONS)
-    .replace(/o[ou]/g, 'o')
-    .replace(/uu/g, 'u');
+const SYLLABLE_PATTERN = /っ?[ぁ-ゔ][ぁぃぅぇぉゃゅょ]?/g;
+
+/** wanakana is too slow to run on every name in a search, and syllables are few. */
+const syllableCache = new Map<string, string>();
+
+function romanizeSyllable(syllable: string): string {
+  const romaji = syllableCache.get(syllable) ?? toRomaji(syllable, ROMAJI_OPTIONS);
+  syllableCache.set(syllable, romaji);
+  return romaji;
+}
+
+/** Replaces the hiragana in `text` with lower-case Hepburn. */
+export function convertHiraganaToRomaji(text: string): string {
+  return text.replace(/ー/g, '').replace(SYLLABLE_PATTERN, romanizeSyllable);
+}
+
+function romanizeWord(word: string): string {
+  if (/^[a-z]+$/.test(word)) return word.toUpperCase();
+  const romaji = convertHiraganaToRomaji(word).replace(/o[ou]/g, 'o').replace(/uu/g, 'u');
   return romaji.charAt(0).toUpperCase() + romaji.slice(1);
 }
 
@@ -57,7 +72,7 @@ function romanizeWord(hiragana: string): string {
 export function romanizeReading(nameKana: string): string {
   return nameKana
     .split(/[\s・]/)
-    .flatMap((phrase) => normalizeSearchText(phrase).split(COMMON_NOUN_PATTERN))
+    .flatMap((phrase) => normalizeSearchText(phrase).split(WORD_PATTERN))
     .filter((word) => word !== '')
     .map(romanizeWord)
     .join(' ');

@@ -1,9 +1,10 @@
 import Supercluster from 'supercluster';
 
-import { WORLD_SIZE_AT_ZOOM_0 } from '@/constants/mapZoom';
 import { compareFacilityTypes } from '@/domain/facilities/facilityFilter';
 import { computeDistanceM } from '@/domain/geo/geodesy';
 import type { Coordinate, Facility } from '@/types/api';
+
+import { WORLD_SIZE } from './projection';
 
 /** Pins closer than this, in points, would cover one another. */
 const CLUSTER_RADIUS = 40;
@@ -38,7 +39,7 @@ export function clusterFacilities(facilities: Facility[], zoom: number): Facilit
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS,
-    extent: WORLD_SIZE_AT_ZOOM_0,
+    extent: WORLD_SIZE,
   }).load(
     facilities.map((facility) => ({
       type: 'Feature',
