@@ -7,7 +7,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { getBounds } from '../src/datapack/bounds.js';
-import type { DataPackManifest } from '../src/datapack/manifest.schemas.js';
+import type { Manifest } from '../src/datapack/manifest.schemas.js';
 import { ARCHIVE_FILE_NAME, readCurrentPack } from '../src/datapack/packStore.js';
 import type { Facility } from '../src/facilities/facilities.schemas.js';
 import type { Coordinate } from '../src/geo/geo.schemas.js';
@@ -40,7 +40,7 @@ const pack = await readCurrentPack(process.argv[2] ?? '');
 if (!pack) throw new Error('Usage: measureAvoidance.ts <data directory with a built pack>');
 
 const entries = unzipSync(await readFile(path.join(pack.directory, ARCHIVE_FILE_NAME)));
-const { boundary } = JSON.parse(strFromU8(entries['manifest.json']!)) as DataPackManifest;
+const { boundary } = JSON.parse(strFromU8(entries['manifest.json']!)) as Manifest;
 const facilities = JSON.parse(strFromU8(entries['facilities.json']!)) as Facility[];
 const graph = await readWalkingGraph(pack.directory);
 const router = createWalkingRouter(graph);
