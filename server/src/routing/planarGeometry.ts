@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 
 import type { Coordinate } from '../geo/geo.schemas.js';
 
-const METERS_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
+export const METERS_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
 /** Metres east (`x`) and north (`y`) of a projection's origin. */
 export interface Point {
