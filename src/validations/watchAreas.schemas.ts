@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import { findMeshCode } from '@/domain/geo/mesh';
@@ -20,7 +21,9 @@ export const storedWatchAreasSchema = z.object({
   places: createRecordListSchema(watchAreaSchema),
 });
 
-/** Each message is a translation key. */
+export type WatchPlaceErrorKey = Extract<ParseKeys, `watchAreas.form.errors.${string}`>;
+
+/** Each message is a `WatchPlaceErrorKey`. */
 export const watchPlaceFormSchema = z.object({
   label: z
     .string()

@@ -1,0 +1,48 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CityMap } from '@/components/map/CityMap';
+import { Typography } from '@/components/ui/Typography';
+import { useTheme } from '@/hooks/useTheme';
+import { radius, spacing } from '@/theme';
+import type { Coordinate } from '@/types/api';
+
+/** Shows about one mesh across a phone. */
+const DISTRICT_ZOOM = 15;
+/** The map takes every drag, so it leaves room around it for scrolling the form. */
+const WINDOW_HEIGHT_RATIO = 0.33;
+
+interface PlaceMapProps {
+  /** The map moves when this object changes. */
+  center: Coordinate;
+  point: Coordinate | null;
+  onPress: (point: Coordinate) => void;
+}
+
+export function PlaceMap({ center, point, onPress }: PlaceMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const camera = useMemo(() => ({ center, zoom: DISTRICT_ZOOM }), [center]);
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        { backgroundColor: colors.surface, borderColor: colors.controlBorder },
+      ]}>
+      <Typography variant="caption" color="textSecondary" style={styles.hint}>
+        {t('watchAreas.form.mapHint')}
+      </Typography>
+      <View style={{ height }}>
+        <CityMap camera={camera} hasHazardLayers markedPoint={point} onPress={onPress} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
+  hint: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,151 @@
+import { createTestStore, startProcess, type TestProcess } from '../../../test/createTestStore';
+import { createEvacuationOrder, createNotice, createPoint } from '../../../test/factories';
+import {
+  getListedIds,
+  getNotifiedIds,
+  listStorageKeys,
+} from '../../../test/support/noticeDelivery';
+import { markNoticesRead } from '../slices/noticesSlice';
+import { fetchNotices } from './noticeFeedThunks';
+import { loadStoredNotices } from './noticeStorageThunks';
+import { receiveNotices } from './receiveNotices';
+
+const MS_PER_DAY = 86_400_000;
+const order = createEvacuationOrder();
+
+async function restartProcess(app: TestProcess) {
+  await app.store.persistence.flushWrites();
+  const restartedApp = startProcess(app);
+  await restartedApp.store.dispatch(loadStoredNotices());
+  return restartedApp;
+}
+
+async function createFetchedStore(notices = [createNotice(), order]) {
+  const app = await createTestStore({ backend: { notices } });
+  await app.store.dispatch(fetchNotices());
+  return app;
+}
+
+describe('stored notices', () => {
+  it('survive a restart: 1,000 notices with 500-vertex polygons', async () => {
+    const app = await createTestStore();
+    const vertices = Array.from({ length: 500 }, (_, index) => createPoint(800, index * 0.72));
+    const ring = [...vertices, vertices[0]].map(({ lat, lon }) => [lon, lat]);
+    const areaGeo = { type: 'Polygon' as const, coordinates: [ring] };
+    const notices = Array.from({ length: 1000 }, (_, index) =>
+      createNotice({ id: `notice-${index}`, areaGeo }),
+    );
+    await app.store.dispatch(receiveNotices(notices));
+
+    const { items } = (await restartProcess(app)).store.getState().notices;
+
+    expect(items).toHaveLength(1000);
+    expect(items.at(-1)).toEqual(notices.at(-1));
+  });
+
+  it('are not rewritten when one is opened and the feed is refreshed', async () => {
+    const { store, fakes } = await createFetchedStore();
+    await store.persistence.flushWrites();
+    const setItem = jest.spyOn(fakes.storage, 'setItem');
+
+    store.dispatch(markNoticesRead(['order-1']));
+    await store.dispatch(fetchNotices());
+
+    const writtenKeys = new Set(setItem.mock.calls.map(([key]) => key));
+    expect([...writtenKeys]).toEqual(['slice:notices:backup', 'slice:notices']);
+  });
+
+  it('lose their rows after 90 days, except for an active order', async () => {
+    const app = await createFetchedStore();
+    jest.setSystemTime(Date.now() + 91 * MS_PER_DAY);
+
+    await restartProcess(app);
+
+    expect(await listStorageKeys(app, 'notice:')).toEqual(['notice:order-1']);
+  });
+
+  it('do not notify again when both copies of their slice are unreadable', async () => {
+    const app = await createFetchedStore();
+    app.fakes.storage.failReads(/^slice:notices/);
+
+    await (await restartProcess(app)).store.dispatch(fetchNotices());
+
+    expect(getNotifiedIds(app)).toEqual(['order-1']);
+  });
+});
+
+describe.each([
+  ['truncated JSON', '{"id":"order-1"'],
+  [
+    'an invalid polygon',
+    JSON.stringify({ ...order, areaGeo: { type: 'Polygon', coordinates: [[]] } }),
+  ],
+  ['more bytes than Android can read', 'x'.repeat(3_000_000)],
+])('a row with %s', (_description, row) => {
+  async function restartWithBadRow() {
+    const app = await createFetchedStore();
+    await app.fakes.storage.setItem('notice:order-1', row);
+    return restartProcess(app);
+  }
+
+  it('loses no other notice', async () => {
+    expect(getListedIds(await restartWithBadRow())).toEqual(['notice-1']);
+  });
+
+  it('is fetched and written again', async () => {
+    const app = await restartWithBadRow();
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(getListedIds(await restartProcess(app))).toEqual(['notice-1', 'order-1']);
+  });
+
+  it('does not notify again', async () => {
+    const app = await restartWithBadRow();
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(getNotifiedIds(app)).toEqual(['order-1']);
+  });
+
+  it('is removed when the server no longer sends its notice', async () => {
+    const app = await restartWithBadRow();
+    app.backend.content.notices = [createNotice()];
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(await listStorageKeys(app, 'notice:')).toEqual(['notice:notice-1']);
+  });
+});
+
+describe('a full disk', () => {
+  async function fetchOrderWithFullDisk() {
+    const app = await createFetchedStore([createNotice()]);
+    const freeDiskSpace = app.fakes.storage.failWrites();
+    app.backend.publishNotice(order);
+    await app.store.dispatch(fetchNotices());
+    await app.store.dispatch(fetchNotices());
+    return { app, freeDiskSpace };
+  }
+
+  it('neither suppresses nor repeats the notification', async () => {
+    const { app } = await fetchOrderWithFullDisk();
+
+    expect(getNotifiedIds(app)).toEqual(['order-1']);
+  });
+
+  it('keeps the cursor before the notice that has no row', async () => {
+    const { app } = await fetchOrderWithFullDisk();
+
+    expect(app.store.getState().notices.feedPosition?.cursor).toBe('1');
+  });
+
+  it('gets the missing row at the first fetch after space is freed', async () => {
+    const { app, freeDiskSpace } = await fetchOrderWithFullDisk();
+    freeDiskSpace();
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(getListedIds(await restartProcess(app))).toEqual(['notice-1', 'order-1']);
+  });
+});
