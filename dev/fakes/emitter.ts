@@ -1,0 +1,19 @@
+import type { Unsubscribe } from '@/types/device';
+
+export interface Emitter<Value> {
+  emit(value: Value): void;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  getListenerCount(): number;
+}
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    getListenerCount: () => listeners.size,
+  };
+}

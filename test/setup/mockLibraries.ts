@@ -1,0 +1,49 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Only the native module is replaced, so the real MapView, UrlTile and Marker render.
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => undefined,
+}));
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock('react-native-reanimated', () => {
+  const { useState } = jest.requireActual('react');
+  const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
+  const createSharedValue = reanimatedMock.useSharedValue;
+  return {
+    ...reanimatedMock,
+    useReducedMotion: () => false,
+    // The library's mock forgets the value on each render.
+    useSharedValue: (initialValue: unknown) => useState(() => createSharedValue(initialValue))[0],
+  };
+});
+
+// The real sheet never finishes its layout under fake timers.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
+}));
+
+// FlashList's own jestSetup is broken in 2.0.2. This viewport holds 40 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+// @react-navigation/stack reads the deprecated InteractionManager when it is imported.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key: string, message: string) =>
+      key === 'interaction-manager-deprecated' ? undefined : warnOnce(key, message),
+  };
+});
