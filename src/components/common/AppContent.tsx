@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { useServices } from '@/hooks/useServices';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -9,6 +10,7 @@ import { FONT_ASSETS } from '@/theme/fontAssets';
 import type { NavigationRef } from '@/types/navigation';
 
 import { AppSync } from './AppSync';
+import { CrashView } from './CrashView';
 import { LoadingIndicator } from './LoadingIndicator';
 import { ToastHost } from './ToastHost';
 
@@ -39,7 +41,10 @@ export function AppContent({ navigationRef }: AppContentProps): ReactElement {
       <StatusBar style="auto" />
       {isRehydrated && !isDeletingData && <AppSync />}
       {isReady && !isDeletingData ? (
-        <AppNavigator navigationRef={navigationRef} />
+        // The screens have their own boundary, so that alerts still arrive after one of them fails.
+        <ErrorBoundary FallbackComponent={CrashView}>
+          <AppNavigator navigationRef={navigationRef} />
+        </ErrorBoundary>
       ) : (
         <LoadingIndicator />
       )}
