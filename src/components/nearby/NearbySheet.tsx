@@ -7,6 +7,7 @@ import { useStoreSelector } from '@/redux/hooks';
 import { selectCameraRequestId, selectSheetView } from '@/redux/slices/mapSlice';
 import type { DataPack } from '@/types/dataPack';
 
+import { NearbyList } from './NearbyList';
 import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
 
