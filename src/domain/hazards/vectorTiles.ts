@@ -2,11 +2,11 @@ import { type VectorTileFeature, VectorTileLayer } from '@mapbox/vector-tile';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { PbfReader } from 'pbf';
 
-import { convertToRadians } from '@/domain/geo/angles';
+import { MAX_TILE_ZOOM } from '@/constants/mapZoom';
+import { projectCoordinate, WORLD_SIZE } from '@/domain/map/projection';
 import type { Coordinate, ManifestLayer } from '@/types/api';
 import type { HazardZone } from '@/types/hazards';
 
-const TILES_PER_AXIS = 2 ** 16;
 const LAYER_FIELD_NUMBER = 3;
 
 /** A zoom 16 tile, and a position in it as fractions of its width and height. */
@@ -17,9 +17,10 @@ export interface TilePosition {
   offsetY: number;
 }
 
-export function computeTilePosition({ lat, lon }: Coordinate): TilePosition {
-  const column = (lon / 360 + 0.5) * TILES_PER_AXIS;
-  const row = (0.5 - Math.asinh(Math.tan(convertToRadians(lat))) / (2 * Math.PI)) * TILES_PER_AXIS;
+export function computeTilePosition(point: Coordinate): TilePosition {
+  const worldPoint = projectCoordinate(point, MAX_TILE_ZOOM);
+  const column = worldPoint.x / WORLD_SIZE;
+  const row = worldPoint.y / WORLD_SIZE;
   return { x: Math.floor(column), y: Math.floor(row), offsetX: column % 1, offsetY: row % 1 };
 }
 

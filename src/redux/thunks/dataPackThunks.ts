@@ -91,10 +91,13 @@ export function syncDataPack(): AppThunk {
   };
 }
 
-/** The user's request to install a newer version, if any, over the current connection. */
+/** The user's version check. A download that was already offered may then use mobile data. */
 export function updateDataPackNow(): AppThunk {
   return async (dispatch, getState) => {
-    if (getState().device.connectionType === 'cellular') dispatch(allowCellularDownload());
+    const state = getState();
+    if (state.device.connectionType === 'cellular' && selectIsDownloadPending(state)) {
+      dispatch(allowCellularDownload());
+    }
     await dispatch(syncDataPack());
   };
 }
