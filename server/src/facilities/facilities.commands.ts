@@ -5,12 +5,11 @@ import { resolveUserPath } from '../commands/userFiles.js';
 import type { ServerContext } from '../context.js';
 import { listFacilityStatuses } from '../facility-status/facilityStatus.repository.js';
 import { formatHeaders } from '../tables/columns.js';
-import { TableError } from '../tables/tableError.js';
 import { listFacilities } from './facilities.repository.js';
 import { facilityTypeSchema, type FacilityType } from './facilities.schemas.js';
 import { formatImportReport } from './formatImportReport.js';
 import { mergeFacilityRows } from './mergeFacilityRows.js';
-import { readFacilityFile } from './readFacilityFile.js';
+import { assertHasUsableRow, readFacilityFile } from './readFacilityFile.js';
 
 interface ValidateOptions {
   type: FacilityType;
@@ -18,10 +17,8 @@ interface ValidateOptions {
 }
 
 async function validateFacilityFile(file: string, { type, json }: ValidateOptions): Promise<void> {
-  const { rows, rejectedRows, warnings, ignoredHeaders } = await readFacilityFile({
-    file: resolveUserPath(file),
-    type,
-  });
+  const facilityFile = await readFacilityFile({ file: resolveUserPath(file), type });
+  const { rows, rejectedRows, warnings, ignoredHeaders } = facilityFile;
   const report = {
     acceptedRowCount: rows.length,
     facilities: mergeFacilityRows(rows),
@@ -34,7 +31,7 @@ async function validateFacilityFile(file: string, { type, json }: ValidateOption
     console.log(formatImportReport(report));
     console.log(`Columns not read: ${formatHeaders(ignoredHeaders)}`);
   }
-  if (rows.length === 0) throw new TableError('the file has no usable row');
+  assertHasUsableRow(facilityFile);
 }
 
 async function printFacilities({ database }: ServerContext): Promise<void> {

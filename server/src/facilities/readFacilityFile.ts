@@ -1,5 +1,6 @@
 import { getDistanceM } from '../geo/distance.js';
 import { getCell, readTable, type TableRow } from '../tables/readTable.js';
+import { TableError } from '../tables/tableError.js';
 import {
   listIgnoredColumns,
   REQUIRED_FACILITY_COLUMNS,
@@ -67,4 +68,11 @@ export async function readFacilityFile(source: FacilitySource): Promise<Facility
     ],
     ignoredHeaders: listIgnoredColumns(columns).flatMap((index) => table.headers[index] || []),
   };
+}
+
+/** A list without one usable row is a failed export, and would remove all of its facilities. */
+export function assertHasUsableRow({ rows, rejectedRows: [rejectedRow] }: FacilityFile): void {
+  if (rows.length > 0) return;
+  const example = rejectedRow ? `; row ${rejectedRow.rowNumber}: ${rejectedRow.reason}` : '';
+  throw new TableError(`the file has no usable row${example}`);
 }

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { TableError } from '../tables/tableError.js';
 import type { FacilitySource } from './facilitySource.schemas.js';
 import { mergeFacilityRows, type ImportedFacility } from './mergeFacilityRows.js';
-import { readFacilityFile, type FacilityFile } from './readFacilityFile.js';
+import { assertHasUsableRow, readFacilityFile, type FacilityFile } from './readFacilityFile.js';
 import type { RejectedRow } from './readFacilityRow.js';
 
 export interface FacilityImport {
@@ -14,17 +14,14 @@ export interface FacilityImport {
   warnings: string[];
 }
 
-/** A list without one usable row is a failed export, and would remove all of its facilities. */
 async function readUsableFile(source: FacilitySource): Promise<FacilityFile> {
-  const file = await readFacilityFile(source).catch((error: unknown) => {
-    if (!(error instanceof TableError)) throw error;
-    throw new TableError(`${source.file}: ${error.message}`);
-  });
-  if (file.rows.length > 0) return file;
-
-  const [rejectedRow] = file.rejectedRows;
-  const example = rejectedRow ? `; row ${rejectedRow.rowNumber}: ${rejectedRow.reason}` : '';
-  throw new TableError(`${source.file}: the file has no usable row${example}`);
+  try {
+    const file = await readFacilityFile(source);
+    assertHasUsableRow(file);
+    return file;
+  } catch (error) {
+    throw error instanceof TableError ? new TableError(`${source.file}: ${error.message}`) : error;
+  }
 }
 
 export async function readFacilitySources(sources: FacilitySource[]): Promise<FacilityImport> {

@@ -57,14 +57,24 @@ export function parseObservationTime(text: string): string {
 
 function readObservationTime({ headers, rows }: SedimentTable): string | undefined {
   const [columnIndex] = findBestColumns(headers, OBSERVED_AT_ALIASES);
+  if (columnIndex === undefined) return undefined;
+
   const texts = new Set(rows.flatMap((row) => getCell(row, columnIndex) || []));
   const [observedAt, otherTime] = new Set([...texts].map(parseObservationTime));
+  if (!observedAt) throw new TableError(`column "${headers[columnIndex]}" has no observedAt value`);
   if (otherTime) {
     throw new TableError(
       `a file holds one observation, but observedAt is both ${observedAt} and ${otherTime}`,
     );
   }
   return observedAt;
+}
+
+/** Undoes a spreadsheet's number formats. Exponent notation counts only with all 8 digits. */
+function normalizeMeshCode(text: string): string {
+  return normalizeText(text)
+    .replace(/^(\d)\.(\d{7})E\+?0?7$/i, '$1$2')
+    .replace(/\.00?$|[,.-]/g, '');
 }
 
 function readSedimentCell(row: TableRow, { headers, columnIndexes }: SedimentTable): SedimentCell {
@@ -74,7 +84,7 @@ function readSedimentCell(row: TableRow, { headers, columnIndexes }: SedimentTab
   if (overflow) throw createRowError(overflow);
 
   const meshText = getCell(row, columnIndexes.meshCode);
-  const meshCode = normalizeText(meshText).replace(/[,-]|\.0+$/g, '');
+  const meshCode = normalizeMeshCode(meshText);
   if (!isMeshCode(meshCode)) {
     throw createRowError(`meshCode "${meshText}" is not the 8-digit code of a 1 km mesh in Japan`);
   }

@@ -78,7 +78,11 @@ export async function parseTable<Name extends string>(
     const problems = missingColumnNames.map(
       (name) => `missing ${name} column (a header such as "${requiredColumns[name][0]}")`,
     );
-    throw new TableError(`${problems.join(', ')}; headers found: ${formatHeaders(headers)}`);
+    const hasNoKnownHeader = missingColumnNames.length === Object.keys(requiredColumns).length;
+    const hint = hasNoKnownHeader
+      ? '; expected xlsx, or CSV with a header row and no control characters'
+      : '';
+    throw new TableError(`${problems.join(', ')}; headers found: ${formatHeaders(headers)}${hint}`);
   }
 
   const rows = sheet.records
