@@ -1,1 +1,129 @@
-export const guidance = {} as const;
+export const guidance = {
+  arrived: 'Arrived',
+  openCompass: 'Guide by compass',
+  openMap: 'Open the map',
+  location: {
+    allow: 'Allow location',
+    denied: {
+      title: 'Your location is needed',
+      message: 'Allow Shirube to use your location, so that it can guide you from where you are.',
+    },
+    unavailable: {
+      title: 'Location is unavailable',
+      message: 'Turn on location services in your phone’s settings.',
+    },
+    searching: {
+      title: 'Finding your position',
+      message: 'This is quicker outdoors or near a window.',
+    },
+  },
+  warnings: {
+    staleFix: {
+      title: 'Position out of date',
+      message: 'Using your position from {{time}}.',
+    },
+    lowAccuracy: {
+      title: 'Low accuracy',
+      message: 'Check the signs and streets around you too.',
+    },
+    calibrateSensor: {
+      title: 'Calibrate sensor',
+      message: 'Move the phone in a figure of eight, away from metal.',
+    },
+    noSensor: {
+      title: 'No compass sensor',
+      message: 'North is up until you start walking.',
+    },
+  },
+  compass: {
+    title: 'Evacuation compass',
+    voice: 'Spoken guidance',
+    arrow: 'Direction arrow',
+    directions: {
+      ahead: 'Straight ahead',
+      aheadRight: 'Ahead to your right',
+      right: 'To your right',
+      behindRight: 'Behind to your right',
+      behind: 'Behind you',
+      behindLeft: 'Behind to your left',
+      left: 'To your left',
+      aheadLeft: 'Ahead to your left',
+    },
+    absoluteDirection: '{{compassPoint}} of you',
+    turns: { left: 'Turn left in {{distance}}', right: 'Turn right in {{distance}}' },
+    modes: {
+      straight: 'Straight line',
+      onRoute: 'Along the route',
+      offRoute: 'Back to the route',
+    },
+    accuracy: 'Accuracy ±{{distance}}',
+    offRoute: 'You have left the route. The arrow leads back to it.',
+  },
+  speech: {
+    sentence: '{{text}}.',
+    instruction: '{{direction}}, {{distance}}',
+    m_one: '{{count}} metre',
+    m_other: '{{count}} metres',
+    km_one: '{{count}} kilometre',
+    km_other: '{{count}} kilometres',
+    modes: {
+      straight: 'Pointing in a straight line to {{name}}',
+      onRoute: 'Following the route to {{name}}',
+      offRoute: 'Leading you back to the route to {{name}}',
+      arrived: 'You have arrived at {{name}}',
+    },
+    restricted: 'It accepts only certain people',
+    hasConditions: 'Its conditions of use are on the screen',
+  },
+  route: {
+    title: 'Route',
+    loading: 'Finding a route…',
+    finish: 'End guidance',
+    hourUnit: 'h',
+    minuteUnit: 'min',
+    walkingDistance: '{{distance}} on foot',
+    straightDistance: 'in a straight line',
+    optionsLabel: 'Kind of route',
+    options: { shortest: 'Shortest', flood: 'Avoid flood', sediment: 'Avoid landslide' },
+    exposure: {
+      inundation: 'Passes through {{distance}} of flood zone',
+      sediment_warning: 'Passes through {{distance}} of landslide warning area',
+      sediment_special: 'Passes through {{distance}} of landslide special warning area',
+    },
+    actualConditions: 'Roads may be flooded or blocked. Watch the way ahead.',
+    failures: {
+      offline: 'You are offline',
+      notFound: 'No walking route found',
+      requestFailed: 'Could not get a route',
+    },
+    straightLineWarning: 'Follow the compass. This straight line may cross rivers or railways.',
+    uncheckedPart: 'Hazard zones are not known for part of this line.',
+    previousRoute: 'Still showing the “{{option}}” route.',
+    offRoute: 'You have left the route. The compass leads back to it.',
+  },
+  ar: {
+    title: 'AR view',
+    facing: 'Facing {{compassPoint}}',
+    targetSides: { left: 'Turn left', inView: 'This way', right: 'Turn right' },
+    hints: {
+      standStill: 'Stop walking and check around you',
+      holdUpright: 'Hold the phone upright',
+      emptyDirection: 'Nothing in this direction. Turn slowly.',
+      emptyRange: 'No facilities within 1 km',
+      moreFacilities: '{{facilityCount}} more further away',
+    },
+    allowCamera: 'Allow camera',
+    cameraDenied: {
+      title: 'Camera access is needed',
+      message: 'AR shows nearby facilities over the camera’s view. Nothing is recorded or sent.',
+    },
+    cameraFailed: {
+      title: 'The camera did not start',
+      message: 'Close any other app that is using the camera, then try again.',
+    },
+    noSensor: {
+      title: 'AR is not available on this phone',
+      message: 'It has no compass sensor, so it cannot tell which way the camera faces.',
+    },
+  },
+} as const;

@@ -1,4 +1,132 @@
 import type { JapaneseTranslation } from '../../translationTypes';
 import type { guidance as english } from '../en/guidance';
 
-export const guidance: JapaneseTranslation<typeof english> = {};
+export const guidance: JapaneseTranslation<typeof english> = {
+  arrived: '到着しました',
+  openCompass: 'コンパスで案内',
+  openMap: '地図を開く',
+  location: {
+    allow: '位置情報を許可する',
+    denied: {
+      title: '位置情報の許可が必要です',
+      message: 'いまいる場所からご案内するために、位置情報の利用を許可してください。',
+    },
+    unavailable: {
+      title: '現在地を取得できません',
+      message: '端末の設定で、位置情報をオンにしてください。',
+    },
+    searching: {
+      title: '現在地を確認しています',
+      message: '屋外や窓の近くでは、早く確認できます。',
+    },
+  },
+  warnings: {
+    staleFix: {
+      title: '現在地を更新できていません',
+      message: '{{time}} の位置をもとにご案内しています。',
+    },
+    lowAccuracy: {
+      title: '位置の精度が低下しています',
+      message: 'まわりの標識や道も確かめてください。',
+    },
+    calibrateSensor: {
+      title: 'センサーを調整してください',
+      message: '金属から離れて、端末を8の字に動かしてください。',
+    },
+    noSensor: {
+      title: '方位センサーを使えません',
+      message: '歩き始めるまでは、北を上にして表示します。',
+    },
+  },
+  compass: {
+    title: '避難コンパス',
+    voice: '音声案内',
+    arrow: '進む方向の矢印',
+    directions: {
+      ahead: 'まっすぐ前です',
+      aheadRight: '右ななめ前です',
+      right: '右です',
+      behindRight: '右ななめ後ろです',
+      behind: '後ろです',
+      behindLeft: '左ななめ後ろです',
+      left: '左です',
+      aheadLeft: '左ななめ前です',
+    },
+    absoluteDirection: '{{compassPoint}}の方角です',
+    turns: { left: '{{distance}} 先を左へ', right: '{{distance}} 先を右へ' },
+    modes: {
+      straight: '直線距離',
+      onRoute: 'ルートに沿って案内中',
+      offRoute: 'ルートへ戻る方向',
+    },
+    accuracy: '位置の誤差 ±{{distance}}',
+    offRoute: 'ルートから外れています。矢印の方向へ進むと戻れます。',
+  },
+  speech: {
+    sentence: '{{text}}。',
+    instruction: '{{direction}}。あと{{distance}}',
+    m_other: '{{count}}メートル',
+    km_other: '{{count}}キロメートル',
+    modes: {
+      straight: '{{name}}の方向を、直線でご案内します',
+      onRoute: '{{name}}まで、ルートに沿ってご案内します',
+      offRoute: '{{name}}へのルートに戻る方向をご案内します',
+      arrived: '{{name}}に到着しました',
+    },
+    restricted: '受け入れの対象が限られた施設です',
+    hasConditions: '利用の条件を画面でご確認ください',
+  },
+  route: {
+    title: 'ルート',
+    loading: 'ルートを検索しています…',
+    finish: '案内を終了する',
+    hourUnit: '時間',
+    minuteUnit: '分',
+    walkingDistance: '徒歩 {{distance}}',
+    straightDistance: '直線距離',
+    optionsLabel: 'ルートの種類',
+    options: { shortest: '最短', flood: '浸水を避ける', sediment: '土砂を避ける' },
+    exposure: {
+      inundation: '浸水が想定される区域を {{distance}} 通ります',
+      sediment_warning: '土砂災害警戒区域を {{distance}} 通ります',
+      sediment_special: '土砂災害特別警戒区域を {{distance}} 通ります',
+    },
+    actualConditions: '冠水や通行止めに注意して進んでください。',
+    failures: {
+      offline: 'オフラインです',
+      notFound: '徒歩ルートが見つかりません',
+      requestFailed: 'ルートを取得できませんでした',
+    },
+    straightLineWarning:
+      'コンパスを見て進んでください。この直線は、川や線路を横切ることがあります。',
+    uncheckedPart: 'この直線の一部は、危険な区域かどうかを確認できません。',
+    previousRoute: '「{{option}}」のルートを表示しています。',
+    offRoute: 'ルートから外れています。コンパスで戻る方向を確認できます。',
+  },
+  ar: {
+    title: 'AR表示',
+    facing: '{{compassPoint}}を向いています',
+    targetSides: { left: '左の方向', inView: 'この方向', right: '右の方向' },
+    hints: {
+      standStill: '立ち止まって、まわりを確かめてください',
+      holdUpright: '端末を立てて、前に向けてください',
+      emptyDirection: 'この方向に施設はありません。ゆっくり向きを変えてください。',
+      emptyRange: '1 km 以内に施設はありません',
+      moreFacilities: 'この先に、ほか{{facilityCount}}件',
+    },
+    allowCamera: 'カメラを許可する',
+    cameraDenied: {
+      title: 'カメラの許可が必要です',
+      message:
+        'カメラの映像に重ねて、近くの施設を表示します。映像を保存・送信することはありません。',
+    },
+    cameraFailed: {
+      title: 'カメラを起動できませんでした',
+      message: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
+    },
+    noSensor: {
+      title: 'この端末ではARを使えません',
+      message: '方位センサーがないため、カメラの向きを確認できません。',
+    },
+  },
+};

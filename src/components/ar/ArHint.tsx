@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Typography } from '@/components/ui/Typography';
+import type { ArContent } from '@/hooks/guidance/useArView';
+import { radius, spacing } from '@/theme';
+import { arColors } from '@/theme/guidanceColors';
+
+const HINT_ICONS = {
+  holdUpright: 'phone-portrait-outline',
+  emptyRange: 'information-circle-outline',
+  emptyDirection: 'sync-outline',
+  standStill: 'hand-left-outline',
+} satisfies Record<string, IconName>;
+
+interface ArHintProps {
+  content: ArContent | null;
+  hasFacilitiesInRange: boolean;
+}
+
+function getHint({ content, hasFacilitiesInRange }: ArHintProps): keyof typeof HINT_ICONS {
+  if (content === null) return 'holdUpright';
+  if (!hasFacilitiesInRange) return 'emptyRange';
+  return content.facilities.length === 0 ? 'emptyDirection' : 'standStill';
+}
+
+export function ArHint(props: ArHintProps): ReactElement {
+  const { t } = useTranslation();
+  const hint = getHint(props);
+
+  return (
+    <View style={styles.hint}>
+      <Icon name={HINT_ICONS[hint]} color="text" />
+      <Typography>{t(`guidance.ar.hints.${hint}`)}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: arColors.panel,
+  },
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useTheme } from '@/hooks/useTheme';
+import { formatDistance } from '@/i18n/numberFormat';
+import { radius, spacing } from '@/theme';
+import type { Facility } from '@/types/api';
+
+interface ArLabelProps {
+  facility: Facility;
+  distanceM: number;
+  isTarget: boolean;
+}
+
+/** Fills its parent. */
+export function ArLabel({ facility, distanceM, isTarget }: ArLabelProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, shadows } = useTheme();
+  const navigation = useNavigation();
+  const { id: facilityId, name, type } = facility;
+  const distance = formatDistance(distanceM);
+
+  return (
+    <Touchable
+      accessibilityLabel={[name, t(`facility.types.${type}`), distance].join(', ')}
+      aria-selected={isTarget}
+      onPress={() => navigation.navigate('FacilityDetail', { facilityId })}
+      style={[
+        styles.label,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isTarget ? colors.primary : colors.surface,
+          boxShadow: shadows.floating,
+        },
+      ]}>
+      <FacilityTypeIcon type={type} size={34} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Typography isBold language="ja" numberOfLines={1}>
+            {name}
+          </Typography>
+          {isTarget && <Icon name="flag" size={15} />}
+        </View>
+        <View style={styles.line}>
+          <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+            {t(`facility.shortTypes.${type}`)}
+          </Typography>
+          <Typography
+            variant="caption"
+            color="primary"
+            language="en"
+            isBold
+            style={styles.distance}>
+            {distance}
+          </Typography>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: 2,
+  },
+  texts: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+  },
+  distance: { flexShrink: 0 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { computeViewOffset } from '@/domain/guidance/arLabels';
+import type { ViewSize } from '@/domain/map/camera';
+import { radius } from '@/theme';
+import { arColors } from '@/theme/guidanceColors';
+
+export const STEM_HEIGHT = 16;
+
+const ROW_CHANGE_TIMING = { duration: 150 };
+const DOT_SIZE = 8;
+
+interface ArLabelRowProps {
+  headingDeg: SharedValue<number>;
+  bearingDeg: number;
+  rowIndex: number;
+  rowWidth: number;
+  labelSize: ViewSize;
+  children: ReactNode;
+}
+
+/**
+ * Slides a label along its row on the UI thread. The stem marks the bearing. The label travels
+ * less far than the stem, so that it is still whole at the edge of the view.
+ */
+export function ArLabelRow({
+  headingDeg,
+  bearingDeg,
+  rowIndex,
+  rowWidth,
+  labelSize,
+  children,
+}: ArLabelRowProps): ReactElement {
+  const rowOffset = -rowIndex * (labelSize.height + STEM_HEIGHT);
+  const maxLabelOffset = (rowWidth - labelSize.width) / 2;
+  const maxStemOffset = rowWidth / 2 - radius.card;
+
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(rowOffset, ROW_CHANGE_TIMING) }],
+  }));
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: Math.abs(computeViewOffset(headingDeg.get(), bearingDeg)) <= 1 ? 1 : 0,
+  }));
+  const labelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: computeViewOffset(headingDeg.get(), bearingDeg) * maxLabelOffset }],
+  }));
+  const stemStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: computeViewOffset(headingDeg.get(), bearingDeg) * maxStemOffset }],
+  }));
+
+  return (
+    <Animated.View style={[styles.row, rowStyle, visibilityStyle]}>
+      <Animated.View style={[labelSize, labelStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.stem, stemStyle]}>
+        <View style={styles.line} />
+        <View style={styles.dot} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  stem: { height: STEM_HEIGHT, alignItems: 'center', paddingBottom: 2 },
+  line: { flex: 1, width: 2, backgroundColor: arColors.stem },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radius.full,
+    backgroundColor: arColors.stem,
+    boxShadow: arColors.stemShadow,
+  },
+});

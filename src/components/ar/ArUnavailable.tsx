@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IllustratedMessage } from '@/components/common/IllustratedMessage';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
+import { Button } from '@/components/ui/Button';
+import { useMapNavigation } from '@/hooks/map/useMapNavigation';
+
+interface ArUnavailableProps {
+  reason: 'cameraDenied' | 'cameraFailed' | 'noSensor';
+  targetId?: string;
+  /** What can make AR available. */
+  action?: { label: string; onPress: () => void };
+}
+
+/** Always offers another way to the facility. */
+export function ArUnavailable({ reason, targetId, action }: ArUnavailableProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openMapTab } = useMapNavigation();
+  const alternative =
+    targetId === undefined
+      ? { label: t('guidance.openMap'), onPress: openMapTab }
+      : {
+          label: t('guidance.openCompass'),
+          onPress: () => navigation.navigate('Compass', { facilityId: targetId }),
+        };
+
+  return (
+    <StackScreenLayout
+      title={t('guidance.ar.title')}
+      footer={
+        <>
+          {action && <Button {...action} />}
+          <Button {...alternative} variant={action ? 'secondary' : 'primary'} />
+        </>
+      }>
+      <IllustratedMessage
+        illustration={reason === 'noSensor' ? 'noSensor' : 'noCamera'}
+        title={t(`guidance.ar.${reason}.title`)}
+        message={t(`guidance.ar.${reason}.message`)}
+      />
+    </StackScreenLayout>
+  );
+}

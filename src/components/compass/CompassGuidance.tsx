@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ArrivalConditions } from '@/components/guidance/ArrivalConditions';
+import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
+import { Callout } from '@/components/ui/Callout';
+import { computeCompassCourse } from '@/domain/guidance/compassCourse';
+import { listGuidanceWarnings } from '@/domain/guidance/warnings';
+import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
+import { useCompassPointer } from '@/hooks/guidance/useCompassPointer';
+import { useLanguage } from '@/hooks/useLanguage';
+import { usePositionStatus } from '@/hooks/usePositionStatus';
+import { composeCompassCue } from '@/i18n/guidanceFormat';
+import type { Coordinate, Facility } from '@/types/api';
+import type { PositionFix } from '@/types/device';
+
+import { CompassDial } from './CompassDial';
+import { CompassReadout } from './CompassReadout';
+
+interface CompassGuidanceProps {
+  facility: Facility;
+  fix: PositionFix;
+  declinationDeg: number;
+  routePath?: Coordinate[];
+}
+
+export function CompassGuidance({
+  facility,
+  fix,
+  declinationDeg,
+  routePath,
+}: CompassGuidanceProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const positionStatus = usePositionStatus();
+  const course = computeCompassCourse({
+    position: fix,
+    positionStatus,
+    target: facility,
+    routePath,
+  });
+  const { animatedHeadingDeg, animatedBearingDeg, direction, sensorWarning } = useCompassPointer(
+    course,
+    declinationDeg,
+  );
+  const warnings = listGuidanceWarnings(fix, positionStatus, sensorWarning);
+  const hasArrived = course.mode === 'arrived';
+  useAnnouncements(composeCompassCue(t, language, { facility, course, direction, warnings }));
+
+  return (
+    <>
+      <GuidanceWarnings warnings={warnings} fix={fix} />
+      {course.mode === 'offRoute' && (
+        <Callout tone="caution" message={t('guidance.compass.offRoute')} />
+      )}
+      <CompassDial
+        headingDeg={animatedHeadingDeg}
+        bearingDeg={animatedBearingDeg}
+        hasArrived={hasArrived}
+      />
+      <CompassReadout course={course} direction={direction} accuracyM={fix.accuracyM} />
+      {hasArrived && <ArrivalConditions facility={facility} />}
+    </>
+  );
+}

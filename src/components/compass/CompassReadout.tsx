@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import type { CompassCourse } from '@/domain/guidance/compassCourse';
+import type { RelativeDirection } from '@/domain/guidance/relativeDirection';
+import { formatDirection, formatSpokenDistance } from '@/i18n/guidanceFormat';
+import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
+import { spacing, textSizes } from '@/theme';
+
+interface CompassReadoutProps {
+  course: CompassCourse;
+  direction: RelativeDirection | null;
+  accuracyM: number | null;
+}
+
+export function CompassReadout({
+  course,
+  direction,
+  accuracyM,
+}: CompassReadoutProps): ReactElement {
+  const { t } = useTranslation();
+  const { mode, bearingDeg, distanceM, nextTurn } = course;
+  const directionText = formatDirection(t, direction, bearingDeg);
+
+  if (mode === 'arrived') {
+    return (
+      <View style={styles.readout}>
+        <Typography role="heading" variant="title" color="success" style={styles.text}>
+          {t('guidance.arrived')}
+        </Typography>
+        <Typography variant="subheading" isBold={false} style={styles.text}>
+          {[formatDistance(distanceM), directionText].join(t('common.factSeparator'))}
+        </Typography>
+      </View>
+    );
+  }
+
+  const { value, unit } = getDistanceParts(distanceM);
+  const facts: string[] = [t(`guidance.compass.modes.${mode}`)];
+  if (accuracyM !== null) {
+    facts.push(t('guidance.compass.accuracy', { distance: formatDistance(accuracyM) }));
+  }
+
+  return (
+    <View style={styles.readout}>
+      <Typography
+        variant="display"
+        language="en"
+        aria-label={formatSpokenDistance(t, distanceM)}
+        style={styles.text}>
+        {value}
+        <Typography variant="title" language="en" style={styles.unit}>{` ${unit}`}</Typography>
+      </Typography>
+      <Typography variant="heading" style={styles.text}>
+        {directionText}
+      </Typography>
+      {nextTurn && (
+        <Typography variant="subheading" color="primary" style={styles.text}>
+          {t(`guidance.compass.turns.${nextTurn.side}`, {
+            distance: formatDistance(nextTurn.distanceM),
+          })}
+        </Typography>
+      )}
+      <Typography variant="caption" color="textSecondary" style={styles.text}>
+        {facts.join(t('common.factSeparator'))}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { gap: spacing.xxs },
+  text: { textAlign: 'center' },
+  // On a phone, a nested line height applies to the whole line and would clip the numerals.
+  unit: { lineHeight: textSizes.display.lineHeight },
+});

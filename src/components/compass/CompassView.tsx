@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { TargetWarning } from '@/components/alerts/TargetWarning';
+import { NoPositionAction } from '@/components/guidance/NoPositionAction';
+import { TargetCard } from '@/components/guidance/TargetCard';
+import { useSampledFix } from '@/hooks/guidance/useSampledFix';
+import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
+import type { Coordinate, Facility } from '@/types/api';
+
+import { CompassActions } from './CompassActions';
+import { CompassGuidance } from './CompassGuidance';
+import { CompassLayout } from './CompassLayout';
+import { CompassNoPosition } from './CompassNoPosition';
+
+interface CompassViewProps {
+  facility: Facility;
+  declinationDeg: number;
+  routePath?: Coordinate[];
+}
+
+export function CompassView({
+  facility,
+  declinationDeg,
+  routePath,
+}: CompassViewProps): ReactElement {
+  const fix = useSampledFix();
+  useScreenWakeLock();
+
+  return (
+    <CompassLayout
+      footer={fix ? <CompassActions facilityId={facility.id} /> : <NoPositionAction />}>
+      <TargetCard facility={facility} />
+      <TargetWarning facility={facility} />
+      {fix ? (
+        <CompassGuidance
+          facility={facility}
+          fix={fix}
+          declinationDeg={declinationDeg}
+          routePath={routePath}
+        />
+      ) : (
+        <CompassNoPosition />
+      )}
+    </CompassLayout>
+  );
+}

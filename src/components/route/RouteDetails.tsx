@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/ui/Callout';
+import type { StraightLine } from '@/domain/guidance/straightLine';
+import type { RouteOption, WalkingRouteState } from '@/hooks/guidance/useWalkingRoute';
+
+import { RouteExposure } from './RouteExposure';
+import { RouteFailureCallout } from './RouteFailureCallout';
+import { RouteOptions } from './RouteOptions';
+import { RouteSummary } from './RouteSummary';
+
+interface RouteDetailsProps {
+  state: WalkingRouteState;
+  straightLine: StraightLine;
+  requestedOption: RouteOption;
+  onSelectOption: (option: RouteOption) => void;
+}
+
+export function RouteDetails({
+  state,
+  straightLine,
+  requestedOption,
+  onSelectOption,
+}: RouteDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const { route, remainingM, isLoading, failure } = state;
+  // After a failure, no chip may claim that the line on the map avoids a hazard when it does not.
+  const selectedOption = failure ? route?.option : requestedOption;
+
+  return (
+    <>
+      <RouteSummary route={route} remainingM={remainingM} isLoading={isLoading} />
+      {selectedOption && <RouteOptions selectedOption={selectedOption} onSelect={onSelectOption} />}
+      {isLoading && !failure ? (
+        <Callout tone="info" icon="search" message={t('guidance.route.loading')} />
+      ) : (
+        <>
+          <RouteFailureCallout state={state} />
+          <RouteExposure segments={(route ?? straightLine).hazardSegments} />
+          {route?.hazardSegments.length === 0 && (
+            <Callout tone="neutral" message={t('guidance.route.actualConditions')} />
+          )}
+          {!route && straightLine.hasUncheckedPart && (
+            <Callout tone="neutral" message={t('guidance.route.uncheckedPart')} />
+          )}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TargetWarning } from '@/components/alerts/TargetWarning';
+import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
+import { Button } from '@/components/ui/Button';
+import { hasArrivedAt } from '@/domain/guidance/arrival';
+import { listGuidanceWarnings } from '@/domain/guidance/warnings';
+import { useStraightLine } from '@/hooks/guidance/useStraightLine';
+import { type RouteOption, useWalkingRoute } from '@/hooks/guidance/useWalkingRoute';
+import { usePositionStatus } from '@/hooks/usePositionStatus';
+import type { Facility } from '@/types/api';
+import type { PositionFix } from '@/types/device';
+import type { HazardReader } from '@/types/hazards';
+
+import { RouteArrival } from './RouteArrival';
+import { RouteDetails } from './RouteDetails';
+import { RouteLayout } from './RouteLayout';
+
+interface RouteGuidanceProps {
+  facility: Facility;
+  fix: PositionFix;
+  hazardReader: HazardReader;
+  initialOption: RouteOption;
+}
+
+export function RouteGuidance({
+  facility,
+  fix,
+  hazardReader,
+  initialOption,
+}: RouteGuidanceProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const positionStatus = usePositionStatus();
+  const [option, setOption] = useState(initialOption);
+  const state = useWalkingRoute(fix, facility, option);
+  const { route, failure } = state;
+  const straightLine = useStraightLine(fix, facility, hazardReader, !route && failure !== null);
+  const hasArrived = hasArrivedAt(facility, fix, positionStatus);
+
+  function openCompass(): void {
+    navigation.navigate('Compass', { facilityId: facility.id, routePath: route?.path });
+  }
+
+  return (
+    <RouteLayout
+      facility={facility}
+      line={route ?? straightLine}
+      isStraightLine={route === null}
+      footer={
+        hasArrived ? (
+          <Button label={t('guidance.route.finish')} onPress={() => navigation.goBack()} />
+        ) : (
+          <Button icon="compass-outline" label={t('guidance.openCompass')} onPress={openCompass} />
+        )
+      }>
+      <TargetWarning facility={facility} />
+      {hasArrived ? (
+        <RouteArrival facility={facility} />
+      ) : (
+        <RouteDetails
+          state={state}
+          straightLine={straightLine}
+          requestedOption={option}
+          onSelectOption={setOption}
+        />
+      )}
+      <GuidanceWarnings warnings={listGuidanceWarnings(fix, positionStatus)} fix={fix} />
+    </RouteLayout>
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TargetCard } from '@/components/guidance/TargetCard';
+import { BackButton } from '@/components/layout/BackButton';
+import { CityMap } from '@/components/map/CityMap';
+import { StatusBarScrim } from '@/components/map/StatusBarScrim';
+import type { GuidanceLine } from '@/domain/guidance/straightLine';
+import { computeBounds, STREET_ZOOM } from '@/domain/map/camera';
+import { useTheme } from '@/hooks/useTheme';
+import { radius, SCREEN_INSET, spacing } from '@/theme';
+import type { Facility } from '@/types/api';
+
+import { createRoutePolylines } from './routePolylines';
+
+interface RouteLayoutProps {
+  facility: Facility;
+  /** The map is fitted to it. Without one, the map is centred on the facility. */
+  line?: GuidanceLine;
+  isStraightLine?: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The map, with the target above it and a scrolling panel below. */
+export function RouteLayout({
+  facility,
+  line,
+  isStraightLine = false,
+  footer,
+  children,
+}: RouteLayoutProps): ReactElement {
+  const { colors, shadows } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const camera = useMemo(
+    () => (line ? { bounds: computeBounds(line.path) } : { center: facility, zoom: STREET_ZOOM }),
+    [facility, line],
+  );
+  const polylines = useMemo(
+    () => line && createRoutePolylines(line, isStraightLine),
+    [isStraightLine, line],
+  );
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <CityMap
+        camera={camera}
+        // A straight line changes as the user walks, which must not undo their panning.
+        cameraKey={isStraightLine ? facility : camera}
+        insets={{ top: headerHeight, bottom: panelHeight }}
+        targetFacility={facility}
+        polylines={polylines}
+      />
+      <StatusBarScrim />
+      <View
+        style={[styles.header, { paddingTop: safeArea.top + spacing.xs }]}
+        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        <BackButton isFloating />
+        <TargetCard facility={facility} isFloating />
+      </View>
+      <View
+        style={[styles.panel, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={[styles.footer, { paddingBottom: Math.max(safeArea.bottom, spacing.sm) }]}>
+          {footer}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    maxHeight: '56%',
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  content: { gap: spacing.xs, paddingHorizontal: SCREEN_INSET, paddingVertical: spacing.xxs },
+  footer: { paddingHorizontal: SCREEN_INSET, paddingTop: spacing.xs },
+});

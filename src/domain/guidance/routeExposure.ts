@@ -1,0 +1,19 @@
+import type { HazardSegment } from '@/types/api';
+
+/** The layers that the router reports, most dangerous first. */
+export const ROUTE_LAYER_IDS = ['sediment_special', 'sediment_warning', 'inundation'] as const;
+
+export interface LayerExposure {
+  layerId: (typeof ROUTE_LAYER_IDS)[number];
+  distanceM: number;
+}
+
+/** The total length inside each layer's zones. Layers that are not crossed are left out. */
+export function sumExposureByLayer(segments: HazardSegment[]): LayerExposure[] {
+  return ROUTE_LAYER_IDS.map((layerId) => ({
+    layerId,
+    distanceM: segments
+      .filter((segment) => segment.layerId === layerId)
+      .reduce((totalM, segment) => totalM + segment.distanceM, 0),
+  })).filter(({ distanceM }) => distanceM > 0);
+}

@@ -1,0 +1,75 @@
+import CheapRuler from 'cheap-ruler';
+
+import { computeAngleDifference } from '@/domain/geo/angles';
+import type { Coordinate, WalkingRoute } from '@/types/api';
+
+export const OFF_ROUTE_DISTANCE_M = 50;
+
+/** Longer than a typical position error, so that the bearing to the waypoint is steady. */
+const LOOKAHEAD_M = 20;
+const TURN_NOTICE_DISTANCE_M = 50;
+/** A turn is measured over this length on each side of a vertex, which ignores small kinks. */
+const TURN_BASELINE_M = 10;
+const MIN_TURN_DEG = 50;
+
+type LonLat = [number, number];
+
+export interface RouteTurn {
+  side: 'left' | 'right';
+  distanceM: number;
+}
+
+export interface RouteProgress {
+  /** To the nearest point of the path, then along the path to its end. */
+  remainingM: number;
+  isOffRoute: boolean;
+  /** The point of the path to walk toward. */
+  waypoint: Coordinate;
+  nextTurn: RouteTurn | null;
+}
+
+function findNextTurn(ruler: CheapRuler, line: LonLat[]): RouteTurn | null {
+  for (let index = 1; index < line.length - 1; index += 1) {
+    const distanceM = ruler.lineDistance(line.slice(0, index + 1));
+    if (distanceM > TURN_NOTICE_DISTANCE_M) break;
+
+    const vertex = line[index] as LonLat;
+    const entry = ruler.along(line, distanceM - TURN_BASELINE_M);
+    const exit = ruler.along(line, distanceM + TURN_BASELINE_M);
+    // A vertex that coincides with an end of the line has no bearing on that side.
+    if (Math.min(ruler.distance(entry, vertex), ruler.distance(vertex, exit)) < 1) continue;
+
+    const turnDeg = computeAngleDifference(
+      ruler.bearing(entry, vertex),
+      ruler.bearing(vertex, exit),
+    );
+    if (Math.abs(turnDeg) >= MIN_TURN_DEG)
+      return { side: turnDeg > 0 ? 'right' : 'left', distanceM };
+  }
+  return null;
+}
+
+/** `path` must not be empty. */
+export function computeRouteProgress(path: Coordinate[], position: Coordinate): RouteProgress {
+  const ruler = new CheapRuler(position.lat, 'meters');
+  const line = path.map(({ lat, lon }): LonLat => [lon, lat]);
+  const nearest = ruler.pointOnLine(line, [position.lon, position.lat]);
+  const remainingLine = [nearest.point, ...line.slice(nearest.index + 1)];
+  const [lon, lat] = ruler.along(remainingLine, LOOKAHEAD_M);
+  const isOffRoute = nearest.dist > OFF_ROUTE_DISTANCE_M;
+
+  return {
+    remainingM: nearest.dist + ruler.lineDistance(remainingLine),
+    isOffRoute,
+    waypoint: { lat, lon },
+    nextTurn: isOffRoute ? null : findNextTurn(ruler, remainingLine),
+  };
+}
+
+/** At the pace that the router assumed. */
+export function computeRemainingDurationS(
+  { distanceM, durationS }: WalkingRoute,
+  remainingM: number,
+): number {
+  return distanceM === 0 ? 0 : (durationS * remainingM) / distanceM;
+}
