@@ -97,6 +97,16 @@ describe('paging', () => {
     expect(getIds(await server.listNotices())).toEqual(ids);
   });
 
+  it('keeps the order of several meshes across the pages', async () => {
+    const ids = [
+      ...(await appendNotices('a', 250, { meshCodes: [MESH_A] })),
+      ...(await appendNotices('city', 10)),
+      ...(await appendNotices('both', 250, { meshCodes: [MESH_A, MESH_B] })),
+    ];
+
+    expect(getIds(await server.listNotices([MESH_A, MESH_B]))).toEqual(ids);
+  });
+
   it('gives a notice above the page size a page of its own', async () => {
     await appendNotices('large', 2, { areaGeo: createPolygon(10_000) });
 

@@ -7,8 +7,12 @@ export interface NoticeCursor extends LogPosition {
 
 const CURSOR_PATTERN = /^(\d{1,10})-([0-9a-f]{8})(-initial)?$/;
 
-export function formatCursor({ sequence, nonce, isInitialFetch }: NoticeCursor): string {
-  return `${sequence}-${nonce}${isInitialFetch ? '-initial' : ''}`;
+export function formatPosition({ sequence, nonce }: LogPosition): string {
+  return `${sequence}-${nonce}`;
+}
+
+export function formatCursor(cursor: NoticeCursor): string {
+  return `${formatPosition(cursor)}${cursor.isInitialFetch ? '-initial' : ''}`;
 }
 
 export function parseCursor(text: string): NoticeCursor | undefined {

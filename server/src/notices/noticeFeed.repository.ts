@@ -5,7 +5,7 @@ import { subtractDays } from '../time.js';
 import type { NoticeCursor } from './noticeCursor.js';
 import type { LogPosition } from './noticeLog.repository.js';
 import { isActiveAt } from './notices.repository.js';
-import { CITY_WIDE_MESH_CODE, noticeMeshesTable, noticesTable } from './notices.table.js';
+import { noticeMeshesTable, noticesTable } from './notices.table.js';
 
 const INITIAL_FETCH_DAYS = 90;
 
@@ -13,11 +13,16 @@ export interface FeedEntry extends LogPosition {
   sizeBytes: number;
 }
 
-export interface FeedFilter {
+/** The entries after `cursor`, up to and including `head`. */
+export interface FeedRange {
   cursor: NoticeCursor;
   head: LogPosition;
-  meshCodes: string[];
   now: Date;
+}
+
+function isInRange({ cursor, head }: FeedRange): SQL | undefined {
+  const { sequence } = noticeMeshesTable;
+  return and(gt(sequence, cursor.sequence), lte(sequence, head.sequence));
 }
 
 function isInInitialFetch(now: Date): SQL | undefined {
@@ -27,34 +32,48 @@ function isInInitialFetch(now: Date): SQL | undefined {
   );
 }
 
-/** The city-wide entries and those for `meshCodes`, after `cursor` and up to `head`. */
-export function listFeedEntries(
+export async function findMeshCodesInRange(
   database: Database,
-  { cursor, head, meshCodes, now }: FeedFilter,
+  range: FeedRange,
+): Promise<Set<string>> {
+  const rows = await database
+    .selectDistinct({ meshCode: noticeMeshesTable.meshCode })
+    .from(noticeMeshesTable)
+    .where(isInRange(range));
+  return new Set(rows.map(({ meshCode }) => meshCode));
+}
+
+export function listMeshEntries(
+  database: Database,
+  range: FeedRange,
+  meshCode: string,
   limit: number,
 ): Promise<FeedEntry[]> {
-  const { meshCode, sequence } = noticeMeshesTable;
+  const { sequence } = noticeMeshesTable;
   return database
-    .selectDistinct({ sequence, nonce: noticesTable.nonce, sizeBytes: noticesTable.sizeBytes })
+    .select({ sequence, nonce: noticesTable.nonce, sizeBytes: noticesTable.sizeBytes })
     .from(noticeMeshesTable)
     .innerJoin(noticesTable, eq(noticesTable.sequence, sequence))
     .where(
       and(
-        inArray(meshCode, [CITY_WIDE_MESH_CODE, ...meshCodes]),
-        gt(sequence, cursor.sequence),
-        lte(sequence, head.sequence),
-        cursor.isInitialFetch ? isInInitialFetch(now) : undefined,
+        eq(noticeMeshesTable.meshCode, meshCode),
+        isInRange(range),
+        range.cursor.isInitialFetch ? isInInitialFetch(range.now) : undefined,
       ),
     )
     .orderBy(sequence)
     .limit(limit);
 }
 
-export async function listPayloads(database: Database, sequences: number[]): Promise<string[]> {
+/** In the order of `sequences`, with an empty buffer for a notice that has been pruned. */
+export async function listPayloads(
+  database: Database,
+  sequences: readonly number[],
+): Promise<Buffer[]> {
   const rows = await database
-    .select({ payload: noticesTable.payload })
+    .select({ sequence: noticesTable.sequence, payload: noticesTable.payload })
     .from(noticesTable)
-    .where(inArray(noticesTable.sequence, sequences))
-    .orderBy(noticesTable.sequence);
-  return rows.map(({ payload }) => payload);
+    .where(inArray(noticesTable.sequence, sequences));
+  const payloadBySequence = new Map(rows.map(({ sequence, payload }) => [sequence, payload]));
+  return sequences.map((sequence) => Buffer.from(payloadBySequence.get(sequence) ?? ''));
 }

@@ -1,31 +1,25 @@
 import type { ServerContext } from '../context.js';
+import { createBatchLoader } from '../db/batches.js';
 import { coalesceQuery } from '../db/coalesceQuery.js';
 import type { Database } from '../db/database.js';
 import { createQueryCache } from '../db/queryCache.js';
 import { MINUTE_MS } from '../time.js';
-import { formatCursor, parseCursor, type NoticeCursor } from './noticeCursor.js';
+import { formatCursor, formatPosition, parseCursor, type NoticeCursor } from './noticeCursor.js';
 import {
-  listFeedEntries,
+  findMeshCodesInRange,
+  listMeshEntries,
   listPayloads,
   type FeedEntry,
-  type FeedFilter,
+  type FeedRange,
 } from './noticeFeed.repository.js';
 import { getLogHead, isPositionInLog, LOG_START } from './noticeLog.repository.js';
+import { MAX_PAGE_NOTICE_COUNT, selectPage, serializePage } from './noticePage.js';
 import type { NoticeQuery } from './notices.schemas.js';
+import { CITY_WIDE_MESH_CODE } from './notices.table.js';
 
 const MEBIBYTE = 1024 * 1024;
-const MAX_PAGE_NOTICE_COUNT = 200;
-/** Small enough to finish within the app's request timeout on a congested network. */
-const MAX_PAGE_SIZE_BYTES = MEBIBYTE / 4;
-
-interface PageIndex {
-  sequences: number[];
-  cursor: string;
-  hasMore: boolean;
-}
-
-/** Resolves to the JSON of a `NoticePage`. */
-export type NoticeFeed = (query: NoticeQuery) => Promise<Buffer<ArrayBuffer>>;
+/** The approximate heap size of one feed entry or mesh code. */
+const ELEMENT_SIZE_BYTES = 80;
 
 async function resolveCursor(database: Database, since: string): Promise<NoticeCursor> {
   const cursor = parseCursor(since);
@@ -34,72 +28,66 @@ async function resolveCursor(database: Database, since: string): Promise<NoticeC
     : { ...LOG_START, isInitialFetch: true };
 }
 
-/** Always takes the first entry, however large. */
-function takePageEntries(candidates: FeedEntry[]): FeedEntry[] {
-  let totalSizeBytes = 0;
-  return candidates.slice(0, MAX_PAGE_NOTICE_COUNT).filter(({ sizeBytes }, index) => {
-    totalSizeBytes += sizeBytes;
-    return index === 0 || totalSizeBytes <= MAX_PAGE_SIZE_BYTES;
-  });
-}
+/** Caches per mesh, because residents share meshes although few watch the same set. */
+function createEntryReader(
+  database: Database,
+): (range: FeedRange, meshCodes: string[]) => Promise<FeedEntry[][]> {
+  const getMeshCodes = createQueryCache<Set<string>>(
+    4 * MEBIBYTE,
+    ({ size }) => size * ELEMENT_SIZE_BYTES,
+  );
+  const getEntries = createQueryCache<FeedEntry[]>(
+    8 * MEBIBYTE,
+    ({ length }) => length * ELEMENT_SIZE_BYTES,
+  );
 
-async function loadPageIndex(database: Database, filter: FeedFilter): Promise<PageIndex> {
-  const isUpToDate = filter.cursor.sequence === filter.head.sequence;
-  const candidates = isUpToDate
-    ? []
-    : await listFeedEntries(database, filter, MAX_PAGE_NOTICE_COUNT + 1);
-  const entries = takePageEntries(candidates);
-  const hasMore = entries.length < candidates.length;
-  const nextCursor = hasMore
-    ? { ...filter.cursor, ...entries.at(-1) }
-    : { ...filter.head, isInitialFetch: false };
-  return {
-    sequences: entries.map(({ sequence }) => sequence),
-    cursor: formatCursor(nextCursor),
-    hasMore,
+  return async (range, meshCodes) => {
+    const rangeKey = `${formatCursor(range.cursor)} ${formatPosition(range.head)}`;
+    const codesInRange = await getMeshCodes(rangeKey, () => findMeshCodesInRange(database, range));
+    // The clock only decides which old notices an initial fetch omits.
+    const minuteIndex = Math.floor(range.now.getTime() / MINUTE_MS);
+    return Promise.all(
+      meshCodes
+        .filter((meshCode) => codesInRange.has(meshCode))
+        .map((meshCode) =>
+          getEntries(`${rangeKey} ${minuteIndex} ${meshCode}`, () =>
+            listMeshEntries(database, range, meshCode, MAX_PAGE_NOTICE_COUNT + 1),
+          ),
+        ),
+    );
   };
 }
 
-async function loadPageBody(
-  database: Database,
-  { sequences, cursor, hasMore }: PageIndex,
-): Promise<Buffer<ArrayBuffer>> {
-  const payloads = await listPayloads(database, sequences);
-  return Buffer.from(`{"notices":[${payloads.join()}],"cursor":"${cursor}","hasMore":${hasMore}}`);
+function createPayloadReader(database: Database): (entry: FeedEntry) => Promise<Buffer> {
+  const getPayload = createQueryCache<Buffer>(16 * MEBIBYTE, ({ length }) => length);
+  const loadPayload = createBatchLoader((sequences: readonly number[]) =>
+    listPayloads(database, sequences),
+  );
+  return (entry) => getPayload(formatPosition(entry), () => loadPayload(entry.sequence));
 }
 
 /**
- * Every request reads the log's head from MySQL. The log up to a head is immutable, so the other
- * queries are cached under a key that includes a log position, and no page is ever stale.
+ * Creates a function that resolves to the JSON of a `NoticePage`. Every call reads the log's head
+ * from MySQL. The log up to a head is immutable, so the other queries are cached under keys that
+ * include a log position, and no page is ever stale.
  */
 export function createNoticeFeed({
   database,
   residentDatabase,
   getNow,
-}: ServerContext): NoticeFeed {
+}: ServerContext): (query: NoticeQuery) => Promise<Buffer<ArrayBuffer>> {
   const getHead = coalesceQuery(() => getLogHead(database));
   const getCursor = createQueryCache<NoticeCursor>(MEBIBYTE);
-  const getPageIndex = createQueryCache<PageIndex>(
-    4 * MEBIBYTE,
-    (page) => 8 * page.sequences.length,
-  );
-  const getPageBody = createQueryCache<Buffer<ArrayBuffer>>(16 * MEBIBYTE, (body) => body.length);
+  const readEntries = createEntryReader(residentDatabase);
+  const readPayload = createPayloadReader(residentDatabase);
 
   return async ({ since = '', meshCodes = [] }) => {
     const head = await getHead();
-    const headKey = `${head.sequence}-${head.nonce}`;
-    const cursor = await getCursor(`${headKey} ${since}`, () =>
+    const cursor = await getCursor(`${formatPosition(head)} ${since}`, () =>
       resolveCursor(residentDatabase, since),
     );
-
-    // The clock only decides which old notices an initial fetch omits.
-    const now = getNow();
-    const minuteIndex = Math.floor(now.getTime() / MINUTE_MS);
-    const page = await getPageIndex(
-      `${headKey} ${formatCursor(cursor)} ${minuteIndex} ${meshCodes.toSorted().join()}`,
-      () => loadPageIndex(residentDatabase, { cursor, head, meshCodes, now }),
-    );
-
-    return getPageBody(JSON.stringify(page), () => loadPageBody(residentDatabase, page));
+    const range = { cursor, head, now: getNow() };
+    const page = selectPage(await readEntries(range, [CITY_WIDE_MESH_CODE, ...meshCodes]), range);
+    return serializePage(await Promise.all(page.entries.map(readPayload)), page);
   };
 }

@@ -16,13 +16,18 @@ export function publishNotice(
   return runNoticeTransaction(context, options, ({ appendNotice }) => appendNotice(input));
 }
 
+/** Does not leave half of a surrogate pair. */
+function truncateTitle(title: string): string {
+  return title.slice(0, NOTICE_LIMITS.titleLength).replace(/\p{Surrogate}$/u, '');
+}
+
 function buildCancellation(notice: Notice): NoticeInput {
   const english = notice.translations.en;
   return {
     id: `cancellation-${randomUUID()}`,
     category: notice.category,
     level: 'info',
-    title: `【解除】${notice.title}`.slice(0, NOTICE_LIMITS.titleLength),
+    title: truncateTitle(`【解除】${notice.title}`),
     body: `「${notice.title}」は解除されました。`,
     areaName: notice.areaName,
     areaGeo: notice.areaGeo,
@@ -32,7 +37,7 @@ function buildCancellation(notice: Notice): NoticeInput {
     isDrill: notice.isDrill,
     translations: english && {
       en: {
-        title: `Lifted: ${english.title}`.slice(0, NOTICE_LIMITS.titleLength),
+        title: truncateTitle(`Lifted: ${english.title}`),
         body: `"${english.title}" has been lifted.`,
         areaName: english.areaName,
       },

@@ -11,12 +11,16 @@ export class ConnectionRegistry {
     connection.socket.on('close', () => this.removeConnection(connection));
   }
 
-  findConnections(tokenIds: number[]): PushConnection[] {
-    return tokenIds.flatMap((tokenId) => this.connectionsByTokenId.get(tokenId) ?? []);
+  findConnections(tokenIds: Iterable<number>): PushConnection[] {
+    const connections: PushConnection[] = [];
+    for (const tokenId of tokenIds) {
+      this.connectionsByTokenId.get(tokenId)?.forEach((connection) => connections.push(connection));
+    }
+    return connections;
   }
 
   listConnections(): PushConnection[] {
-    return [...this.connectionsByTokenId.values()].flat();
+    return this.findConnections(this.connectionsByTokenId.keys());
   }
 
   private removeConnection(connection: PushConnection): void {

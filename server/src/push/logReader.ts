@@ -31,15 +31,23 @@ export async function startLogReader(
   let position = await getLogHead(database);
   let isFailing = false;
 
+  async function resetPosition(): Promise<void> {
+    const head = await getLogHead(database);
+    // An unchanged head means that its row was deleted and nothing was published since.
+    if (head.nonce !== position.nonce) {
+      position = head;
+      logger.warn('The notice log was replaced; reading from its head');
+      onReset();
+    }
+  }
+
   async function readBatch(): Promise<{ hasMore: boolean }> {
     const [entries, isPositionValid] = await Promise.all([
       listLogEntriesAfter(database, position, BATCH_SIZE),
       isPositionInLog(database, position),
     ]);
     if (!isPositionValid) {
-      position = await getLogHead(database);
-      logger.warn('The notice log was replaced; reading from its head');
-      onReset();
+      await resetPosition();
       return { hasMore: false };
     }
     for (const entry of entries) {

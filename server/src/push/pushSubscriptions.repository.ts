@@ -1,9 +1,11 @@
 import { and, countDistinct, eq, inArray, ne } from 'drizzle-orm';
+import type { RowDataPacket } from 'mysql2';
 
 import type { Database } from '../db/database.js';
 import { pushSubscriptionsTable, pushTokensTable } from './push.table.js';
 
 type Subscription = typeof pushSubscriptionsTable.$inferSelect;
+type SubscriberRow = RowDataPacket & { token_id: number };
 
 /** Idempotent. */
 export function insertSubscription(
@@ -54,11 +56,14 @@ export async function listSubscriberTokenIds(
   database: Database,
   meshCodes: string[],
 ): Promise<number[]> {
-  const rows = await database
+  const { sql, params } = database
     .selectDistinct({ tokenId: pushSubscriptionsTable.tokenId })
     .from(pushSubscriptionsTable)
-    .where(inArray(pushSubscriptionsTable.meshCode, meshCodes));
-  return rows.map(({ tokenId }) => tokenId);
+    .where(inArray(pushSubscriptionsTable.meshCode, meshCodes))
+    .toSQL();
+  // Every push waits for this result, so it bypasses Drizzle's per-row type casting and mapping.
+  const [rows] = await database.$client.promise().query<SubscriberRow[]>(sql, params);
+  return rows.map((row) => row.token_id);
 }
 
 /** Empty `meshCodes` means city-wide, which every token receives. */

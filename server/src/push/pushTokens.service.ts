@@ -1,11 +1,8 @@
-import DataLoader from 'dataloader';
-
 import type { ServerContext } from '../context.js';
+import { createBatchLoader } from '../db/batches.js';
 import { generateToken, hashToken } from '../http/bearerTokens.js';
 import { subtractDays } from '../time.js';
 import { findPushTokens, insertPushToken, markPushTokensUsed } from './pushTokens.repository.js';
-
-const MAX_BATCH_SIZE = 500;
 
 /** Resolves to the token's id, or `undefined` for an unknown token. */
 export type PushTokenAuthenticator = (token: string) => Promise<number | undefined>;
@@ -36,15 +33,10 @@ async function authenticateBatch(
   return tokenHashes.map((tokenHash) => idByHash.get(tokenHash));
 }
 
-/** Looks up the tokens of one event-loop iteration in one query, and records their use. */
+/** Looks up concurrent tokens in one query, and records their use. */
 export function createPushTokenAuthenticator(context: ServerContext): PushTokenAuthenticator {
-  const loader = new DataLoader<string, number | undefined>(
-    (tokenHashes) => authenticateBatch(context, tokenHashes),
-    {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: (dispatch) => setImmediate(dispatch),
-    },
+  const loadTokenId = createBatchLoader((tokenHashes: readonly string[]) =>
+    authenticateBatch(context, tokenHashes),
   );
-  return (token) => loader.load(hashToken(token));
+  return (token) => loadTokenId(hashToken(token));
 }
