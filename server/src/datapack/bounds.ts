@@ -2,8 +2,7 @@ import { bbox } from '@turf/bbox';
 import type { Geometry } from 'geojson';
 
 import type { BoundingBox } from '../geo/geo.schemas.js';
-
-const METRES_PER_DEGREE = 111_195;
+import { METERS_PER_DEGREE } from '../routing/planarGeometry.js';
 
 export function getBounds(geometries: Geometry[]): BoundingBox {
   const [west, south, east, north] = bbox({ type: 'GeometryCollection', geometries });
@@ -11,7 +10,7 @@ export function getBounds(geometries: Geometry[]): BoundingBox {
 }
 
 export function expandBounds(bounds: BoundingBox, marginM: number): BoundingBox {
-  const latitudeMargin = marginM / METRES_PER_DEGREE;
+  const latitudeMargin = marginM / METERS_PER_DEGREE;
   const longitudeMargin = latitudeMargin / Math.cos((bounds.north * Math.PI) / 180);
   return {
     west: bounds.west - longitudeMargin,

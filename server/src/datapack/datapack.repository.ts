@@ -1,7 +1,7 @@
-import { desc, max } from 'drizzle-orm';
+import { desc, eq, max } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../db/database.js';
-import { dataPacks } from './datapack.table.js';
+import { dataPacksTable } from './datapack.table.js';
 
 export interface PublishedCity {
   name: { ja: string; en: string };
@@ -13,23 +13,38 @@ export async function findPublishedCity(
   database: QueryExecutor,
 ): Promise<PublishedCity | undefined> {
   const [city] = await database
-    .select({ name: dataPacks.cityName, jmaAreaCodes: dataPacks.jmaAreaCodes })
-    .from(dataPacks)
-    .orderBy(desc(dataPacks.sequence))
+    .select({ name: dataPacksTable.cityName, jmaAreaCodes: dataPacksTable.jmaAreaCodes })
+    .from(dataPacksTable)
+    .orderBy(desc(dataPacksTable.sequence))
     .limit(1);
   return city;
 }
 
 export async function getNextPackSequence(database: QueryExecutor): Promise<number> {
-  const [latest] = await database.select({ sequence: max(dataPacks.sequence) }).from(dataPacks);
+  const [latest] = await database
+    .select({ sequence: max(dataPacksTable.sequence) })
+    .from(dataPacksTable);
   return (latest?.sequence ?? 0) + 1;
+}
+
+/** The locking read waits for a transaction that is still committing the row. */
+export async function findPackVersion(
+  database: QueryExecutor,
+  sequence: number,
+): Promise<string | undefined> {
+  const [pack] = await database
+    .select({ version: dataPacksTable.version })
+    .from(dataPacksTable)
+    .where(eq(dataPacksTable.sequence, sequence))
+    .for('update');
+  return pack?.version;
 }
 
 /** Returns false when another build has taken the sequence. */
 export async function insertPack(
   transaction: Transaction,
-  pack: typeof dataPacks.$inferInsert,
+  pack: typeof dataPacksTable.$inferInsert,
 ): Promise<boolean> {
-  const [result] = await transaction.insert(dataPacks).ignore().values(pack);
+  const [result] = await transaction.insert(dataPacksTable).ignore().values(pack);
   return result.affectedRows === 1;
 }

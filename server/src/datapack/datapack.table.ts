@@ -3,7 +3,7 @@ import { datetime, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { binaryVarchar, jsonText } from '../db/columns.js';
 
 /** One row per published pack. The row with the highest sequence is the pack in service. */
-export const dataPacks = mysqlTable('data_packs', {
+export const dataPacksTable = mysqlTable('data_packs', {
   /** Chosen when a build starts, so that only one of two concurrent builds can insert it. */
   sequence: int().primaryKey(),
   version: binaryVarchar({ length: 32 }).notNull(),

@@ -3,7 +3,7 @@ import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { ServerContext } from '../context.js';
-import { insertPack } from '../datapack/datapack.repository.js';
+import { findPackVersion, insertPack } from '../datapack/datapack.repository.js';
 import type { DataPackVersion } from '../datapack/datapack.schemas.js';
 import {
   ARCHIVE_FILE_NAME,
@@ -78,8 +78,14 @@ export async function publishPack(
   try {
     await commitPack(context, build, facilities);
   } catch (error) {
-    await rm(directory, { recursive: true, force: true });
-    throw error;
+    // A commit can succeed and lose only its reply.
+    const storedVersion = await findPackVersion(context.database, build.sequence).catch(
+      () => undefined,
+    );
+    if (storedVersion !== build.version) {
+      await rm(directory, { recursive: true, force: true });
+      throw error;
+    }
   }
   await rename(
     path.join(directory, CURRENT_PACK_FILE_NAME),

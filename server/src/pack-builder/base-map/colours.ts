@@ -7,24 +7,24 @@ export const COLOURS = {
   sand: '#F0EDE0',
   campus: '#E3E8F0',
   water: '#BBD9F0',
-  building: '#D9DFE8',
+  building: '#D7DEE7',
   road: '#FFFFFF',
   motorway: '#CBD8EA',
-  streetCasing: '#CFD7E1',
-  roadCasing: '#B9C4D2',
-  railway: '#98A4B3',
-  label: '#52657A',
-  prominentLabel: '#2B3E54',
-  waterLabel: '#35699B',
-  parkLabel: '#46704F',
+  streetCasing: '#C5CEDA',
+  roadCasing: '#AAB7C7',
+  railway: '#8593A5',
+  // Labels are dark because they must stay legible under a translucent hazard layer.
+  label: '#293C52',
+  prominentLabel: '#112235',
+  waterLabel: '#1D5285',
+  parkLabel: '#2B5636',
 };
 
 type ColourName = keyof typeof COLOURS;
 
 /** Colour pairs that meet at antialiased edges, with the number of shades between them. */
 const BLENDS: [ColourName, ColourName, number][] = [
-  ['label', 'road', 6],
-  ['prominentLabel', 'label', 1],
+  ['label', 'road', 7],
   ['waterLabel', 'road', 3],
   ['parkLabel', 'road', 3],
   ['water', 'land', 2],

@@ -75,7 +75,7 @@ const LINE_PLACEMENT = {
 
 // Japanese has no spaces: Mapnik wraps between characters, at this width in points.
 const POINT_PLACEMENT = {
-  'wrap-width': 96,
+  'wrap-width': 135,
   'wrap-before': true,
   'repeat-distance': 100,
   margin: 14,

@@ -20,7 +20,7 @@ const ERROR_PREFIX = /^ERROR \d+: /;
 let previousConversion: Promise<unknown> = Promise.resolve();
 let errorMessages: string[] = [];
 
-function loadGdal(): Promise<Gdal> {
+export function loadGdal(): Promise<Gdal> {
   const packageFile = createRequire(import.meta.url).resolve('gdal3.js');
   return initGdalJs({
     // gdal3.js resolves `path` against the working directory, even when it is absolute.

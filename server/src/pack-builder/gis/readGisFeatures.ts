@@ -7,6 +7,7 @@ import { unzipSync } from 'fflate';
 import { attributeErrorsToFile } from '../inputFileError.js';
 import { runInTemporaryDirectory } from '../temporaryDirectory.js';
 import { convertToFeatures, type GisFeature } from './gdal.js';
+import { validateGeoJson } from './validateGeoJson.js';
 
 export interface GisSource {
   file: string;
@@ -71,6 +72,7 @@ async function readZippedShapefiles(source: GisSource): Promise<GisFeature[]> {
 async function readGeoJson(source: GisSource): Promise<GisFeature[]> {
   const decoder = new TextDecoder(source.encoding === 'CP932' ? 'shift_jis' : 'utf-8');
   const text = decoder.decode(await readFile(source.file));
+  validateGeoJson(text);
   return runInTemporaryDirectory(async (directory) => {
     const utf8File = path.join(directory, 'source.geojson');
     await writeFile(utf8File, text);
