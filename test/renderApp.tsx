@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, userEvent } from '@testing-library/react-native';
 import { type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { stopLiveDelivery } from '@/redux/thunks/noticeSyncThunks';
 import type { PublishedNotice } from '@/types/api';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -73,6 +74,8 @@ export async function launchApp(phone: TestPhone): Promise<RenderedApp> {
     async relaunchApp() {
       await applyChange(store.persistence.flushWrites);
       unmount();
+      // The push stream is meant to outlive the screens, but not the process.
+      store.dispatch(stopLiveDelivery());
       return launchApp(phone);
     },
   };

@@ -3,6 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 // Only the native module is replaced, so the real MapView, UrlTile and Marker render.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 
+// Jest would read and hash 12 MB of font files for each test file.
+jest.mock('@/theme/fontAssets', () => ({ FONT_ASSETS: {} }));
+
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
@@ -10,6 +13,12 @@ jest.mock('expo-font', () => ({
 }));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// Reanimated's mock loads the whole library, a sixth of a test file's start-up, for a few enums.
+jest.mock('react-native-reanimated/src/index', () => ({
+  ...jest.requireActual('react-native-reanimated/src/commonTypes'),
+  ...jest.requireActual('react-native-reanimated/src/interpolation'),
+}));
 
 jest.mock('react-native-reanimated', () => {
   const { useState } = jest.requireActual('react');
@@ -24,11 +33,16 @@ jest.mock('react-native-reanimated', () => {
 });
 
 // The real sheet never finishes its layout under fake timers.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement } = jest.requireActual('react');
+  const { ScrollView } = jest.requireActual('react-native');
+  const renderScrollView = (props: object) => createElement(ScrollView, props);
+  return {
+    __esModule: true,
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    useBottomSheetScrollableCreator: () => renderScrollView,
+  };
+});
 
 // FlashList's own jestSetup is broken in 2.0.2. This viewport holds 40 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
