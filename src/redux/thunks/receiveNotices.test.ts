@@ -5,6 +5,7 @@ import { createWatchPlace, NORTH_MESH_CODE } from '../../../test/factories/watch
 import { getListedIds, getNotifiedIds } from '../../../test/support/noticeDelivery';
 import { setPositionFix } from '../slices/locationSlice';
 import { setCategoryEnabled } from '../slices/settingsSlice';
+import { updateCurrentArea } from '../slices/watchAreasSlice';
 import { receiveNotices } from './receiveNotices';
 
 const order = createEvacuationOrder();
@@ -73,12 +74,13 @@ describe('receiveNotices', () => {
 
   it.each([
     ['現在地の周辺', true],
-    ['山手地区', false],
+    ['最後に確認した位置の周辺', false],
   ])(
     'names "%s" without background location when isForeground is %s',
     async (expectedLabel, isForeground) => {
       const { store, fakes } = await createTestStore({ language: 'ja', device: { isForeground } });
       store.dispatch(setPositionFix(createPositionFix()));
+      store.dispatch(updateCurrentArea({ position: createPositionFix(), isForeground: true }));
 
       await store.dispatch(receiveNotices([createSedimentAlert()]));
 

@@ -27,6 +27,7 @@ export const notices = {
   drillPrefix: '[Drill] ',
   places: {
     currentPosition: 'your location',
+    lastKnownPosition: 'your last known location',
     around: 'Around {{placeNames}}',
     aroundWithArea: 'Around {{placeNames}} ({{areaName}})',
   },

@@ -5,7 +5,7 @@ export const watchAreas = {
   currentPosition: 'Where I am',
   addPlace: 'Add a place',
   placeCount: '{{placeCount}} of {{maxCount}}',
-  allPlacesSaved: '{{placeCount}} of {{maxCount}} places saved',
+  allPlacesSaved: 'All {{maxCount}} places saved',
   limitReached: 'To add another place, delete one first.',
   nothingWatched: 'No area is being watched, so you will not get local alerts such as landslides.',
   currentPositionStatus: {
