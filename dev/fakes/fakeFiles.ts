@@ -1,3 +1,4 @@
+import { formatHexadecimal } from '@/domain/dataPack/hexadecimal';
 import type { DownloadRequest, FileService } from '@/services/file.service';
 import type { NetworkService } from '@/services/network.service';
 
@@ -31,8 +32,7 @@ async function readBody(
 }
 
 async function computeSha256(bytes: Uint8Array): Promise<string> {
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes)));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return formatHexadecimal(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes)));
 }
 
 export function createFakeFiles(
