@@ -1,9 +1,7 @@
-/** Keeps the Expo CLI from contacting the internet. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-
-/** The preview has no use for the phone's debugger, which the CLI would download. */
-export const PREVIEW_ENVIRONMENT = {
-  ...EXPO_ENVIRONMENT,
+/** Keeps the Expo CLI from contacting the internet and from opening a browser. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };

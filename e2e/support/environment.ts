@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
-import { PREVIEW_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
+import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
@@ -36,7 +36,7 @@ const OWN_SERVERS: PlaywrightTestConfig['webServer'] = [
     name: 'preview',
     command: `npx expo start dev --web --port ${PREVIEW_PORT}`,
     cwd: ROOT_DIRECTORY,
-    env: { ...PREVIEW_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
     url: `${PREVIEW_URL}/status`,
     timeout: 300_000,
   },
