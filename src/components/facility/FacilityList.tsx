@@ -22,8 +22,9 @@ interface FacilityListProps extends Pick<
   bottomInset: number;
 }
 
-function getItemKey(item: FacilityListItem): string {
-  return 'facility' in item ? item.facility.id : item.facilityId;
+/** Keyed by id, FlashList would move rows on screen but keep their old focus order. */
+function getItemKey(_item: FacilityListItem, index: number): string {
+  return String(index);
 }
 
 /** Rows that open Facility Detail. */

@@ -1,0 +1,42 @@
+import type { FacilityType } from '@/types/api';
+
+import { LONGEST_SHELTER_NAME } from '../support/demoCity';
+import { showOpenStatuses } from '../support/facilityStatuses';
+import { expect, test } from '../support/fixtures';
+
+test('facility detail', async ({ app, page, t }) => {
+  async function openDetail(name: string, type: FacilityType) {
+    const { id } = await app.findFacility(name, type);
+    await app.openScreen('FacilityDetail', { facilityId: id });
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+  }
+  await app.launchApp();
+  await showOpenStatuses(app, [
+    ['市立図書館', 'open'],
+    [LONGEST_SHELTER_NAME, 'full'],
+  ]);
+
+  await openDetail('市立図書館', 'shelter');
+  await app.captureScene('shelter');
+
+  await openDetail(LONGEST_SHELTER_NAME, 'shelter');
+  await page.getByRole('switch', { name: t('facility.favourite.save') }).click();
+  await app.captureScene('long-name-full');
+
+  await openDetail('みなも郵便局', 'aed');
+  await app.captureScene('aed');
+
+  await app.updateDevice({ connectionType: 'none', permissions: { location: 'denied' } });
+  await openDetail('みなも中央公園', 'emergency_shelter');
+  await app.captureScene('emergency-site-offline');
+
+  await openDetail('総合福祉会館', 'shelter');
+  await app.captureScene('restricted');
+  await app.captureScene('scrolled', {
+    prepareVariant: () =>
+      page.getByText(t('facility.detail.updatedAt', { date: '' })).scrollIntoViewIfNeeded(),
+  });
+
+  await app.openScreen('FacilityDetail', { facilityId: 'removed' });
+  await app.captureScene('no-longer-listed');
+});

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFacility, createFacilityStatus } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+import { advanceTime } from '../../../test/support/advanceTime';
+import { getFacilityRow } from '../../../test/support/facilityRows';
+
+const PARAMS = { facilityId: 'shelter-1' };
+
+async function renderDetail(fields = {}, options = {}) {
+  const app = await renderApp({ pack: { facilities: [createFacility(fields)] }, ...options });
+  await app.openScreen('FacilityDetail', PARAMS);
+  return app;
+}
+
+function getFavouriteSwitch() {
+  return screen.getByRole('switch', { name: 'Save as favourite' });
+}
+
+async function toggleFavourite(app) {
+  await app.user.press(getFavouriteSwitch());
+  await advanceTime(100);
+}
+
+describe('Facility Detail', () => {
+  it.each([
+    [{}, 'Higashi Shogakko'],
+    [{}, '300 m north'],
+    [{ type: 'shelter' }, 'A place to stay when you cannot return home.'],
+    [{ type: 'emergency_shelter' }, 'A place to escape immediate danger, not for staying.'],
+    [{ capacity: 1200 }, '1,200 people'],
+    [{ capacity: null }, 'Not stated'],
+    [{ type: 'aed', aedHours: '24時間' }, '24時間'],
+    [{ notes: 'ペット同行可' }, 'ペット同行可'],
+    [{ conditions: '洪水：2階以上\n津波：屋上' }, '津波：屋上'],
+    [{ isRestricted: true }, 'This facility accepts only certain people.'],
+    [{ updatedAt: '2027-04-01T00:00:00Z' }, 'Facility data updated 1 Apr 2027'],
+  ])('with %j shows "%s"', async (fields, expectedText) => {
+    await renderDetail(fields);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('tells listed hazards from the others', async () => {
+    await renderDetail({ hazards: ['flood'] });
+
+    expect(screen.getByRole('listitem', { name: 'Flood: listed' })).toBeOnTheScreen();
+    expect(screen.getByRole('listitem', { name: 'Fire: not listed' })).toBeOnTheScreen();
+  });
+
+  it('calls missing hazard information "Not stated", not unsuitable', async () => {
+    await renderDetail({ hazards: [] });
+
+    expect(screen.getByText('Not stated')).toBeOnTheScreen();
+    expect(screen.queryByRole('listitem', { name: /not listed/ })).toBeNull();
+  });
+
+  it('shows the open status with its time', async () => {
+    await renderDetail({}, { backend: { facilityStatuses: [createFacilityStatus()] } });
+
+    expect(screen.getByText('Open')).toBeOnTheScreen();
+    expect(screen.getByText('as of 14:05')).toBeOnTheScreen();
+  });
+
+  it('says that the distance is from city hall when location is denied', async () => {
+    await renderDetail({}, { device: { permissions: { location: 'denied' } } });
+
+    expect(screen.getByText('1.1 km southwest of city hall')).toBeOnTheScreen();
+  });
+
+  it('says "No longer listed" for an id that the pack lacks', async () => {
+    await renderDetail({ id: 'other' });
+
+    expect(screen.getByRole('heading', { name: 'No longer listed' })).toBeOnTheScreen();
+  });
+});
+
+describe('the actions of Facility Detail', () => {
+  it.each([
+    ['Route', 'Route'],
+    ['Compass', 'Compass'],
+    ['AR', 'Ar'],
+  ])('open %s for the facility', async (name, expectedRouteName) => {
+    const app = await renderDetail();
+
+    await app.user.press(screen.getByRole('button', { name }));
+    await advanceTime();
+
+    expect(app.getCurrentRoute()).toMatchObject({ name: expectedRouteName, params: PARAMS });
+  });
+
+  it('preset the route from the hazard chip', async () => {
+    const app = await renderApp();
+    await app.user.press(screen.getByRole('checkbox', { name: 'Flood' }));
+    await app.user.press(getFacilityRow('東小学校'));
+
+    await app.user.press(screen.getByRole('button', { name: 'Route' }));
+    await advanceTime();
+
+    expect(app.getCurrentRoute()?.params).toEqual({ ...PARAMS, avoidHazardType: 'flood' });
+  });
+
+  it('dial 119 for an AED', async () => {
+    const app = await renderDetail({ type: 'aed' });
+
+    await app.user.press(screen.getByRole('button', { name: 'Call 119' }));
+
+    expect(app.fakes.links.openedUrls).toEqual(['tel:119']);
+  });
+});
+
+describe('the favourite button', () => {
+  it('saves a favourite that survives a restart', async () => {
+    const app = await renderDetail();
+    await toggleFavourite(app);
+
+    const relaunchedApp = await app.relaunchApp();
+    await relaunchedApp.openScreen('FacilityDetail', PARAMS);
+
+    expect(getFavouriteSwitch()).toBeChecked();
+  });
+
+  it('removes the favourite on a second press', async () => {
+    const app = await renderDetail();
+    await toggleFavourite(app);
+
+    await toggleFavourite(app);
+
+    expect(getFavouriteSwitch()).not.toBeChecked();
+  });
+
+  it('reports and undoes a save that cannot be written', async () => {
+    const app = await renderDetail();
+    app.fakes.storage.failWrites(/favourites/);
+
+    await toggleFavourite(app);
+
+    expect(getFavouriteSwitch()).not.toBeChecked();
+    expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+  });
+});
