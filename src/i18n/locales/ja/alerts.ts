@@ -1,4 +1,104 @@
 import type { JapaneseTranslation } from '../../translationTypes';
 import type { alerts as english } from '../en/alerts';
 
-export const alerts: JapaneseTranslation<typeof english> = {};
+export const alerts: JapaneseTranslation<typeof english> = {
+  list: {
+    allCategories: 'すべて',
+    updatedAt: '{{time}} 更新',
+    refresh: '更新する',
+    unread: '未読',
+    markAllRead: 'すべて既読にする',
+    justNow: 'たった今',
+    minutesAgo: '{{minuteCount}}分前',
+    yesterday: '昨日',
+    loading: 'お知らせを確認しています…',
+    offlineWarning: 'オフラインです。新しいお知らせが届いていないおそれがあります。',
+    failedWarning: '更新できませんでした。新しいお知らせが届いていないおそれがあります。',
+    showAll: 'すべてのお知らせを見る',
+    empty: {
+      title: 'お知らせはありません',
+      message: '避難情報や気象情報、市からのお知らせが届くと、ここに表示されます。',
+    },
+    filtered: {
+      title: '該当するお知らせなし',
+      message: 'ほかの種類のお知らせが届いています。',
+    },
+    offline: {
+      title: 'オフラインです',
+      message:
+        '通信が戻るとお知らせが届きます。それまでは、ラジオや防災行政無線で情報をご確認ください。',
+    },
+    failed: {
+      title: '受信できませんでした',
+      message:
+        '届いていないお知らせがあるかもしれません。もう一度お試しいただき、テレビやラジオの情報もご確認ください。',
+    },
+  },
+  detail: {
+    title: 'お知らせ',
+    drill: 'これは訓練です。実際の災害ではありません。',
+    ended: {
+      expired: 'この情報は、有効期限が過ぎています。',
+      superseded: 'この情報は、更新されています。',
+      lifted: 'この情報は、解除されました。',
+    },
+    openSuccessor: '新しいお知らせを見る',
+    bodyTitle: '本文',
+    japaneseOnly: 'このお知らせは、日本語のみで発表されています。',
+    issuedAt: '発表',
+    expiresAt: '有効期限',
+    area: '対象地域',
+    hazards: '災害の種類',
+    showOnMap: '地図で見る',
+    missing: {
+      title: 'お知らせが見つかりません',
+      message: 'お知らせの保存期間は90日です。最新の情報は、一覧でご確認ください。',
+      openList: 'お知らせの一覧を見る',
+    },
+  },
+  banner: {
+    subjects: {
+      level3: '高齢者等避難',
+      level4: '避難指示',
+      level5: '緊急安全確保',
+      sediment: '土砂災害の危険',
+      tsunami: '津波',
+    },
+    hiddenCount: '他{{hiddenCount}}件',
+    showMore: 'ほか{{hiddenCount}}件を表示',
+    showFewer: '表示を減らす',
+  },
+  advice: {
+    title: '避難先を確認してください',
+    instructions: {
+      upperFloor: '外がすでに危険なときは、建物の上の階か、近くの頑丈な建物へ移動してください。',
+      upperFloorNow: '外が危険なときは、今すぐ建物の上の階か、近くの頑丈な建物へ移動してください。',
+      highGround: '今すぐ高台か津波避難ビルへ逃げてください。',
+    },
+    placeHazard: '{{placeName}}の想定：{{hazard}}',
+    tsunamiNotMapped: '津波はこの地図では確認できません',
+    nearestFor: '最寄りの避難先（{{hazards}}に対応）',
+    onlyIfPossible: 'まだ移動できる場合の避難先',
+    noDestination: 'ご案内できる避難先がありません',
+    noDestinationMessage:
+      'どの施設も、閉鎖中、満員、対象者限定、またはこの災害の指定がありません。市の指示に従ってください。',
+    noPack: '避難先を表示するには、地図の画面でオフラインデータをダウンロードしてください。',
+    routes: {
+      flood: '浸水を避けるルート',
+      sediment: '土砂を避けるルート',
+      shortest: '最短ルート',
+    },
+    shareFailed: '共有の画面を開けませんでした。もう一度お試しください。',
+    moreUrgent: 'この場所には、優先すべき情報が出ています',
+    notCovered: '現在地と登録した場所は、この情報の対象地域に含まれていません。',
+    coverageUnknown:
+      '現在地が対象地域かどうか確認できません。対象地域にいる方は、この情報に従ってください。',
+    findFacilities: '避難先を探す',
+  },
+  target: {
+    closed: 'この施設は閉鎖中です（{{time}} 時点）。',
+    full: 'この施設は満員です（{{time}} 時点）。',
+    notListed: '警戒中の災害（{{hazards}}）の避難先には指定されていません。',
+    notStated: '警戒中の災害（{{hazards}}）に対応しているかは、記載がありません。',
+  },
+};

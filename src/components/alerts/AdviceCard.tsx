@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { spacing } from '@/theme';
+import type { EvacuationAdvice } from '@/types/alerts';
+
+import { AdviceDestination } from './AdviceDestination';
+import { InstructionText } from './InstructionText';
+import { PlaceHazardText } from './PlaceHazardText';
+
+interface AdviceCardProps {
+  advice: EvacuationAdvice;
+}
+
+/** The advice in Notice Detail, whose footer holds the actions. */
+export function AdviceCard({ advice }: AdviceCardProps): ReactElement {
+  return (
+    <ListCard>
+      <View style={styles.steps}>
+        {advice.steps.map((step) =>
+          step === 'facility' ? (
+            <AdviceDestination key={step} advice={advice} />
+          ) : (
+            <InstructionText key={step} instruction={step} />
+          ),
+        )}
+      </View>
+      <View style={styles.hazard}>
+        <Icon name="warning-outline" color="caution" style={styles.icon} />
+        <PlaceHazardText advice={advice} isBold />
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: spacing.sm, paddingVertical: spacing.sm },
+  hazard: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
+  icon: { marginTop: 2 },
+});

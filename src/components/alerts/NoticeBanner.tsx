@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatBannerSubject } from '@/i18n/alertText';
+import { formatLevelLabel, formatPlaceLabel } from '@/i18n/noticeText';
+import { spacing } from '@/theme';
+import type { LocalAlert } from '@/types/alerts';
+
+import { LevelPills } from './LevelPills';
+
+interface NoticeBannerProps extends LocalAlert {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NoticeBanner({ notice, coveredPlaces, style }: NoticeBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const noticeColors = useNoticeColors(notice, 'active');
+  const textColor = { color: noticeColors.foreground };
+  const subject = formatBannerSubject(notice, language);
+  const placeLabel = formatPlaceLabel(notice, coveredPlaces, language);
+  const spokenFacts = [
+    notice.isDrill && t('notices.drill'),
+    formatLevelLabel(notice, language),
+    subject,
+    placeLabel,
+  ];
+
+  return (
+    <Touchable
+      accessibilityLabel={spokenFacts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}
+      style={[styles.banner, { backgroundColor: noticeColors.background }, style]}>
+      <View style={styles.texts}>
+        <LevelPills notice={notice} surfaceColors={noticeColors} />
+        <Typography isBold style={textColor}>
+          {subject}
+        </Typography>
+        <Typography variant="caption" isBold numberOfLines={1} style={textColor}>
+          {placeLabel}
+        </Typography>
+      </View>
+      <Icon name="chevron-forward" style={textColor} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+});

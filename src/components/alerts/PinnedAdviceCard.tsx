@@ -1,0 +1,61 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatRequiredAction } from '@/i18n/alertText';
+import type { EvacuationAdvice } from '@/types/alerts';
+
+import { AdviceActions } from './AdviceActions';
+import { AdviceDestination } from './AdviceDestination';
+import { InstructionText } from './InstructionText';
+import { LevelCard } from './LevelCard';
+import { PlaceHazardText } from './PlaceHazardText';
+
+/** Below this window height at 100% text, the full card would put Route behind the tab bar. */
+const MIN_HEIGHT_FOR_FULL_CARD = 760;
+
+interface PinnedAdviceCardProps {
+  advice: EvacuationAdvice;
+}
+
+export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { height, fontScale } = useWindowDimensions();
+  const { notice, steps } = advice;
+  const noticeColors = useNoticeColors(notice, 'active');
+  const textColor = { color: noticeColors.foreground };
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_CARD;
+
+  const header = (
+    <>
+      <Typography
+        role="heading"
+        variant={isCompact ? 'body' : 'subheading'}
+        isBold
+        style={textColor}>
+        {notice.isDrill && t('notices.drillPrefix')}
+        {formatRequiredAction(notice, language) ?? t('alerts.advice.title')}
+      </Typography>
+      <PlaceHazardText advice={advice} variant="caption" style={textColor} />
+    </>
+  );
+
+  return (
+    <LevelCard noticeColors={noticeColors} header={header} isCompact>
+      {steps.map((step) =>
+        step === 'facility' ? (
+          <Fragment key={step}>
+            <AdviceDestination advice={advice} isCompact={isCompact} />
+            <AdviceActions advice={advice} isCompact />
+          </Fragment>
+        ) : (
+          <InstructionText key={step} instruction={step} />
+        ),
+      )}
+    </LevelCard>
+  );
+}

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { findLocalAlerts } from '@/domain/alerts/localAlerts';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectActiveNotices } from '@/redux/selectors/noticeSelectors';
+import type { LocalAlert } from '@/types/alerts';
+
+import { useCoverageInputs } from './useCoverageInputs';
+
+/** Most urgent first. */
+export function useLocalAlerts(nowMs: number): LocalAlert[] {
+  const activeNotices = useStoreSelector((state) => selectActiveNotices(state, nowMs));
+  const { places, cityBoundary } = useCoverageInputs();
+  return useMemo(
+    () => findLocalAlerts(activeNotices, places, cityBoundary),
+    [activeNotices, cityBoundary, places],
+  );
+}

@@ -1,0 +1,75 @@
+import { narrowHazardReport } from '@/domain/alerts/adviceHazards';
+import type { EvacuationAdvice } from '@/types/alerts';
+import type { Language } from '@/types/device';
+import type { HazardReportState } from '@/types/hazards';
+
+import { formatHazardTypes, formatRequiredAction } from './alertText';
+import { formatDateTime } from './dateFormat';
+import { formatHazardSummary } from './hazardFormat';
+import { getTranslator } from './index';
+import { formatHeadline, formatLevelLabel, getPublishedText } from './noticeText';
+
+const MAX_ZONE_COUNT = 2;
+
+/** No layer maps tsunami, so "outside the mapped zones" would be read as a reason to stay. */
+export function formatAdviceHazard(
+  { hazardTypes }: EvacuationAdvice,
+  state: HazardReportState,
+  language: Language,
+): string {
+  const t = getTranslator(language);
+  if (hazardTypes.includes('tsunami')) return t('alerts.advice.tsunamiNotMapped');
+  if (state.status !== 'ready') return formatHazardSummary(t, state);
+  const report = narrowHazardReport(state.report, hazardTypes);
+  return formatHazardSummary(t, { ...state, report }, MAX_ZONE_COUNT);
+}
+
+export function formatDestinationCaption(
+  { steps, hazardTypes }: EvacuationAdvice,
+  language: Language,
+): string {
+  const t = getTranslator(language);
+  return steps.includes('upperFloorNow')
+    ? t('alerts.advice.onlyIfPossible')
+    : t('alerts.advice.nearestFor', { hazards: formatHazardTypes(hazardTypes, language) });
+}
+
+function listDestinationLines(advice: EvacuationAdvice, language: Language): string[] {
+  if (advice.destination === null) return [];
+  const { facility } = advice.destination;
+  return [
+    formatDestinationCaption(advice, language),
+    facility.name,
+    facility.address,
+
+    facility.conditions,
+  ];
+}
+
+/** Plain text that a relative can act on without the app. It holds no coordinates. */
+export function composeAdviceMessage(advice: EvacuationAdvice, language: Language): string {
+  const t = getTranslator(language);
+  const { notice, steps } = advice;
+  const facts = [
+    formatLevelLabel(notice, language),
+    getPublishedText(notice, language).areaName,
+    formatDateTime(notice.issuedAt, language),
+  ];
+  const noticeLines = [
+    formatHeadline(notice, language),
+    facts.join(t('common.factSeparator')),
+    formatRequiredAction(notice, language),
+  ];
+  const stepParagraphs = steps
+    // The required action above is already this instruction.
+    .filter((step) => step !== 'highGround')
+    .map((step) =>
+      step === 'facility'
+        ? listDestinationLines(advice, language)
+        : [t(`alerts.advice.instructions.${step}`)],
+    );
+  return [noticeLines, ...stepParagraphs]
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
