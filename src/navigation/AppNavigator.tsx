@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
 import { useStoreSelector } from '@/redux/hooks';
@@ -24,6 +23,7 @@ import { WatchPlaceFormScreen } from '@/screens/watchAreas/WatchPlaceFormScreen'
 import type { NavigationRef, RootStackParamList } from '@/types/navigation';
 
 import { TabNavigator } from './TabNavigator';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -33,7 +33,7 @@ interface AppNavigatorProps {
 
 export function AppNavigator({ navigationRef }: AppNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackScreenOptions();
   const hasCompletedOnboarding = useStoreSelector((state) => state.settings.hasCompletedOnboarding);
   const navigationTheme = {
     ...DefaultTheme,
@@ -43,12 +43,7 @@ export function AppNavigator({ navigationRef }: AppNavigatorProps): ReactElement
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'none' : 'default',
-          cardStyle: { flex: 1 },
-        }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
