@@ -24,21 +24,23 @@ export function formatZoneValue(
 
 /** For example "Inundation 0.5–3.0 m". */
 export function formatHazardZone(t: TFunction, zone: HazardZone): string {
-  return t(`hazards.zones.${zone.layerId}`, { value: formatZoneValue(t, zone) });
+  return t(`hazards.zones.${zone.layerId}`, { value: formatZoneValue(t, zone).toLowerCase() });
 }
 
-/** Names the worst `maxZoneCount` zones and counts the rest, or says why there are none. */
-export function formatHazardSummary(
-  t: TFunction,
-  state: HazardReportState,
-  maxZoneCount = Infinity,
-): string {
-  if (state.status !== 'ready') return t(`hazards.summary.${state.status}`);
-  if (!hasHazardData(state.report)) return t('hazards.summary.noData');
+/** The names of the zones, worst first, or one phrase that says why there are none. */
+export function listSummaryItems(t: TFunction, state: HazardReportState): string[] {
+  if (state.status !== 'ready') return [t(`hazards.summary.${state.status}`)];
+  if (!hasHazardData(state.report)) return [t('hazards.summary.noData')];
 
-  const zoneNames = listZonesWorstFirst(state.report).map((zone) => formatHazardZone(t, zone));
-  if (zoneNames.length === 0) return t('hazards.summary.outsideZones');
-  const zones = zoneNames.slice(0, maxZoneCount).join(t('common.factSeparator'));
-  const zoneCount = zoneNames.length - maxZoneCount;
-  return zoneCount > 0 ? t('hazards.summary.moreZones', { zones, zoneCount }) : zones;
+  const zones = listZonesWorstFirst(state.report);
+  if (zones.length === 0) return [t('hazards.summary.outsideZones')];
+  // A special warning area is part of a warning area, so naming both adds nothing.
+  const isInSpecialArea = zones.some(({ layerId }) => layerId === 'sediment_special');
+  return zones
+    .filter(({ layerId }) => !(isInSpecialArea && layerId === 'sediment_warning'))
+    .map((zone) => formatHazardZone(t, zone));
+}
+
+export function formatHazardSummary(t: TFunction, state: HazardReportState): string {
+  return listSummaryItems(t, state).join(t('common.factSeparator'));
 }

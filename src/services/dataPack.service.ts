@@ -1,6 +1,7 @@
 import type { DataPackVersion } from '@/types/api';
 import type { DataPack, InstallProgress } from '@/types/dataPack';
 
+import { DataPackError } from './dataPack/errors';
 import {
   downloadDataPack,
   downloadMeshTiles,
@@ -67,7 +68,13 @@ export function createDataPackService(services: InstallerServices): DataPackServ
     installPack: (release, onProgress) =>
       enqueueOperation(async (signal) => {
         await downloadDataPack(services, release, signal, onProgress);
-        loadedPack = await readDataPack(files, release.version);
+        loadedPack = await readDataPack(files, release.version).catch((error: unknown) => {
+          throw new DataPackError(
+            'corrupt',
+            `cannot load data pack version ${release.version}`,
+            error,
+          );
+        });
         return loadedPack;
       }),
 

@@ -28,6 +28,14 @@ it.each([
   expect(getBanner()).toHaveStyle({ backgroundColor: lightTheme.colors[colorToken] });
 });
 
+it('counts the zones that it has no room to name', async () => {
+  const liquefactionZone = createHazardZone({ layerId: 'liquefaction', value: 'low' });
+
+  await renderApp({ pack: { hazardZones: [intensityZone, floodZone, liquefactionZone] } });
+
+  expect(getBanner()).toHaveTextContent(/\+1 more/);
+});
+
 it('follows a 10 m move into a zone', async () => {
   const app = await renderApp({
     pack: { hazardZones: [floodZone] },

@@ -9,13 +9,13 @@ import { Typography } from '@/components/ui/Typography';
 import { hasHazardData, isWarningZone, listZonesWorstFirst } from '@/domain/hazards/hazardReport';
 import { useHazardReport } from '@/hooks/hazards/useHazardReport';
 import { useTheme } from '@/hooks/useTheme';
-import { formatHazardSummary } from '@/i18n/hazardFormat';
+import { formatHazardSummary, listSummaryItems } from '@/i18n/hazardFormat';
 import { type ColorToken, spacing } from '@/theme';
 import type { Coordinate } from '@/types/api';
 import type { HazardReportState } from '@/types/hazards';
 
-/** The window width that a zone's name needs for the summary to stay within two lines. */
-const WIDTH_PER_ZONE = 125;
+/** Below this window width, in units of text size, the banner names only the worst zone. */
+const TWO_ZONE_MIN_WIDTH = 360;
 
 interface BannerAppearance {
   icon: IconName;
@@ -51,7 +51,9 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
 
   const { icon, iconColor, background } = getAppearance(state);
   const caption = t(`hazards.bannerCaptions.${source}`);
-  const maxZoneCount = Math.max(1, Math.floor(width / fontScale / WIDTH_PER_ZONE));
+  const items = listSummaryItems(t, state);
+  const shownItems = items.slice(0, width / fontScale >= TWO_ZONE_MIN_WIDTH ? 2 : 1);
+  const zoneCount = items.length - shownItems.length;
 
   return (
     <Touchable
@@ -68,7 +70,19 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
         <Typography variant="caption" color="textSecondary">
           {caption}
         </Typography>
-        <Typography isBold>{formatHazardSummary(t, state, maxZoneCount)}</Typography>
+        {/* Separate texts wrap between zones; one Japanese text would wrap inside a value. */}
+        <View style={styles.items}>
+          {shownItems.map((item) => (
+            <Typography key={item} isBold>
+              {item}
+            </Typography>
+          ))}
+          {zoneCount > 0 && (
+            <Typography variant="caption" color="textSecondary">
+              {t('hazards.summary.moreZones', { zoneCount })}
+            </Typography>
+          )}
+        </View>
       </View>
       <Icon name="chevron-forward" color="textSecondary" />
     </Touchable>
@@ -84,4 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
+  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

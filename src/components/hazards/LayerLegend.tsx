@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   scale: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: spacing.xs },
   step: { flexGrow: 1, gap: 2, paddingTop: spacing.xs },
   stepColor: { height: spacing.sm, borderRadius: 3 },
-  stepLabel: { textAlign: 'center' },
+  stepLabel: { textAlign: 'center', paddingHorizontal: 2 },
 });

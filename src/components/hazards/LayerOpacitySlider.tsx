@@ -68,7 +68,7 @@ export function LayerOpacitySlider(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.sm },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xs },
   controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
 });

@@ -1,10 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
@@ -45,17 +44,16 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
           </Typography>
           <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollContent bottomInset={insets.bottom}>
-          <View>
-            {HAZARD_LAYER_IDS.map((layerId) => (
-              <Fragment key={layerId}>
-                <LayerToggle layerId={layerId} />
-                <Divider />
-              </Fragment>
-            ))}
-            <LayerOpacitySlider />
-          </View>
-        </ScrollContent>
+        <ScrollView
+          contentContainerStyle={{ paddingHorizontal: SCREEN_INSET, paddingBottom: insets.bottom }}>
+          {HAZARD_LAYER_IDS.map((layerId) => (
+            <Fragment key={layerId}>
+              <LayerToggle layerId={layerId} />
+              <Divider />
+            </Fragment>
+          ))}
+          <LayerOpacitySlider />
+        </ScrollView>
       </View>
     </Modal>
   );
@@ -64,7 +62,7 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   sheet: {
-    maxHeight: '82%',
+    maxHeight: '78%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { useBaseMapCoverage } from '@/hooks/dataPack/useBaseMapCoverage';
 import { spacing } from '@/theme';
@@ -21,7 +20,6 @@ export function MissingTilesNotice({ point }: MissingTilesNoticeProps): ReactEle
 
   return (
     <Card style={styles.notice}>
-      <Icon name="map-outline" size={18} color="textSecondary" />
       <Typography variant="caption">{t(`hazards.missingTiles.${coverage}`)}</Typography>
     </Card>
   );
@@ -31,10 +29,7 @@ const styles = StyleSheet.create({
   notice: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xxs,
     pointerEvents: 'none',
   },

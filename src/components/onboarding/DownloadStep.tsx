@@ -32,7 +32,7 @@ export function DownloadStep(): ReactElement {
     return (
       <OnboardingLayout
         step="download"
-        illustration="arrived"
+        illustration="location"
         title={t('onboarding.ready.title')}
         message={t('onboarding.ready.message')}
         actions={

@@ -19,15 +19,15 @@ const report = [
   createZoneResult('inundation', '0.5-3'),
   { layerId: 'sediment_warning', status: 'outsideZone' },
   createZoneResult('sediment_special', 'debris_flow'),
-  createZoneResult('liquefaction', 'low'),
+  createZoneResult('liquefaction', 'very_high'),
 ];
 
-it('orders zones by warning first, then by level', () => {
+it('orders sediment and flood by level, before high liquefaction and intensity', () => {
   expect(listZonesWorstFirst(report).map(({ layerId }) => layerId)).toEqual([
     'sediment_special',
     'inundation',
-    'seismic_intensity',
     'liquefaction',
+    'seismic_intensity',
   ]);
 });
 

@@ -24,13 +24,19 @@ export function isWarningZone({ layerId, level }: HazardZone): boolean {
   return LAYER_HAZARD_TYPES[layerId] !== 'earthquake';
 }
 
-/** Warning zones come before the others, and within each group a higher level comes first. */
+/** Levels of different layers are not one scale: a flood or landslide kills, liquefaction rarely. */
+function getZonePriority(zone: HazardZone): number {
+  if (!isWarningZone(zone)) return 0;
+  return zone.layerId === 'liquefaction' ? 1 : 2;
+}
+
+/** Inundation and sediment, then high liquefaction, then the rest; each by descending level. */
 export function listZonesWorstFirst(report: HazardReport): HazardZone[] {
   return report
     .filter((result) => result.status === 'inZone')
     .sort(
       (first, second) =>
-        Number(isWarningZone(second)) - Number(isWarningZone(first)) || second.level - first.level,
+        getZonePriority(second) - getZonePriority(first) || second.level - first.level,
     );
 }
 

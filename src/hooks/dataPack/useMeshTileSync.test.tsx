@@ -53,8 +53,8 @@ it('refuses a tile archive that would replace the facilities', async () => {
 });
 
 it.each([
-  [4_600, 'No detailed map of this area is saved.'],
-  [20_000, 'There is no map of this area. Pins, the list and the compass still work.'],
+  [4_600, 'No detailed map is saved here.'],
+  [20_000, 'No map here. Pins, Nearby and Compass still work.'],
 ])('says offline what the map lacks %i m north', async (northM, expectedText) => {
   await renderApp({ device: { position: createPoint(northM), connectionType: 'none' } });
 

@@ -31,7 +31,7 @@ it('lists a value, "Outside the zone" or "No data" for every layer', async () =>
       .map((row) => row.props.accessibilityLabel ?? row.props['aria-label']),
   ).toEqual([
     'Landslide warning area, Slope failure, Debris flow',
-    'Liquefaction risk, high',
+    'Liquefaction risk, High',
     'Inundation depth, Outside the zone',
     'Landslide special warning area, Outside the zone',
     'Active faults, None within 500 m',
@@ -68,9 +68,9 @@ it.each([
 });
 
 it.each([
-  ['inundation', '0.5-3', 'Where to go in a flood', 'flood'],
-  ['sediment_special', 'landslide', 'Where to go in a landslide', 'sediment'],
-  ['seismic_intensity', '6+', 'Where to go in an earthquake', 'earthquake'],
+  ['inundation', '0.5-3', 'Show flood shelters', 'flood'],
+  ['sediment_special', 'landslide', 'Show landslide shelters', 'sediment'],
+  ['seismic_intensity', '6+', 'Show earthquake shelters', 'earthquake'],
 ])(
   'lists the facilities for %s, measured from the point',
   async (layerId, value, name, hazardType) => {

@@ -13,7 +13,9 @@ async function pressButton(app: RenderedApp, name: string) {
 }
 
 async function openStep(stepIndex: number, options: TestPhoneOptions = {}) {
-  const app = await renderApp({ isFreshInstall: true, ...options });
+  // Otherwise Alert Setup would cover the Map after onboarding.
+  const storedState = { settings: { language: 'en', hasSeenAlertSetup: true } };
+  const app = await renderApp({ isFreshInstall: true, storedState, ...options });
   for (let index = 0; index < stepIndex; index += 1) await pressButton(app, 'Skip');
   return app;
 }

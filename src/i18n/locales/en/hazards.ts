@@ -15,7 +15,7 @@ export const hazards = {
   },
   classes: {
     inundation: {
-      '0-0.5': 'under 0.5 m',
+      '0-0.5': 'Under 0.5 m',
       '0.5-3': '0.5–3.0 m',
       '3-5': '3.0–5.0 m',
       '5-10': '5.0–10.0 m',
@@ -33,7 +33,7 @@ export const hazards = {
       '6+': '6 upper',
       '7': '7',
     },
-    liquefaction: { very_low: 'very low', low: 'low', high: 'high', very_high: 'very high' },
+    liquefaction: { very_low: 'Very low', low: 'Low', high: 'High', very_high: 'Very high' },
     active_fault: { active_fault: 'Fault line' },
   },
   zones: {
@@ -45,7 +45,7 @@ export const hazards = {
     active_fault: 'Active fault within 500 m',
   },
   summary: {
-    moreZones: '{{zones}} and {{zoneCount}} more',
+    moreZones: '+{{zoneCount}} more',
     outsideZones: 'Outside the mapped zones',
     noData: 'No data for this location',
     error: 'Hazard data cannot be read',
@@ -70,12 +70,12 @@ export const hazards = {
     decreaseOpacity: 'Lighter colours',
     increaseOpacity: 'Stronger colours',
     legend: 'Legend: {{classes}}',
-    depthUpTo: '<{{depthM}} m',
-    depthFrom: '{{depthM}} m+',
+    depthUpTo: '<{{depthM}}m',
+    depthFrom: '{{depthM}}m+',
   },
   check: {
     title: 'Hazard Check',
-    floodCaption: 'Flood · Predicted inundation depth',
+    floodCaption: 'Predicted inundation depth',
     outsideZone: 'Outside the zone',
     noData: 'No data',
     noFault: 'None within 500 m',
@@ -89,9 +89,9 @@ export const hazards = {
     sourcesTitle: 'Data sources',
     sourceLayers: '{{layers}} ({{dataYear}})',
     showFacilities: {
-      flood: 'Where to go in a flood',
-      sediment: 'Where to go in a landslide',
-      earthquake: 'Where to go in an earthquake',
+      flood: 'Show flood shelters',
+      sediment: 'Show landslide shelters',
+      earthquake: 'Show earthquake shelters',
       any: 'Facilities near this point',
     },
     depthMeanings: {
@@ -108,7 +108,7 @@ export const hazards = {
     },
   },
   missingTiles: {
-    coarse: 'No detailed map of this area is saved.',
-    none: 'There is no map of this area. Pins, the list and the compass still work.',
+    coarse: 'No detailed map is saved here.',
+    none: 'No map here. Pins, Nearby and Compass still work.',
   },
 } as const;

@@ -25,7 +25,7 @@ export const onboarding = {
     allow: 'Allow notifications',
   },
   download: {
-    title: 'Be ready for when there is no signal',
+    title: 'Find your way even with no signal',
     message: 'Save the map, shelters and hazard maps to this phone.',
   },
   ready: {

@@ -24,7 +24,7 @@ export const dataPack: JapaneseTranslation<typeof english> = {
   },
   offline: {
     title: '通信できません',
-    message: 'Wi-Fiまたはモバイル通信に接続してください。',
+    message: 'Wi-Fiかモバイル通信に接続してください。',
     pendingMessage: '通信できるようになると、自動でダウンロードが始まります。',
   },
   failures: {

@@ -41,7 +41,7 @@ export const hazards: JapaneseTranslation<typeof english> = {
     active_fault: '500 m以内に活断層',
   },
   summary: {
-    moreZones: '{{zones}} ほか{{zoneCount}}件',
+    moreZones: 'ほか{{zoneCount}}件',
     outsideZones: '想定区域の外です',
     noData: 'この場所のデータはありません',
     error: 'ハザード情報を読み込めません',
@@ -90,19 +90,19 @@ export const hazards: JapaneseTranslation<typeof english> = {
       belowFloor: '大人のひざまでつかり、歩くのが危険になるおそれがあります。',
       groundFloor: '1階の天井近くまでつかるおそれがあります。',
       upperFloor: '2階までつかるおそれがあります。',
-      roof: '2階建ての家が屋根までつかるおそれがあります。',
-      apartmentBlock: '3〜6階建ての建物が水没するおそれがあります。',
+      roof: '2階建ての屋根までつかるおそれがあります。',
+      apartmentBlock: '3〜6階の高さまでつかるおそれがあります。',
       highRise: '6階建ての建物でも水没するおそれがあります。',
     },
     sedimentMeanings: {
       sediment_warning:
         '大雨のとき、土砂が届くおそれがあります。早めに区域の外へ避難してください。',
       sediment_special:
-        '土砂で建物が壊れるおそれがあります。大雨のときは、早めに区域の外へ避難してください。',
+        '土砂で建物が壊れるおそれがあります。大雨のときは、早めに避難してください。',
     },
   },
   missingTiles: {
-    coarse: 'この付近の詳しい地図は保存されていません。',
+    coarse: 'この付近の詳しい地図は未保存です。',
     none: 'この付近の地図はありません。ピン、施設の一覧、コンパスは使えます。',
   },
 };
