@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, inArray, ne } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import type { RowDataPacket } from 'mysql2';
 
 import type { Database } from '../db/database.js';
@@ -7,12 +7,24 @@ import { pushSubscriptionsTable, pushTokensTable } from './push.table.js';
 type Subscription = typeof pushSubscriptionsTable.$inferSelect;
 type SubscriberRow = RowDataPacket & { token_id: number };
 
-/** Idempotent. */
-export function insertSubscription(
+function matchSubscription({ tokenId, meshCode }: Subscription): SQL | undefined {
+  return and(
+    eq(pushSubscriptionsTable.tokenId, tokenId),
+    eq(pushSubscriptionsTable.meshCode, meshCode),
+  );
+}
+
+/** Idempotent. A repeated subscription, the common case, costs one query and no lock. */
+export async function insertSubscription(
   database: Database,
   { tokenId, meshCode }: Subscription,
   maxCountPerToken: number,
 ): Promise<'subscribed' | 'unknown_token' | 'limit_exceeded'> {
+  if (
+    (await database.$count(pushSubscriptionsTable, matchSubscription({ tokenId, meshCode }))) > 0
+  ) {
+    return 'subscribed';
+  }
   return database.transaction(async (transaction) => {
     // The token's row lock keeps concurrent requests from exceeding the limit together.
     const [token] = await transaction
@@ -40,16 +52,9 @@ export function insertSubscription(
 
 export async function deleteSubscription(
   database: Database,
-  { tokenId, meshCode }: Subscription,
+  subscription: Subscription,
 ): Promise<void> {
-  await database
-    .delete(pushSubscriptionsTable)
-    .where(
-      and(
-        eq(pushSubscriptionsTable.tokenId, tokenId),
-        eq(pushSubscriptionsTable.meshCode, meshCode),
-      ),
-    );
+  await database.delete(pushSubscriptionsTable).where(matchSubscription(subscription));
 }
 
 export async function listSubscriberTokenIds(
