@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createEvacuationOrder,
+  createFacility,
+  createFacilityStatus,
+} from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+
+async function renderTarget(screenName, options) {
+  const app = await renderApp(options);
+  await app.openScreen(screenName, { facilityId: 'shelter-1' });
+  return app;
+}
+
+describe.each(['FacilityDetail', 'Route', 'Compass'])('%s', (screenName) => {
+  it.each(['closed', 'full'])('warns when the target is %s', async (openStatus) => {
+    await renderTarget(screenName, {
+      backend: { facilityStatuses: [createFacilityStatus({ openStatus })] },
+    });
+
+    expect(screen.getByText(`This facility is ${openStatus} (as of 14:05).`)).toBeOnTheScreen();
+  });
+
+  it('warns when the target is not listed for the active hazard', async () => {
+    await renderTarget(screenName, {
+      backend: { notices: [createEvacuationOrder({ hazardTypes: ['sediment'] })] },
+    });
+
+    expect(screen.getByText('Not listed for the current hazard: Landslide.')).toBeOnTheScreen();
+  });
+});
+
+it('does not warn about an open facility that suits the hazard', async () => {
+  await renderTarget('FacilityDetail', {
+    backend: { notices: [createEvacuationOrder()], facilityStatuses: [createFacilityStatus()] },
+  });
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('says "not stated" for a facility without hazard information', async () => {
+  await renderTarget('FacilityDetail', {
+    pack: { facilities: [createFacility({ hazards: [] })] },
+    backend: { notices: [createEvacuationOrder()] },
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Not stated whether it suits/);
+});
+
+it('keeps the warning when the connection drops', async () => {
+  const app = await renderTarget('Compass', {
+    backend: { facilityStatuses: [createFacilityStatus({ openStatus: 'full' })] },
+  });
+
+  await app.updateDevice({ connectionType: 'none' });
+
+  expect(screen.getByText('This facility is full (as of 14:05).')).toBeOnTheScreen();
+});
