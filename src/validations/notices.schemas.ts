@@ -58,3 +58,5 @@ export const storedNoticesSchema = z.object({
     .nullable()
     .catch(null),
 });
+
+export type StoredNotices = z.infer<typeof storedNoticesSchema>;

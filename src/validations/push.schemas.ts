@@ -25,3 +25,5 @@ export const storedPushSchema = z.object({
   topics: createRecordListSchema(z.string()),
   lastContactAt: z.iso.datetime().nullable().catch(null),
 });
+
+export type StoredPush = z.infer<typeof storedPushSchema>;

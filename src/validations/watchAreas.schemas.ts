@@ -47,3 +47,5 @@ export const watchPlaceFormSchema = z.object({
 
 export type WatchPlaceFormInput = z.input<typeof watchPlaceFormSchema>;
 export type WatchPlaceFormValues = z.output<typeof watchPlaceFormSchema>;
+
+export type StoredWatchAreas = z.infer<typeof storedWatchAreasSchema>;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { RowContent } from '@/components/ui/RowContent';
 import { Typography } from '@/components/ui/Typography';
@@ -24,10 +25,19 @@ export function BackgroundLocationCard(): ReactElement | null {
     <ListCard>
       <View>
         <RowContent
-          icon="navigate-outline"
-          label={t('watchAreas.backgroundLocation.label')}
+          leading={
+            isGranted ? (
+              <Icon name="checkmark-circle" size={22} color="success" />
+            ) : (
+              <Icon name="navigate-outline" size={22} />
+            )
+          }
+          label={t(
+            isGranted
+              ? 'watchAreas.backgroundLocation.enabled'
+              : 'watchAreas.backgroundLocation.label',
+          )}
           description={t('watchAreas.backgroundLocation.reason')}
-          value={isGranted ? t('watchAreas.backgroundLocation.enabled') : undefined}
         />
         {!isGranted && (
           <View style={styles.action}>

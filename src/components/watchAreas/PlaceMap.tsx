@@ -28,15 +28,18 @@ export function PlaceMap({ center, point, onPress }: PlaceMapProps): ReactElemen
 
   return (
     <View
-      style={[
-        styles.frame,
-        { backgroundColor: colors.surface, borderColor: colors.controlBorder },
-      ]}>
-      <Typography variant="caption" color="textSecondary" style={styles.hint}>
+      style={[styles.frame, { backgroundColor: colors.primaryTint, borderColor: colors.border }]}>
+      <Typography variant="caption" color="primary" isBold style={styles.hint}>
         {t('watchAreas.form.mapHint')}
       </Typography>
       <View style={{ height }}>
-        <CityMap camera={camera} hasHazardLayers markedPoint={point} onPress={onPress} />
+        {/* The layers dim the street names, which are needed until the place has been found. */}
+        <CityMap
+          camera={camera}
+          hasHazardLayers={point !== null}
+          markedPoint={point}
+          onPress={onPress}
+        />
       </View>
     </View>
   );

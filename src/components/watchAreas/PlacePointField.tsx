@@ -1,16 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/form/FieldError';
-import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Typography } from '@/components/ui/Typography';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
 import type { WatchPlaceControl } from '@/hooks/watchAreas/useWatchPlaceForm';
 import { useAppStore } from '@/redux/hooks';
 import { selectCoarsePosition, selectPositionFix } from '@/redux/slices/locationSlice';
+import { spacing } from '@/theme';
 import type { Coordinate } from '@/types/api';
 import type { WatchPlaceErrorKey } from '@/validations/watchAreas.schemas';
 
@@ -45,7 +47,10 @@ export function PlacePointField({ control }: PlacePointFieldProps): ReactElement
   }
 
   return (
-    <Section title={t('watchAreas.form.location')}>
+    <View style={styles.field}>
+      <Typography role="heading" variant="caption" color="textSecondary" isBold>
+        {t('watchAreas.form.location')}
+      </Typography>
       <FieldError message={errorKey && t(errorKey)} />
       {pack ? (
         <>
@@ -69,6 +74,10 @@ export function PlacePointField({ control }: PlacePointFieldProps): ReactElement
           onPress={moveToCurrentPosition}
         />
       )}
-    </Section>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});

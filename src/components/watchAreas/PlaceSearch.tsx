@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { Callout } from '@/components/ui/Callout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Typography } from '@/components/ui/Typography';
-import type { FacilityIndex } from '@/domain/facilities/facilityIndex';
+import type { FacilityIndex, MeasuredFacility } from '@/domain/facilities/facilityIndex';
 import { searchFacilities } from '@/domain/facilities/facilitySearch';
 import type { Coordinate, Facility } from '@/types/api';
 
@@ -21,13 +21,21 @@ interface PlaceSearchProps {
   onSelect: (point: Coordinate) => void;
 }
 
+/** A site that is both a shelter and an AED location is one landmark. */
+function listSites(matches: MeasuredFacility[]): Facility[] {
+  const sites = new Map(
+    matches.map(({ facility }) => [`${facility.name} ${facility.address}`, facility]),
+  );
+  return [...sites.values()].slice(0, MAX_RESULT_COUNT);
+}
+
 /** The app has no geocoder, so a place is found through the name or address of a facility near it. */
 export function PlaceSearch({ facilityIndex, origin, onSelect }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const results = useMemo(
-    () => searchFacilities(facilityIndex, origin, deferredQuery).slice(0, MAX_RESULT_COUNT),
+    () => listSites(searchFacilities(facilityIndex, origin, deferredQuery)),
     [deferredQuery, facilityIndex, origin],
   );
 
@@ -56,7 +64,7 @@ export function PlaceSearch({ facilityIndex, origin, onSelect }: PlaceSearchProp
             {t('watchAreas.form.searchHint')}
           </Typography>
           <ListCard>
-            {results.map(({ facility }) => (
+            {results.map((facility) => (
               <PlaceSearchRow key={facility.id} facility={facility} onPress={selectFacility} />
             ))}
           </ListCard>

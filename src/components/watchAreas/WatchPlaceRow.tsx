@@ -7,6 +7,9 @@ import { useHazardReport } from '@/hooks/hazards/useHazardReport';
 import { formatHazardSummary } from '@/i18n/hazardFormat';
 import type { WatchArea } from '@/types/notices';
 
+/** The place's form lists the others. */
+const MAX_ZONE_COUNT = 1;
+
 interface WatchPlaceRowProps {
   place: WatchArea;
 }
@@ -20,7 +23,7 @@ export function WatchPlaceRow({ place }: WatchPlaceRowProps): ReactElement {
     <ListRow
       icon="home-outline"
       label={place.label}
-      description={formatHazardSummary(t, hazardReport)}
+      description={formatHazardSummary(t, hazardReport, MAX_ZONE_COUNT)}
       onPress={() => navigation.navigate('WatchPlaceForm', { watchAreaId: place.id })}
     />
   );

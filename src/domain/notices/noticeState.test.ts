@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createEvacuationOrder, createTimestamp, TEST_TIME_MS } from '../../../test/factories';
 import {

@@ -1,11 +1,10 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import type { z } from 'zod';
 
 import type { PublishedNotice } from '@/types/api';
 import type { FeedPosition } from '@/types/notices';
-import type { storedNoticesSchema } from '@/validations/notices.schemas';
+import type { StoredNotices } from '@/validations/notices.schemas';
 
-interface NoticesState extends z.infer<typeof storedNoticesSchema> {
+interface NoticesState extends StoredNotices {
   /** In arrival order. NoticeStorage stores these, one row each. */
   items: PublishedNotice[];
   /** False until the stored rows have been read. */

@@ -1,12 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import type { z } from 'zod';
 
-import type { storedPushSchema } from '@/validations/push.schemas';
+import type { StoredPush } from '@/validations/push.schemas';
 
 export type PushConnectionState = 'disconnected' | 'connecting' | 'connected';
 
-interface PushState extends z.infer<typeof storedPushSchema> {
+interface PushState extends StoredPush {
   connectionState: PushConnectionState;
   /** Not stored, so each launch renews the subscriptions and repairs any that the server lost. */
   acknowledgedTopics: string[];

@@ -1,16 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { z } from 'zod';
 
 import { computeCurrentArea } from '@/domain/watchAreas/currentArea';
 import type { Coordinate } from '@/types/api';
 import type { WatchArea } from '@/types/notices';
-import type { storedWatchAreasSchema } from '@/validations/watchAreas.schemas';
+import type { StoredWatchAreas } from '@/validations/watchAreas.schemas';
 
 import { setPermissionStatus } from './deviceSlice';
 
 export const MAX_WATCH_PLACE_COUNT = 3;
 
-const initialState: z.infer<typeof storedWatchAreasSchema> = {
+const initialState: StoredWatchAreas = {
   isCurrentPositionWatched: true,
   currentArea: null,
   places: [],

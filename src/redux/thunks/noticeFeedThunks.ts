@@ -5,7 +5,7 @@ import type { PublishedNotice } from '@/types/api';
 
 import type { RootState } from '../rootReducer';
 import { selectIsDeliveryEnabled, selectMeshSet } from '../selectors/deliverySelectors';
-import { selectLostNoticeIds } from '../selectors/noticeSelectors';
+import { selectActiveNotices, selectLostNoticeIds } from '../selectors/noticeSelectors';
 import { setFetchResult } from '../slices/noticesSlice';
 import { recordServerContact } from '../slices/pushSlice';
 import type { AppThunk } from '../store';
@@ -39,9 +39,10 @@ function fetchAllPages(query: NoticeQuery): AppThunk<Promise<PublishedNotice[]>>
  * such an order, but a full fetch includes the order itself only if it is still active.
  */
 function selectUnverifiedIds(state: RootState, nowMs: number): string[] {
-  const { items, fetchResult } = state.notices;
-  const oldOrders =
-    fetchResult === 'succeeded' ? [] : items.filter((notice) => isPastRetention(notice, nowMs));
+  const hasFetched = state.notices.fetchResult === 'succeeded';
+  const oldOrders = hasFetched
+    ? []
+    : selectActiveNotices(state, nowMs).filter((notice) => isPastRetention(notice, nowMs));
   return [...selectLostNoticeIds(state), ...oldOrders.map(({ id }) => id)];
 }
 

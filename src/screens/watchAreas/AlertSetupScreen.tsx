@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IllustratedMessage } from '@/components/common/IllustratedMessage';
+import { Illustration } from '@/components/illustrations/Illustration';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Typography } from '@/components/ui/Typography';
 import { WatchAreasSection } from '@/components/watchAreas/WatchAreasSection';
+import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function AlertSetupScreen({ navigation }: RootScreenProps<'AlertSetup'>): ReactElement {
@@ -15,12 +18,12 @@ export function AlertSetupScreen({ navigation }: RootScreenProps<'AlertSetup'>):
     <StackScreenLayout
       title={t('watchAreas.setup.title')}
       footer={<Button label={t('watchAreas.setup.done')} onPress={navigation.goBack} />}>
-      <IllustratedMessage
-        isCompact
-        illustration="alerts"
-        title={t('watchAreas.setup.heading')}
-        message={t('watchAreas.setup.introduction')}
-      />
+      <View style={styles.introduction}>
+        <Illustration name="alerts" size={72} />
+        <Typography isBold style={styles.introductionText}>
+          {t('watchAreas.setup.introduction')}
+        </Typography>
+      </View>
       <Callout
         tone="caution"
         icon="time"
@@ -31,3 +34,8 @@ export function AlertSetupScreen({ navigation }: RootScreenProps<'AlertSetup'>):
     </StackScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  introductionText: { flex: 1 },
+});

@@ -56,6 +56,15 @@ describe('adding a place', () => {
     ]);
   });
 
+  it('lists a site that is both a shelter and an AED location once', async () => {
+    const facilities = [createFacility(), createFacility({ id: 'aed-1', type: 'aed' })];
+    const app = await openNewPlace({ pack: { facilities } });
+
+    await app.user.paste(screen.getByRole('searchbox'), '東小学校');
+
+    expect(screen.getAllByRole('button', { name: /東小学校/ })).toHaveLength(1);
+  });
+
   it('takes the current position without a data pack', async () => {
     const app = await openNewPlace({ isPackInstalled: false, device: { connectionType: 'none' } });
     await pressButton(app, 'Use my current position');

@@ -1,7 +1,7 @@
 export const watchAreas = {
   title: 'Watch areas',
   footnote:
-    'You get the alerts for the 1 km square around each place. Notices for the whole city always arrive.',
+    'You get the alerts for the 1 km square that each place is in. Notices for the whole city always arrive.',
   currentPosition: 'Where I am',
   addPlace: 'Add a place',
   placeCount: '{{placeCount}} of {{maxCount}}',
@@ -19,12 +19,12 @@ export const watchAreas = {
     action: 'Allow location',
   },
   backgroundLocation: {
-    label: 'Follow me when the app is closed',
+    label: 'Location in background',
     reason:
-      'Alerts follow you as you move and arrive sooner. The city gets only your 1 km square, never your exact position.',
+      'While the app is closed, alerts follow you and arrive sooner. This sends the city only your 1 km square.',
     settingsHint: 'In your phone’s settings, allow location at all times.',
     action: 'Allow background location',
-    enabled: 'On',
+    enabled: 'Location in background is on',
   },
   foregroundService: {
     title: 'Watching for alerts where you are',
@@ -37,8 +37,7 @@ export const watchAreas = {
   },
   setup: {
     title: 'Set up alerts',
-    heading: 'Get alerts for the places that matter',
-    introduction: 'Add your home or a relative’s. You can change this later in Settings.',
+    introduction: 'Get the alerts for your home or a relative’s.',
     delayTitle: 'Alerts can be late',
     delayMessage:
       'While the app is closed, an alert can take 15 minutes or much longer to arrive. Keep your phone’s own emergency alerts (緊急速報メール) turned on.',
@@ -54,7 +53,7 @@ export const watchAreas = {
     search: 'Search by facility or district',
     searchHint: 'Choose a facility close to your place.',
     noResults: 'No facility matches. Try a school or a district name, or choose on the map.',
-    mapHint: 'Tap the map to put the pin on your place.',
+    mapHint: 'Or tap your place on the map',
     noPack: 'The map and search need the offline data. You can download it in Settings.',
     useCurrentPosition: 'Use my current position',
     chosen: 'Location chosen',

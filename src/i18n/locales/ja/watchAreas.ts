@@ -9,7 +9,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   addPlace: '場所を追加',
   placeCount: '{{placeCount}} / {{maxCount}}か所',
   allPlacesSaved: '{{maxCount}}か所すべて登録済みです',
-  limitReached: '追加するには、登録済みの場所を削除してください。',
+  limitReached: '追加するには、1か所削除してください。',
   nothingWatched: '対象の場所がないため、土砂災害など地域ごとの情報が届きません。',
   currentPositionStatus: {
     searching: '現在地を確認しています',
@@ -23,11 +23,10 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   },
   backgroundLocation: {
     label: 'アプリを閉じても現在地を使う',
-    reason:
-      '移動した先の情報も、より早く届きます。市に送るのは約1km四方の区画だけで、正確な位置は送りません。',
-    settingsHint: '端末の設定で、位置情報を「常に許可」にしてください。',
-    action: '位置情報を常に許可する',
-    enabled: 'オン',
+    reason: '移動先の情報も、より早く届きます。この機能で市に送るのは約1km四方の区画だけです。',
+    settingsHint: '端末の設定で「常に許可」を選んでください。',
+    action: '位置情報を常に許可',
+    enabled: 'アプリを閉じても現在地を使います',
   },
   foregroundService: {
     title: '現在地の防災情報を受信しています',
@@ -40,11 +39,10 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   },
   setup: {
     title: '通知の設定',
-    heading: '大切な場所の情報を受け取る',
-    introduction: 'ご自宅やご家族の家を登録できます。あとから「設定」で変更できます。',
+    introduction: 'ご自宅やご家族の家を登録すると、その場所の情報が届きます。',
     delayTitle: '通知は遅れることがあります',
     delayMessage:
-      'アプリを閉じている間は、通知が15分以上、場合によっては大幅に遅れます。端末の「緊急速報メール」は、オンのままにしてください。',
+      'アプリを閉じている間は、15分以上遅れる場合があります。端末の「緊急速報メール」はオンのままにしてください。',
     done: '完了',
   },
   form: {
@@ -57,7 +55,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     search: '施設名・町名で検索',
     searchHint: '登録したい場所に近い施設を選んでください。',
     noResults: '該当する施設がありません。学校名や町名で検索するか、地図から選んでください。',
-    mapHint: '地図をタップして、登録したい場所にピンを置いてください。',
+    mapHint: '地図をタップして位置を選べます',
     noPack: '地図と検索には、オフラインデータが必要です。「設定」からダウンロードできます。',
     useCurrentPosition: '現在地を使う',
     chosen: '位置を選びました',

@@ -1,0 +1,79 @@
+import type { Locator } from '@playwright/test';
+
+import { createWatchPlace } from '../../test/factories/watchArea';
+import { DEMO_POINTS } from '../support/demoCity';
+import { expect, test } from '../support/fixtures';
+
+const PLACES = [
+  createWatchPlace({ id: 'home', label: '自宅', ...DEMO_POINTS.deepFlood }),
+  createWatchPlace({
+    id: 'relatives',
+    label: '城山のおじいちゃんとおばあちゃんが住む家',
+    ...DEMO_POINTS.sedimentSpecial,
+  }),
+  createWatchPlace({ id: 'work', label: '職場', ...DEMO_POINTS.tokyoStation }),
+];
+
+function createScrollOptions(locator: Locator) {
+  return { prepareVariant: () => locator.evaluate((element) => element.scrollIntoView()) };
+}
+
+test('Alert Setup', async ({ app, page, t }) => {
+  const atSection = createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') }));
+  await app.launchApp();
+  await app.openScreen('AlertSetup');
+  await app.captureScene('setup');
+  await app.captureScene('areas-default', atSection);
+
+  await app.updateDevice({ permissions: { backgroundLocation: 'denied' } });
+  await app.captureScene('areas-background-denied', atSection);
+
+  await app.updateDevice({
+    position: { lat: 51.5, lon: -0.12 },
+    permissions: { backgroundLocation: 'granted' },
+  });
+  await app.captureScene('areas-outside-japan', atSection);
+
+  await app.updateDevice({ permissions: { location: 'denied' } });
+  await app.captureScene('areas-location-denied', atSection);
+});
+
+test('saved places', async ({ app, page, t }) => {
+  await app.launchApp({ storedState: { watchAreas: { places: PLACES } } });
+  await app.openScreen('AlertSetup');
+  await app.captureScene(
+    'areas-full',
+    createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') })),
+  );
+
+  await app.openScreen('WatchPlaceForm', { watchAreaId: 'relatives' });
+  await app.captureScene('form-edit');
+  const deleteButton = page.getByRole('button', { name: t('watchAreas.form.delete') });
+  await app.captureScene('form-edit-hazards', createScrollOptions(deleteButton));
+
+  await deleteButton.click();
+  await app.captureScene('form-delete');
+});
+
+test('new place', async ({ app, page, t }) => {
+  await app.launchApp();
+  await app.openScreen('WatchPlaceForm', {});
+  await app.captureScene('form-empty');
+
+  const searchBox = page.getByRole('searchbox', { name: t('watchAreas.form.search') });
+  await searchBox.fill('センター');
+  await app.captureScene('form-search');
+  await searchBox.fill('該当なし');
+  await app.captureScene('form-no-results');
+  await searchBox.clear();
+
+  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await expect(page.getByText(t('watchAreas.form.errors.pointRequired')).first()).toBeVisible();
+  await app.captureScene('form-errors');
+});
+
+test('new place without a data pack', async ({ app }) => {
+  await app.launchApp({ isPackInstalled: false, device: { connectionType: 'none' } });
+  await app.openScreen('WatchPlaceForm', {});
+  await app.captureScene('form-no-pack');
+});
