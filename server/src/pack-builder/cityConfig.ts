@@ -25,6 +25,7 @@ const gisSourceSchema = z.strictObject({
 });
 
 const hazardSourceSchema = gisSourceSchema.extend({
+  filter: z.strictObject({ attribute: textSchema, values: z.array(textSchema).min(1) }).optional(),
   value: textSchema.optional(),
   valueAttribute: textSchema.optional(),
   valueMap: z.record(z.string(), textSchema).optional(),

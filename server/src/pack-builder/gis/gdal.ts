@@ -25,6 +25,7 @@ export function loadGdal(): Promise<Gdal> {
   return initGdalJs({
     // gdal3.js resolves `path` against the working directory, even when it is absolute.
     path: path.relative(process.cwd(), path.dirname(packageFile)),
+    // No size limit on a GeoJSON feature, and no requirement that OSM node ids ascend.
     env: { OGR_GEOJSON_MAX_OBJ_SIZE: '0', OSM_USE_CUSTOM_INDEXING: 'NO' },
     errorHandler: (message) => {
       if (ERROR_PREFIX.test(message)) errorMessages.push(message.replace(ERROR_PREFIX, ''));

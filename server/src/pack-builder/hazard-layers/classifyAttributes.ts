@@ -9,7 +9,7 @@ import type { HazardSource } from '../cityConfig.js';
 import { InputFileError } from '../inputFileError.js';
 
 /** Returns an attribute as text, so that `1`, `"1"` and `"１ "` are the same code. */
-function normalizeAttribute(attribute: unknown): string {
+export function normalizeAttribute(attribute: unknown): string {
   if (attribute === null || attribute === undefined) return '';
   const text = typeof attribute === 'string' ? attribute : JSON.stringify(attribute);
   return text.normalize('NFKC').trim();

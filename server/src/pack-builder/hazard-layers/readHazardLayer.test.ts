@@ -4,6 +4,7 @@ import { CITY_BOUNDS, createLayerConfig } from '../../../test/datapack/fixtureCi
 import {
   createCollection,
   createLine,
+  createPolygon,
   createRectangle,
   createRing,
   setUpFixtureFiles,
@@ -54,6 +55,17 @@ it.each([
   ],
 ])('names the file and the value for %s', async (_, feature, expectedMessage) => {
   await expect(readLayer('inundation', feature)).rejects.toThrow(expectedMessage);
+});
+
+it('refuses a cell with two corners swapped', async () => {
+  const [southWest, southEast, northEast, northWest] = createRing(...CITY_BOUNDS);
+  const cell = createPolygon([[southWest, southEast, northWest, northEast, southWest]], {
+    rank: 1,
+  });
+
+  await expect(readLayer('inundation', cell)).rejects.toThrow(
+    'zones.geojson: the ring at [138.315,34.86] crosses itself',
+  );
 });
 
 it('refuses a zone source with no features', async () => {

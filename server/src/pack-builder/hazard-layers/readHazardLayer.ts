@@ -11,23 +11,12 @@ import { readArea, readPolygons, touchesBounds } from '../gis/readArea.js';
 import { readGisFeatures } from '../gis/readGisFeatures.js';
 import { InputFileError } from '../inputFileError.js';
 import { classifyAttributes } from './classifyAttributes.js';
+import { isTwistedRing } from './isTwistedRing.js';
+import { selectSourceFeatures } from './selectSourceFeatures.js';
 
 // Sources often cover a prefecture or the country. Features beyond these margins are left out.
 const ZONE_MARGIN_M = 1000;
 const FAULT_MARGIN_M = 10_000;
-
-function assertAttributeExists(
-  { file, valueAttribute }: HazardSource,
-  features: GisFeature[],
-): void {
-  if (valueAttribute === undefined || features.length === 0) return;
-  if (features.some(({ properties }) => Object.hasOwn(properties, valueAttribute))) return;
-  const names = new Set(features.flatMap(({ properties }) => Object.keys(properties)));
-  throw new InputFileError(
-    file,
-    `no feature has the attribute "${valueAttribute}"; attributes found: ${[...names].join(', ') || 'none'}`,
-  );
-}
 
 async function readZones(
   layerId: HazardLayerId,
@@ -36,10 +25,14 @@ async function readZones(
 ): Promise<HazardFeature[]> {
   const bounds = expandBounds(coverageBounds, ZONE_MARGIN_M);
   const polygons = await readPolygons(source, bounds);
-  assertAttributeExists(source, polygons);
-  return polygons
+  return selectSourceFeatures(source, polygons)
     .filter((polygon) => touchesBounds(polygon, bounds))
     .flatMap(({ geometry, properties }): HazardFeature[] => {
+      const twistedRing = geometry.coordinates.find(isTwistedRing);
+      if (twistedRing) {
+        const reason = `the ring at ${JSON.stringify(twistedRing[0])} crosses itself; correct its vertex order`;
+        throw new InputFileError(source.file, reason);
+      }
       const hazardClass = classifyAttributes(layerId, source, properties);
       if (hazardClass === null) return [];
       const { value, level } = hazardClass;
@@ -62,8 +55,7 @@ async function readFaults(
   coverageBounds: BoundingBox,
 ): Promise<HazardFeature[]> {
   const bounds = expandBounds(coverageBounds, FAULT_MARGIN_M);
-  const features = await readGisFeatures(source);
-  assertAttributeExists(source, features);
+  const features = selectSourceFeatures(source, await readGisFeatures(source));
   const { value, level } = ACTIVE_FAULT_CLASS;
   return features.flatMap((feature): HazardFeature[] => {
     const { geometry } = feature;
