@@ -27,10 +27,9 @@ const USAGE_TEXTS = {
 const appIdentifier = process.env.APP_IDENTIFIER || 'jp.shirube.app';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
-function createInfoPlistTexts(language: 'ja' | 'en'): Record<string, string> {
+function createUsageDescriptions(language: 'ja' | 'en'): Record<string, string> {
   const texts = USAGE_TEXTS[language];
   return {
-    CFBundleDisplayName: APP_NAMES[language],
     NSLocationWhenInUseUsageDescription: texts.location,
     NSLocationAlwaysAndWhenInUseUsageDescription: texts.backgroundLocation,
     NSCameraUsageDescription: texts.camera,
@@ -48,15 +47,21 @@ const config: ExpoConfig = {
   primaryColor: BRAND_COLOR,
   icon: './assets/images/icon.png',
   locales: {
-    ja: { ios: createInfoPlistTexts('ja'), android: { app_name: APP_NAMES.ja } },
-    en: { ios: createInfoPlistTexts('en'), android: { app_name: APP_NAMES.en } },
+    ja: {
+      ios: { CFBundleDisplayName: APP_NAMES.ja, ...createUsageDescriptions('ja') },
+      android: { app_name: APP_NAMES.ja },
+    },
+    en: {
+      ios: { CFBundleDisplayName: APP_NAMES.en, ...createUsageDescriptions('en') },
+      android: { app_name: APP_NAMES.en },
+    },
   },
   ios: {
     bundleIdentifier: appIdentifier,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
-      ...createInfoPlistTexts('en'),
+      ...createUsageDescriptions('en'),
       CFBundleAllowMixedLocalizations: true,
       LSApplicationQueriesSchemes: ['tel'],
     },

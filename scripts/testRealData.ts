@@ -10,13 +10,11 @@ const COMMANDS = [
 
 /** Returns the exit code. */
 function runRealDataTests(): number {
-  const { REAL_DATA_DIRECTORY = '', INIT_CWD = '' } = process.env;
+  const configuredPath = process.env.REAL_DATA_DIRECTORY ?? '';
   // npm runs a script in the package's root; INIT_CWD is where the user ran npm.
-  const dataDirectory = path.resolve(INIT_CWD, REAL_DATA_DIRECTORY);
-  if (REAL_DATA_DIRECTORY === '' || !existsSync(dataDirectory)) {
-    console.error(
-      `error: REAL_DATA_DIRECTORY must name a directory; received "${REAL_DATA_DIRECTORY}"`,
-    );
+  const dataDirectory = path.resolve(process.env.INIT_CWD ?? '', configuredPath);
+  if (configuredPath === '' || !existsSync(dataDirectory)) {
+    console.error(`error: REAL_DATA_DIRECTORY must name a directory; received "${configuredPath}"`);
     return 1;
   }
 

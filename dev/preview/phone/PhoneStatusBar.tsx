@@ -13,7 +13,7 @@ function formatClock(): string {
   return new Date().toLocaleTimeString('en-GB', { hour: 'numeric', minute: '2-digit' });
 }
 
-/** The glyphs clip a backdrop filter, so they are dark over a light screen and light over a dark one. */
+/** The glyphs mask a backdrop filter, so they are dark over a light screen and light over a dark one. */
 export function PhoneStatusBar({ width, height, isOnline }: PhoneStatusBarProps): ReactElement {
   const [clockText, setClockText] = useState(formatClock);
   const isCompact = height < 30;
@@ -30,7 +30,7 @@ export function PhoneStatusBar({ width, height, isOnline }: PhoneStatusBarProps)
   return (
     <div className="status-bar" style={{ height }} aria-hidden>
       <svg width={0} height={0}>
-        <clipPath id="status-bar-glyphs">
+        <mask id="status-bar-glyphs" fill="white">
           <text x={margin + 2} y={baseline} fontSize={isCompact ? 13 : 16}>
             {clockText}
           </text>
@@ -50,7 +50,7 @@ export function PhoneStatusBar({ width, height, isOnline }: PhoneStatusBarProps)
           })}
           <rect x={batteryLeft} y={baseline - 11.5} width={22} height={11.5} rx={3.5} />
           <rect x={batteryLeft + 23} y={baseline - 7.75} width={1.6} height={4} rx={0.8} />
-        </clipPath>
+        </mask>
       </svg>
     </div>
   );

@@ -48,8 +48,8 @@
 .status-bar {
   inset: 0 0 auto;
   font-family: GoogleSans_700Bold, sans-serif;
-  clip-path: url('#status-bar-glyphs');
-  backdrop-filter: blur(12px) grayscale(1) brightness(0.8) invert(1) contrast(100);
+  mask-image: url('#status-bar-glyphs');
+  backdrop-filter: grayscale(1) brightness(0.8) invert(1) contrast(100);
   pointer-events: none;
 }
 

@@ -1,0 +1,34 @@
+import { expect, test } from '@playwright/test';
+
+import { findLayoutFaults } from '../support/findLayoutFaults';
+
+const WIDE_TEXT = '<div dir="auto" style="width: 400px">Name</div>';
+
+const CASES: [description: string, html: string, expectedFaults: unknown[]][] = [
+  [
+    'reports a small target',
+    '<button style="width: 48px; height: 40px">Save</button>',
+    ['control "Save" is 48×40'],
+  ],
+  [
+    'reports a control that shows only an icon',
+    '<button style="width: 48px; height: 48px">&#xf101;</button>',
+    [expect.stringContaining('control has no name')],
+  ],
+  ['reports text that leaves the screen', WIDE_TEXT, ['"Name" leaves the screen by 80 px']],
+  [
+    'accepts wide text in a horizontal scroller',
+    `<div style="overflow: auto hidden">${WIDE_TEXT}</div>`,
+    [],
+  ],
+];
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const [description, html, expectedFaults] of CASES) {
+  test(`the screenshots' layout check ${description}`, async ({ page }) => {
+    await page.setContent(`<body style="margin: 0">${html}</body>`);
+
+    expect(await page.evaluate(findLayoutFaults, 48)).toEqual(expectedFaults);
+  });
+}
