@@ -21,6 +21,8 @@ interface CueInput {
   course: CompassCourse;
   direction: RelativeDirection | null;
   warnings: GuidanceWarning[];
+  /** Reasons not to walk to the facility, one sentence on each line. */
+  targetWarning: string | null;
 }
 
 /** Hours and minutes, without a part that is zero. The minimum is one minute. */
@@ -62,14 +64,14 @@ function listSpokenConditions(t: TFunction, language: Language, facility: Facili
   return [...texts, language === 'ja' ? facility.conditions : t('guidance.speech.hasConditions')];
 }
 
-export function joinSentences(t: TFunction, texts: string[]): string {
-  return texts.map((text) => t('guidance.speech.sentence', { text })).join(' ');
+export function formatSentence(t: TFunction, text: string): string {
+  return t('guidance.speech.sentence', { text });
 }
 
 export function composeCompassCue(
   t: TFunction,
   language: Language,
-  { facility, course, direction, warnings }: CueInput,
+  { facility, course, direction, warnings, targetWarning }: CueInput,
 ): GuidanceCue {
   const { mode, bearingDeg, distanceM, nextTurn } = course;
   const directionText = formatDirection(t, direction, bearingDeg);
@@ -81,15 +83,19 @@ export function composeCompassCue(
     const turnDistance = formatSpokenDistance(t, nextTurn.distanceM);
     instructions.push(t(`guidance.compass.turns.${nextTurn.side}`, { distance: turnDistance }));
   }
+  const contextTexts = [
+    t(`guidance.speech.modes.${mode}`, { name: formatSpokenName(t, language, facility) }),
+    ...(mode === 'arrived' ? listSpokenConditions(t, language, facility) : []),
+    ...warnings.map((warning) => t(`guidance.warnings.${warning}.title`)),
+  ];
 
   return {
     actionKey: mode === 'arrived' ? mode : [directionText, nextTurn?.side].join(),
     isFinal: mode === 'arrived',
-    instruction: joinSentences(t, instructions),
-    context: joinSentences(t, [
-      t(`guidance.speech.modes.${mode}`, { name: formatSpokenName(t, language, facility) }),
-      ...(mode === 'arrived' ? listSpokenConditions(t, language, facility) : []),
-      ...warnings.map((warning) => t(`guidance.warnings.${warning}.title`)),
-    ]),
+    instructions: instructions.map((text) => formatSentence(t, text)),
+    contextSentences: [
+      ...contextTexts.map((text) => formatSentence(t, text)),
+      ...(targetWarning?.split('\n') ?? []),
+    ],
   };
 }

@@ -34,26 +34,32 @@ export function ArLabel({ facility, distanceM, isTarget }: ArLabelProps): ReactE
       style={[
         styles.label,
         {
-          backgroundColor: colors.surface,
-          borderColor: isTarget ? colors.primary : colors.surface,
+          backgroundColor: isTarget ? colors.primary : colors.surface,
           boxShadow: shadows.floating,
         },
       ]}>
       <FacilityTypeIcon type={type} size={34} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <Typography isBold language="ja" numberOfLines={1}>
+          <Typography
+            color={isTarget ? 'onPrimary' : 'text'}
+            isBold
+            language="ja"
+            numberOfLines={1}>
             {name}
           </Typography>
-          {isTarget && <Icon name="flag" size={15} />}
+          {isTarget && <Icon name="flag" size={15} color="onPrimary" />}
         </View>
         <View style={styles.line}>
-          <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+          <Typography
+            variant="caption"
+            color={isTarget ? 'onPrimary' : 'textSecondary'}
+            numberOfLines={1}>
             {t(`facility.shortTypes.${type}`)}
           </Typography>
           <Typography
             variant="caption"
-            color="primary"
+            color={isTarget ? 'onPrimary' : 'primary'}
             language="en"
             isBold
             style={styles.distance}>
@@ -73,7 +79,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
-    borderWidth: 2,
   },
   texts: { flex: 1 },
   line: {

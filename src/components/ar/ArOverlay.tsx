@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
 import { BackButton } from '@/components/layout/BackButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
+import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useArView } from '@/hooks/guidance/useArView';
 import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
-import { usePositionStatus } from '@/hooks/usePositionStatus';
 import { ThemeContext } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 import { arColors, guidanceTheme } from '@/theme/guidanceColors';
@@ -25,18 +25,19 @@ import { HeadingStrip } from './HeadingStrip';
 interface ArOverlayProps {
   pack: DataPack;
   fix: PositionFix;
+  positionStatus: PositionStatus;
   target?: Facility;
 }
 
 /** Everything that is drawn over the camera's feed. */
-export function ArOverlay({ pack, fix, target }: ArOverlayProps): ReactElement {
+export function ArOverlay({ pack, fix, positionStatus, target }: ArOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { content, hasFacilitiesInRange, animatedHeadingDeg, sensorWarning } = useArView(
     pack,
     fix,
     target,
   );
-  const warnings = listGuidanceWarnings(fix, usePositionStatus(), sensorWarning);
+  const warnings = listGuidanceWarnings(fix, positionStatus, sensorWarning);
   useScreenWakeLock();
 
   return (

@@ -29,7 +29,7 @@ export function ArView({ pack, target }: ArViewProps): ReactElement {
   const dispatch = useStoreDispatch();
   const isActive = useIsScreenActive();
   const hasMagnetometer = useHasMagnetometer();
-  const fix = useSampledFix();
+  const { fix, positionStatus } = useSampledFix();
   const permission = useStoreSelector((state) => state.device.permissions.camera);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
@@ -58,7 +58,7 @@ export function ArView({ pack, target }: ArViewProps): ReactElement {
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {isActive && <CameraView onError={() => setHasCameraFailed(true)} />}
       </View>
-      <ArOverlay pack={pack} fix={fix} target={target} />
+      <ArOverlay pack={pack} fix={fix} positionStatus={positionStatus} target={target} />
     </View>
   );
 }

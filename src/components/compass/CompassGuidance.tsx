@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ArrivalConditions } from '@/components/guidance/ArrivalConditions';
 import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
 import { Callout } from '@/components/ui/Callout';
+import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { computeCompassCourse } from '@/domain/guidance/compassCourse';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
+import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
 import { useCompassPointer } from '@/hooks/guidance/useCompassPointer';
+import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
 import { useLanguage } from '@/hooks/useLanguage';
-import { usePositionStatus } from '@/hooks/usePositionStatus';
 import { composeCompassCue } from '@/i18n/guidanceFormat';
 import type { Coordinate, Facility } from '@/types/api';
 import type { PositionFix } from '@/types/device';
@@ -20,6 +22,7 @@ import { CompassReadout } from './CompassReadout';
 interface CompassGuidanceProps {
   facility: Facility;
   fix: PositionFix;
+  positionStatus: PositionStatus;
   declinationDeg: number;
   routePath?: Coordinate[];
 }
@@ -27,12 +30,14 @@ interface CompassGuidanceProps {
 export function CompassGuidance({
   facility,
   fix,
+  positionStatus,
   declinationDeg,
   routePath,
 }: CompassGuidanceProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const positionStatus = usePositionStatus();
+  const isShortScreen = useIsShortScreen();
+  const targetWarning = useTargetWarning(facility);
   const course = computeCompassCourse({
     position: fix,
     positionStatus,
@@ -45,20 +50,27 @@ export function CompassGuidance({
   );
   const warnings = listGuidanceWarnings(fix, positionStatus, sensorWarning);
   const hasArrived = course.mode === 'arrived';
-  useAnnouncements(composeCompassCue(t, language, { facility, course, direction, warnings }));
+  const isOffRoute = course.mode === 'offRoute';
+  const hasWarning = warnings.length > 0 || isOffRoute || targetWarning !== null;
+  useAnnouncements(
+    composeCompassCue(t, language, { facility, course, direction, warnings, targetWarning }),
+  );
 
   return (
     <>
       <GuidanceWarnings warnings={warnings} fix={fix} />
-      {course.mode === 'offRoute' && (
-        <Callout tone="caution" message={t('guidance.compass.offRoute')} />
-      )}
+      {isOffRoute && <Callout tone="caution" message={t('guidance.compass.offRoute')} />}
       <CompassDial
         headingDeg={animatedHeadingDeg}
         bearingDeg={animatedBearingDeg}
         hasArrived={hasArrived}
       />
-      <CompassReadout course={course} direction={direction} accuracyM={fix.accuracyM} />
+      <CompassReadout
+        course={course}
+        direction={direction}
+        accuracyM={fix.accuracyM}
+        isCompact={isShortScreen && hasWarning}
+      />
       {hasArrived && <ArrivalConditions facility={facility} />}
     </>
   );

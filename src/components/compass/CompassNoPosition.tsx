@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { NoPositionMessage } from '@/components/guidance/NoPositionMessage';
 import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
+import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
 import { useNoPositionReason } from '@/hooks/guidance/useNoPositionReason';
-import { joinSentences } from '@/i18n/guidanceFormat';
+import { formatSentence } from '@/i18n/guidanceFormat';
 
 /** Also announces the message, because to a listener silence means "carry on". */
 export function CompassNoPosition(): ReactElement {
   const { t } = useTranslation();
   const reason = useNoPositionReason();
+  const isShortScreen = useIsShortScreen();
   useAnnouncements({
     actionKey: reason,
     isFinal: true,
-    context: joinSentences(t, [t(`guidance.location.${reason}.title`)]),
-    instruction: t(`guidance.location.${reason}.message`),
+    contextSentences: [formatSentence(t, t(`guidance.location.${reason}.title`))],
+    instructions: [t(`guidance.location.${reason}.message`)],
   });
 
-  return <NoPositionMessage />;
+  return <NoPositionMessage isCompact={isShortScreen} />;
 }

@@ -7,18 +7,21 @@ import type { CompassCourse } from '@/domain/guidance/compassCourse';
 import type { RelativeDirection } from '@/domain/guidance/relativeDirection';
 import { formatDirection, formatSpokenDistance } from '@/i18n/guidanceFormat';
 import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
-import { spacing, textSizes } from '@/theme';
+import { spacing } from '@/theme';
 
 interface CompassReadoutProps {
   course: CompassCourse;
   direction: RelativeDirection | null;
   accuracyM: number | null;
+  /** Uses smaller numerals, to leave room for a warning. */
+  isCompact: boolean;
 }
 
 export function CompassReadout({
   course,
   direction,
   accuracyM,
+  isCompact,
 }: CompassReadoutProps): ReactElement {
   const { t } = useTranslation();
   const { mode, bearingDeg, distanceM, nextTurn } = course;
@@ -45,14 +48,18 @@ export function CompassReadout({
 
   return (
     <View style={styles.readout}>
-      <Typography
-        variant="display"
-        language="en"
+      <View
+        accessible
+        role="summary"
         aria-label={formatSpokenDistance(t, distanceM)}
-        style={styles.text}>
-        {value}
-        <Typography variant="title" language="en" style={styles.unit}>{` ${unit}`}</Typography>
-      </Typography>
+        style={styles.distance}>
+        <Typography variant={isCompact ? 'title' : 'display'} language="en">
+          {value}
+        </Typography>
+        <Typography
+          variant={isCompact ? 'heading' : 'title'}
+          language="en">{` ${unit}`}</Typography>
+      </View>
       <Typography variant="heading" style={styles.text}>
         {directionText}
       </Typography>
@@ -73,6 +80,10 @@ export function CompassReadout({
 const styles = StyleSheet.create({
   readout: { gap: spacing.xxs },
   text: { textAlign: 'center' },
-  // On a phone, a nested line height applies to the whole line and would clip the numerals.
-  unit: { lineHeight: textSizes.display.lineHeight },
+  distance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+  },
 });

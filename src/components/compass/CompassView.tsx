@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TargetWarning } from '@/components/alerts/TargetWarning';
 import { NoPositionAction } from '@/components/guidance/NoPositionAction';
 import { TargetCard } from '@/components/guidance/TargetCard';
+import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
 import { useSampledFix } from '@/hooks/guidance/useSampledFix';
 import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
 import type { Coordinate, Facility } from '@/types/api';
@@ -23,18 +24,20 @@ export function CompassView({
   declinationDeg,
   routePath,
 }: CompassViewProps): ReactElement {
-  const fix = useSampledFix();
+  const { fix, positionStatus } = useSampledFix();
+  const isShortScreen = useIsShortScreen();
   useScreenWakeLock();
 
   return (
     <CompassLayout
       footer={fix ? <CompassActions facilityId={facility.id} /> : <NoPositionAction />}>
-      <TargetCard facility={facility} />
+      <TargetCard facility={facility} isCompact={isShortScreen} />
       <TargetWarning facility={facility} />
       {fix ? (
         <CompassGuidance
           facility={facility}
           fix={fix}
+          positionStatus={positionStatus}
           declinationDeg={declinationDeg}
           routePath={routePath}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
 import { OpenStatusPill } from '@/components/facility/OpenStatusPill';
@@ -12,13 +12,13 @@ import type { Facility } from '@/types/api';
 
 interface TargetCardProps {
   facility: Facility;
-  /** The smaller card that lies over the map. */
-  isFloating?: boolean;
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function TargetCard({ facility, isFloating = false }: TargetCardProps): ReactElement {
+export function TargetCard({ facility, isCompact = false, style }: TargetCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, shadows } = useTheme();
+  const { colors } = useTheme();
   const romanizedName = useRomanizedName(facility);
 
   return (
@@ -26,20 +26,21 @@ export function TargetCard({ facility, isFloating = false }: TargetCardProps): R
       style={[
         styles.card,
         { backgroundColor: colors.surface },
-        isFloating && [styles.floating, { boxShadow: shadows.floating }],
+        isCompact && styles.compact,
+        style,
       ]}>
-      <FacilityTypeIcon type={facility.type} size={isFloating ? 30 : 42} />
+      <FacilityTypeIcon type={facility.type} size={isCompact ? 30 : 42} />
       <View style={styles.content}>
         <View style={styles.names}>
           <Typography
             role="heading"
-            variant={isFloating ? 'body' : 'subheading'}
+            variant={isCompact ? 'body' : 'subheading'}
             isBold
             language="ja"
             numberOfLines={2}>
             {facility.name}
           </Typography>
-          {!isFloating && (
+          {!isCompact && (
             <Typography variant="caption" color="textSecondary" numberOfLines={1}>
               {romanizedName || t(`facility.types.${facility.type}`)}
             </Typography>
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.card,
   },
-  floating: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
+  compact: { gap: spacing.xs, paddingVertical: spacing.xs },
   content: {
     flex: 1,
     flexDirection: 'row',

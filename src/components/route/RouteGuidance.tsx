@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { TargetWarning } from '@/components/alerts/TargetWarning';
 import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
 import { Button } from '@/components/ui/Button';
+import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { hasArrivedAt } from '@/domain/guidance/arrival';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
+import { useRouteAnnouncement } from '@/hooks/guidance/useRouteAnnouncement';
 import { useStraightLine } from '@/hooks/guidance/useStraightLine';
 import { type RouteOption, useWalkingRoute } from '@/hooks/guidance/useWalkingRoute';
-import { usePositionStatus } from '@/hooks/usePositionStatus';
 import type { Facility } from '@/types/api';
 import type { PositionFix } from '@/types/device';
 import type { HazardReader } from '@/types/hazards';
@@ -21,6 +22,7 @@ import { RouteLayout } from './RouteLayout';
 interface RouteGuidanceProps {
   facility: Facility;
   fix: PositionFix;
+  positionStatus: PositionStatus;
   hazardReader: HazardReader;
   initialOption: RouteOption;
 }
@@ -28,17 +30,18 @@ interface RouteGuidanceProps {
 export function RouteGuidance({
   facility,
   fix,
+  positionStatus,
   hazardReader,
   initialOption,
 }: RouteGuidanceProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const positionStatus = usePositionStatus();
   const [option, setOption] = useState(initialOption);
   const state = useWalkingRoute(fix, facility, option);
   const { route, failure } = state;
   const straightLine = useStraightLine(fix, facility, hazardReader, !route && failure !== null);
   const hasArrived = hasArrivedAt(facility, fix, positionStatus);
+  useRouteAnnouncement(state, hasArrived);
 
   function openCompass(): void {
     navigation.navigate('Compass', { facilityId: facility.id, routePath: route?.path });
@@ -49,6 +52,7 @@ export function RouteGuidance({
       facility={facility}
       line={route ?? straightLine}
       isStraightLine={route === null}
+      offRoutePosition={state.isOffRoute ? fix : undefined}
       footer={
         hasArrived ? (
           <Button label={t('guidance.route.finish')} onPress={() => navigation.goBack()} />

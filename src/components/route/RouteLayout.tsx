@@ -10,7 +10,7 @@ import type { GuidanceLine } from '@/domain/guidance/straightLine';
 import { computeBounds, STREET_ZOOM } from '@/domain/map/camera';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, SCREEN_INSET, spacing } from '@/theme';
-import type { Facility } from '@/types/api';
+import type { Coordinate, Facility } from '@/types/api';
 
 import { createRoutePolylines } from './routePolylines';
 
@@ -19,6 +19,8 @@ interface RouteLayoutProps {
   /** The map is fitted to it. Without one, the map is centred on the facility. */
   line?: GuidanceLine;
   isStraightLine?: boolean;
+  /** Kept in view together with the line. */
+  offRoutePosition?: Coordinate;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -28,6 +30,7 @@ export function RouteLayout({
   facility,
   line,
   isStraightLine = false,
+  offRoutePosition,
   footer,
   children,
 }: RouteLayoutProps): ReactElement {
@@ -35,10 +38,12 @@ export function RouteLayout({
   const safeArea = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
-  const camera = useMemo(
-    () => (line ? { bounds: computeBounds(line.path) } : { center: facility, zoom: STREET_ZOOM }),
-    [facility, line],
-  );
+  const camera = useMemo(() => {
+    if (!line) return { center: facility, zoom: STREET_ZOOM };
+    return {
+      bounds: computeBounds(offRoutePosition ? [...line.path, offRoutePosition] : line.path),
+    };
+  }, [facility, line, offRoutePosition]);
   const polylines = useMemo(
     () => line && createRoutePolylines(line, isStraightLine),
     [isStraightLine, line],
@@ -48,8 +53,8 @@ export function RouteLayout({
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <CityMap
         camera={camera}
-        // A straight line changes as the user walks, which must not undo their panning.
-        cameraKey={isStraightLine ? facility : camera}
+        // Only a new route undoes the user's panning; walking does not.
+        cameraKey={isStraightLine ? facility : line}
         insets={{ top: headerHeight, bottom: panelHeight }}
         targetFacility={facility}
         polylines={polylines}
@@ -59,7 +64,11 @@ export function RouteLayout({
         style={[styles.header, { paddingTop: safeArea.top + spacing.xs }]}
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         <BackButton isFloating />
-        <TargetCard facility={facility} isFloating />
+        <TargetCard
+          facility={facility}
+          isCompact
+          style={[styles.target, { boxShadow: shadows.floating }]}
+        />
       </View>
       <View
         style={[styles.panel, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
@@ -87,6 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     pointerEvents: 'box-none',
   },
+  target: { flex: 1 },
   panel: {
     maxHeight: '56%',
     paddingTop: spacing.sm,

@@ -11,14 +11,22 @@ export function createRoutePolylines(
   { path, hazardSegments }: GuidanceLine,
   isDashed: boolean,
 ): MapPolyline[] {
-  return [
-    { id: 'casing', path, color: routeColors.casing, width: CASING_WIDTH },
-    { id: 'line', path, color: routeColors.line, width: LINE_WIDTH, isDashed },
-    ...hazardSegments.map(({ layerId, startIndex, endIndex }) => ({
-      id: `${layerId}-${startIndex}`,
-      path: path.slice(startIndex, endIndex + 1),
+  const casing = { id: 'casing', path, color: routeColors.casing, width: CASING_WIDTH };
+  const line = { id: 'line', path, color: routeColors.line, width: LINE_WIDTH, isDashed };
+  const exposedLines = hazardSegments.flatMap(({ layerId, startIndex, endIndex }) => {
+    const id = `${layerId}-${startIndex}`;
+    const segmentPath = path.slice(startIndex, endIndex + 1);
+    const exposedLine = {
+      id,
+      path: segmentPath,
       color: routeColors.exposedLine,
       width: EXPOSED_LINE_WIDTH,
-    })),
-  ];
+      isDashed,
+    };
+    // Without its own casing, the line underneath would show between the dashes.
+    return isDashed
+      ? [{ ...casing, id: `${id}-casing`, path: segmentPath }, exposedLine]
+      : [exposedLine];
+  });
+  return [casing, line, ...exposedLines];
 }

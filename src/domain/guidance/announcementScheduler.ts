@@ -1,8 +1,7 @@
 /** A direction that the phone only sweeps through is not announced. */
 const DEBOUNCE_MS = 500;
 /** An announcement interrupts the previous one, so each is given the time that it takes to say. */
-const INSTRUCTION_DURATION_MS = 4_000;
-const CONTEXT_DURATION_MS = 5_000;
+const SENTENCE_DURATION_MS = 4_000;
 const PROGRESS_INTERVAL_MS = 15_000;
 
 export interface GuidanceCue {
@@ -10,9 +9,9 @@ export interface GuidanceCue {
   actionKey: string;
   /** True when there is no further progress to announce. */
   isFinal: boolean;
-  instruction: string;
-  /** The target, the mode and the warnings. It is announced only when it changes. */
-  context: string;
+  instructions: string[];
+  /** The target, the mode and the warnings. Each is announced once, when it appears. */
+  contextSentences: string[];
 }
 
 export interface AnnouncementScheduler {
@@ -24,11 +23,15 @@ export function createAnnouncementScheduler(): AnnouncementScheduler {
   let candidate: { actionKey: string; sinceMs: number } | null = null;
   let previous: (GuidanceCue & { startMs: number; endMs: number }) | null = null;
 
+  function listNewSentences({ contextSentences }: GuidanceCue): string[] {
+    return contextSentences.filter((sentence) => !previous?.contextSentences.includes(sentence));
+  }
+
   function isDue(cue: GuidanceCue, nowMs: number): boolean {
     if (previous === null) return true;
     if (nowMs < previous.endMs) return false;
-    if (cue.actionKey !== previous.actionKey || cue.context !== previous.context) return true;
-    const hasProgress = !cue.isFinal && cue.instruction !== previous.instruction;
+    if (cue.actionKey !== previous.actionKey || listNewSentences(cue).length > 0) return true;
+    const hasProgress = !cue.isFinal && cue.instructions.join() !== previous.instructions.join();
     return hasProgress && nowMs - previous.startMs >= PROGRESS_INTERVAL_MS;
   }
 
@@ -39,10 +42,9 @@ export function createAnnouncementScheduler(): AnnouncementScheduler {
       }
       if (nowMs - candidate.sinceMs < DEBOUNCE_MS || !isDue(cue, nowMs)) return null;
 
-      const hasNewContext = cue.context !== previous?.context;
-      const durationMs = INSTRUCTION_DURATION_MS + (hasNewContext ? CONTEXT_DURATION_MS : 0);
-      previous = { ...cue, startMs: nowMs, endMs: nowMs + durationMs };
-      return hasNewContext ? `${cue.context} ${cue.instruction}` : cue.instruction;
+      const sentences = [...listNewSentences(cue), ...cue.instructions];
+      previous = { ...cue, startMs: nowMs, endMs: nowMs + sentences.length * SENTENCE_DURATION_MS };
+      return sentences.join(' ');
     },
   };
 }

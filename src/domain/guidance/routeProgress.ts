@@ -8,6 +8,8 @@ export const OFF_ROUTE_DISTANCE_M = 50;
 /** Longer than a typical position error, so that the bearing to the waypoint is steady. */
 const LOOKAHEAD_M = 20;
 const TURN_NOTICE_DISTANCE_M = 50;
+/** Within this distance of a turn, the user is taken to be at it. */
+const TURN_RADIUS_M = 8;
 /** A turn is measured over this length on each side of a vertex, which ignores small kinks. */
 const TURN_BASELINE_M = 10;
 const MIN_TURN_DEG = 50;
@@ -32,12 +34,13 @@ function findNextTurn(ruler: CheapRuler, line: LonLat[]): RouteTurn | null {
   for (let index = 1; index < line.length - 1; index += 1) {
     const distanceM = ruler.lineDistance(line.slice(0, index + 1));
     if (distanceM > TURN_NOTICE_DISTANCE_M) break;
+    if (distanceM <= TURN_RADIUS_M) continue;
 
     const vertex = line[index] as LonLat;
     const entry = ruler.along(line, distanceM - TURN_BASELINE_M);
     const exit = ruler.along(line, distanceM + TURN_BASELINE_M);
-    // A vertex that coincides with an end of the line has no bearing on that side.
-    if (Math.min(ruler.distance(entry, vertex), ruler.distance(vertex, exit)) < 1) continue;
+    // A vertex that coincides with the end of the line has no exit bearing.
+    if (ruler.distance(vertex, exit) < 1) continue;
 
     const turnDeg = computeAngleDifference(
       ruler.bearing(entry, vertex),
@@ -55,14 +58,17 @@ export function computeRouteProgress(path: Coordinate[], position: Coordinate): 
   const line = path.map(({ lat, lon }): LonLat => [lon, lat]);
   const nearest = ruler.pointOnLine(line, [position.lon, position.lat]);
   const remainingLine = [nearest.point, ...line.slice(nearest.index + 1)];
-  const [lon, lat] = ruler.along(remainingLine, LOOKAHEAD_M);
+  const nextTurn = findNextTurn(ruler, remainingLine);
+  // A waypoint past the turn would lead through whatever stands on the corner.
+  const waypointDistanceM = Math.min(LOOKAHEAD_M, nextTurn?.distanceM ?? Infinity);
+  const [lon, lat] = ruler.along(remainingLine, waypointDistanceM);
   const isOffRoute = nearest.dist > OFF_ROUTE_DISTANCE_M;
 
   return {
     remainingM: nearest.dist + ruler.lineDistance(remainingLine),
     isOffRoute,
     waypoint: { lat, lon },
-    nextTurn: isOffRoute ? null : findNextTurn(ruler, remainingLine),
+    nextTurn: isOffRoute ? null : nextTurn,
   };
 }
 

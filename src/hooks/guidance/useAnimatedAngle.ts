@@ -1,10 +1,15 @@
 import { useCallback, useRef } from 'react';
-import { type SharedValue, useSharedValue, withSpring } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
 import { computeAngleDifference } from '@/domain/geo/angles';
 
-/** Critically damped: it filters sensor noise and does not overshoot. */
-const SPRING_CONFIG = { mass: 1, stiffness: 144, damping: 24 };
+/** Critically damped. It filters sensor noise, so there would be more motion without it. */
+const SPRING_CONFIG = { mass: 1, stiffness: 144, damping: 24, reduceMotion: ReduceMotion.Never };
 
 /**
  * An angle that animates along the shorter arc, without a render. The value is unwrapped: turning

@@ -1,32 +1,36 @@
-import { useState } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
+import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
 import { useAppStore } from '@/redux/hooks';
 import { selectPositionFix } from '@/redux/slices/locationSlice';
 import type { PositionFix } from '@/types/device';
 
-import { useInterval } from './useInterval';
 import { useIsScreenActive } from './useIsScreenActive';
 
 const REFRESH_INTERVAL_MS = 2_000;
 
-/**
- * The user's own position, refreshed every 2 s while the screen is active. It is refreshed at once
- * on return to the screen and when the position status changes, so that the two always agree.
- */
-export function useSampledFix(): PositionFix | null {
+interface SampledFix {
+  /** The user's own position, never the city hall. */
+  fix: PositionFix | null;
+  positionStatus: PositionStatus;
+}
+
+/** Renders every 2 s while the screen is active, and when the status changes; not on each fix. */
+export function useSampledFix(): SampledFix {
   const store = useAppStore();
   const isActive = useIsScreenActive();
-  const refreshKey = `${usePositionStatus()}/${isActive}`;
-  const readFix = (): PositionFix | null => selectPositionFix(store.getState());
-  const [fix, setFix] = useState(readFix);
-  const [previousKey, setPreviousKey] = useState(refreshKey);
 
-  if (refreshKey !== previousKey) {
-    setFix(readFix());
-    setPreviousKey(refreshKey);
-  }
-  useInterval(() => setFix(readFix()), REFRESH_INTERVAL_MS, isActive);
+  const subscribeToInterval = useCallback(
+    (onChange: () => void) => {
+      const timer = isActive ? setInterval(onChange, REFRESH_INTERVAL_MS) : undefined;
+      return () => clearInterval(timer);
+    },
+    [isActive],
+  );
 
-  return fix;
+  return {
+    fix: useSyncExternalStore(subscribeToInterval, () => selectPositionFix(store.getState())),
+    positionStatus: usePositionStatus(),
+  };
 }

@@ -15,7 +15,7 @@ export function RouteScreen({ route }: RootScreenProps<'Route'>): ReactElement {
   const { t } = useTranslation();
   const { facilityId, avoidHazardType } = route.params;
   const initialOption = avoidHazardType ?? 'shortest';
-  const fix = useSampledFix();
+  const { fix, positionStatus } = useSampledFix();
   useScreenWakeLock();
 
   return (
@@ -26,6 +26,7 @@ export function RouteScreen({ route }: RootScreenProps<'Route'>): ReactElement {
             key={`${facilityId}/${initialOption}`}
             facility={facility}
             fix={fix}
+            positionStatus={positionStatus}
             hazardReader={hazardReader}
             initialOption={initialOption}
           />

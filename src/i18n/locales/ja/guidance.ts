@@ -35,7 +35,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     },
     noSensor: {
       title: '方位センサーを使えません',
-      message: '歩き始めるまでは、北を上にして表示します。',
+      message: '歩き始めるまでは、北が上になります。',
     },
   },
   compass: {
@@ -87,7 +87,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     optionsLabel: 'ルートの種類',
     options: { shortest: '最短', flood: '浸水を避ける', sediment: '土砂を避ける' },
     exposure: {
-      inundation: '浸水が想定される区域を {{distance}} 通ります',
+      inundation: '浸水想定区域を {{distance}} 通ります',
       sediment_warning: '土砂災害警戒区域を {{distance}} 通ります',
       sediment_special: '土砂災害特別警戒区域を {{distance}} 通ります',
     },
@@ -121,7 +121,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
         'カメラの映像に重ねて、近くの施設を表示します。映像を保存・送信することはありません。',
     },
     cameraFailed: {
-      title: 'カメラを起動できませんでした',
+      title: 'カメラを起動できません',
       message: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
     },
     noSensor: {

@@ -1,0 +1,71 @@
+import { computeDestination } from '@/domain/geo/geodesy';
+
+import { DEMO_POINTS, LONGEST_SHELTER_NAME } from '../support/demoCity';
+import { test } from '../support/fixtures';
+import {
+  captureSceneWithText,
+  CONDITIONAL_SHELTER_NAME,
+  openGuidanceScreen,
+} from '../support/guidance';
+
+test('loaded routes', async ({ app, page, t }) => {
+  await app.launchApp();
+  await openGuidanceScreen(app, 'Route');
+  await captureSceneWithText(
+    app,
+    'shortest',
+    t('guidance.route.walkingDistance', { distance: '550 m' }),
+  );
+
+  await page.getByRole('radio', { name: t('guidance.route.options.flood') }).click();
+  await captureSceneWithText(
+    app,
+    'avoid-flood',
+    t('guidance.route.exposure.inundation', { distance: '210 m' }),
+  );
+
+  await app.updateDevice({
+    connectionType: 'none',
+    position: computeDestination(DEMO_POINTS.start, 270, 70),
+  });
+  await captureSceneWithText(app, 'off-route-offline', t('guidance.route.offRoute'));
+
+  await app.updateDevice({ connectionType: 'wifi', position: DEMO_POINTS.sedimentSpecial });
+  await openGuidanceScreen(app, 'Route', LONGEST_SHELTER_NAME);
+  await captureSceneWithText(
+    app,
+    'sediment-long-name',
+    t('guidance.route.walkingDistance', { distance: '' }),
+  );
+
+  await app.updateDevice({ position: DEMO_POINTS.start });
+  const library = await openGuidanceScreen(app, 'Route', CONDITIONAL_SHELTER_NAME);
+  await app.updateDevice({ position: library });
+  await captureSceneWithText(app, 'arrived', t('guidance.arrived'));
+});
+
+test('route fallbacks', async ({ app, t }) => {
+  await app.launchApp({ device: { connectionType: 'none' }, responses: { '/route': 503 } });
+  await openGuidanceScreen(app, 'Route');
+  await captureSceneWithText(app, 'offline', /Passes through|通ります/);
+
+  await app.updateDevice({ connectionType: 'wifi' });
+  await captureSceneWithText(app, 'failed', t('guidance.route.failures.requestFailed'));
+
+  await app.mockResponse('/route', 404);
+  await app.updateDevice({ position: DEMO_POINTS.neighbouringTown });
+  await captureSceneWithText(app, 'no-route', t('guidance.route.uncheckedPart'));
+
+  await app.updateDevice({ permissions: { location: 'denied' } });
+  await captureSceneWithText(app, 'location-denied', t('guidance.location.denied.title'));
+});
+
+test('route loading', async ({ app, page, t }) => {
+  await app.launchApp();
+  // An unanswered request would time out before every variant has been captured.
+  await page.evaluate(() => {
+    window.shirubePreview.services.content.fetchRoute = () => new Promise(() => undefined);
+  });
+  await openGuidanceScreen(app, 'Route');
+  await captureSceneWithText(app, 'loading', t('guidance.route.loading'));
+});

@@ -1,0 +1,66 @@
+import { computeBearingDeg, computeDestination, computeDistanceM } from '@/domain/geo/geodesy';
+
+import { createPoint, createWalkingRoute, TEST_POSITION } from '../../../test/factories';
+import { computeRemainingDurationS, computeRouteProgress } from './routeProgress';
+
+const CORNER = createPoint(100);
+const NORTH_THEN_EAST = [TEST_POSITION, CORNER, computeDestination(CORNER, 90, 100)];
+
+describe('computeRouteProgress', () => {
+  it('measures the remaining distance along the path', () => {
+    expect(computeRouteProgress(NORTH_THEN_EAST, createPoint(30)).remainingM).toBeCloseTo(170, 0);
+  });
+
+  it('includes the way back to the path in the remaining distance', () => {
+    const { remainingM } = computeRouteProgress(NORTH_THEN_EAST, createPoint(40, 270));
+    expect(remainingM).toBeCloseTo(240, 0);
+  });
+
+  it.each([
+    [49, false],
+    [51, true],
+  ])('%d m from the path, isOffRoute is %s', (distanceM, expected) => {
+    expect(computeRouteProgress(NORTH_THEN_EAST, createPoint(distanceM, 270)).isOffRoute).toBe(
+      expected,
+    );
+  });
+
+  it('keeps the waypoint on this street 10 m before a corner', () => {
+    const { waypoint } = computeRouteProgress(NORTH_THEN_EAST, createPoint(90));
+    expect(computeDistanceM(waypoint, CORNER)).toBeCloseTo(0);
+  });
+
+  it('puts the waypoint on the next street at a corner', () => {
+    const { waypoint } = computeRouteProgress(NORTH_THEN_EAST, CORNER);
+    expect(computeBearingDeg(CORNER, waypoint)).toBeCloseTo(90, 0);
+  });
+
+  it.each([
+    [90, 'right'],
+    [270, 'left'],
+  ])('reports a turn from north to %d° as %s', (bearingDeg, side) => {
+    const path = [TEST_POSITION, CORNER, computeDestination(CORNER, bearingDeg, 100)];
+    expect(computeRouteProgress(path, createPoint(60)).nextTurn).toEqual({
+      side,
+      distanceM: expect.closeTo(40, 0),
+    });
+  });
+
+  it('reports no turn that is more than 50 m ahead', () => {
+    expect(computeRouteProgress(NORTH_THEN_EAST, createPoint(40)).nextTurn).toBeNull();
+  });
+
+  it('does not take a repeated vertex for a turn', () => {
+    const path = [TEST_POSITION, TEST_POSITION, createPoint(40, 90), createPoint(40, 90)];
+    expect(computeRouteProgress(path, TEST_POSITION).nextTurn).toBeNull();
+  });
+});
+
+describe('computeRemainingDurationS', () => {
+  it.each([
+    [{ distanceM: 400, durationS: 800 }, 200],
+    [{ distanceM: 0, durationS: 0 }, 0],
+  ])('for 100 m of %o is %d s', (overrides, expected) => {
+    expect(computeRemainingDurationS(createWalkingRoute(overrides), 100)).toBe(expected);
+  });
+});
