@@ -56,7 +56,7 @@ const downloadTilesRoute = createRoute({
 export function createDataPackRoutes({ config }: ServerContext): Router {
   const router = createRouter();
   const getCurrentPack = createCurrentPackReader(config.dataDirectory);
-  let serializedVersion = { version: '', json: '' };
+  let serializedRead: { packRead: Promise<unknown>; json: string } | undefined;
 
   async function requirePack(version: string): Promise<StoredPack> {
     const pack = await readPack(config.dataDirectory, version);
@@ -64,18 +64,23 @@ export function createDataPackRoutes({ config }: ServerContext): Router {
     return pack;
   }
 
-  router.openapi(getVersionRoute, async () => {
-    const pack = await getCurrentPack();
-    if (!pack) throw new ApiError(404, 'pack_not_found', 'No data pack has been published');
-    if (serializedVersion.version !== pack.version) {
-      const { version, sizeBytes, date, sha256 } = pack;
-      serializedVersion = { version, json: JSON.stringify({ version, sizeBytes, date, sha256 }) };
+  // Every phone polls this route, and a synchronous answer takes the Node adapter's fast path.
+  router.openapi(getVersionRoute, () => {
+    const packRead = getCurrentPack();
+    if (packRead === serializedRead?.packRead) {
+      return createSerializedJsonResponse<DataPackVersion>(serializedRead.json);
     }
-    return createSerializedJsonResponse<DataPackVersion>(serializedVersion.json);
+    return packRead.then((pack) => {
+      if (!pack) throw new ApiError(404, 'pack_not_found', 'No data pack has been published');
+      serializedRead = { packRead, json: JSON.stringify(dataPackVersionSchema.parse(pack)) };
+      return createSerializedJsonResponse<DataPackVersion>(serializedRead.json);
+    });
   });
 
-  router.openapi(downloadPackRoute, async (c) =>
-    sendPack(c, await requirePack(c.req.valid('param').version)),
+  // An OpenAPI path cannot hold the pattern that keeps /datapack/version from matching here too.
+  router.openAPIRegistry.registerPath(downloadPackRoute);
+  router.get('/datapack/:version{[0-9][^/]*}', async (c) =>
+    sendPack(c, await requirePack(c.req.param('version'))),
   );
 
   router.openapi(downloadTilesRoute, async (c) => {
