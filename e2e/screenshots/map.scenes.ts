@@ -33,7 +33,11 @@ test('map', async ({ app, page, t }) => {
 });
 
 test('map without a current position', async ({ app, page, t }) => {
-  await app.launchApp({ device: { position: null } });
+  await app.launchApp({ device: { permissions: { location: 'denied' } } });
+  await expect(page.getByText(t('map.origin.denied'))).toBeVisible();
+  await app.captureScene('location-denied');
+
+  await app.updateDevice({ position: null, permissions: { location: 'granted' } });
   await expect(page.getByText(t('map.origin.searching'))).toBeVisible();
   await app.captureScene('no-fix');
 
@@ -49,11 +53,7 @@ test('map without a current position', async ({ app, page, t }) => {
   await expect(page.getByText(t('map.nearby.noneWithinRadius'))).toBeVisible();
   await app.captureScene('beyond-radius');
 
-  await app.updateDevice({ permissions: { location: 'denied' }, connectionType: 'wifi' });
-  await expect(page.getByText(t('map.origin.denied'))).toBeVisible();
-  await app.captureScene('location-denied');
-
-  await app.updateDevice({ isScreenReaderEnabled: true });
+  await app.updateDevice({ position: DEMO_POINTS.start, isScreenReaderEnabled: true });
   await app.captureScene('screen-reader');
 });
 

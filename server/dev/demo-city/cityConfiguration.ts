@@ -46,7 +46,7 @@ export const DEMO_CITY_CONFIGURATION = {
   jmaAreaCodes: ['2299900'],
   cityHall: CITY_HALL,
   boundaryFile: DEMO_FILES.boundary,
-  baseMap: { osmFile: DEMO_FILES.streets, seaFile: DEMO_FILES.sea, attribution: ATTRIBUTION },
+  baseMap: { osmFile: DEMO_FILES.streets, seaFile: DEMO_FILES.sea, attribution: '© みなも市' },
   facilitySources: [
     { file: DEMO_FILES.shelters, type: 'shelter' },
     { file: DEMO_FILES.welfareShelters, type: 'shelter' },

@@ -15,7 +15,7 @@ import type { Facility } from '@/types/api';
 
 import { FavouriteButton } from './FavouriteButton';
 
-const MAP_HEIGHT_RATIO = 0.22;
+const MAP_HEIGHT_RATIO = 0.2;
 const TOOLBAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.xs;
 
 interface FacilityDetailLayoutProps {
@@ -45,13 +45,13 @@ export function FacilityDetailLayout({
           !isMapVisible && { backgroundColor: colors.surface },
         ]}>
         {isMapVisible && <StatusBarScrim />}
-        <BackButton isFloating />
+        <BackButton isFloating={isMapVisible} />
         {!isMapVisible && (
           <Typography aria-hidden variant="subheading" language="ja" numberOfLines={1}>
             {facility.name}
           </Typography>
         )}
-        <FavouriteButton facility={facility} />
+        <FavouriteButton facility={facility} isFloating={isMapVisible} />
       </View>
       <ScrollView
         bounces={false}

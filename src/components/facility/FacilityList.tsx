@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { type ReactElement, type Ref, useCallback } from 'react';
 
 import { Divider } from '@/components/ui/Divider';
 import type { FacilityListItem } from '@/domain/facilities/facilityList';
@@ -17,6 +22,7 @@ interface FacilityListProps extends Pick<
   FlashListProps<FacilityListItem>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'renderScrollComponent'
 > {
+  ref?: Ref<FlashListRef<FacilityListItem>>;
   items: FacilityListItem[];
   /** The height of whatever covers the bottom of the list. */
   bottomInset: number;

@@ -61,24 +61,28 @@ export const FacilityRow = memo(function FacilityRow({
         <FacilityTypeIcon type={facility.type} />
       </View>
       <View style={styles.texts}>
-        <Typography variant="subheading" language="ja">
-          {facility.name}
-        </Typography>
-        {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
-        {isSingleColumn && distance}
-        <View style={styles.facts}>
-          <Typography variant="caption" color="textSecondary">
-            {t(`facility.shortTypes.${facility.type}`)}
-          </Typography>
-          {facility.aedHours ? (
-            <Typography variant="caption" color="textSecondary" language="ja" numberOfLines={2}>
-              {facility.aedHours}
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <Typography variant="subheading" language="ja" style={styles.name}>
+              {facility.name}
             </Typography>
-          ) : null}
-          <OpenStatusPill facility={facility} hasTime />
-          {facility.isRestricted && (
-            <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
-          )}
+            {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
+            {isSingleColumn && distance}
+            <View style={styles.facts}>
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                language={facility.aedHours ? 'ja' : undefined}>
+                {t(`facility.shortTypes.${facility.type}`)}
+                {facility.aedHours ? t('common.factSeparator') + facility.aedHours : null}
+              </Typography>
+              <OpenStatusPill facility={facility} hasTime />
+              {facility.isRestricted && (
+                <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
+              )}
+            </View>
+          </View>
+          {!isSingleColumn && distance}
         </View>
         {suitedHazards !== null && (
           <Typography variant="caption" color="textSecondary">
@@ -86,7 +90,6 @@ export const FacilityRow = memo(function FacilityRow({
           </Typography>
         )}
       </View>
-      {!isSingleColumn && distance}
     </Touchable>
   );
 });
@@ -99,7 +102,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   icon: { paddingVertical: spacing.xxs },
-  texts: { flex: 1, gap: 2, paddingVertical: 2 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  texts: { flex: 1, gap: 2 },
+  // Aligns the baseline with that of the larger distance.
+  name: { marginTop: 2 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,15 +9,16 @@ import type { Facility } from '@/types/api';
 
 interface FavouriteButtonProps {
   facility: Facility;
+  isFloating: boolean;
 }
 
-export function FavouriteButton({ facility }: FavouriteButtonProps): ReactElement {
+export function FavouriteButton({ facility, isFloating }: FavouriteButtonProps): ReactElement {
   const { t } = useTranslation();
   const { saveFavourite, deleteFavourite } = useFavouriteActions();
   const isFavourite = useStoreSelector((state) => selectIsFavourite(state, facility.id));
   return (
     <IconButton
-      isFloating
+      isFloating={isFloating}
       icon={isFavourite ? 'star' : 'star-outline'}
       isChecked={isFavourite}
       accessibilityLabel={t('facility.favourite.save')}

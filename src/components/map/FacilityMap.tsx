@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { type MapInsets, STREET_ZOOM } from '@/domain/map/camera';
+import { type MapInsets, NEIGHBOURHOOD_ZOOM } from '@/domain/map/camera';
 import type { FacilityGroup } from '@/domain/map/clustering';
 import { listPolygonRings } from '@/domain/map/rings';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
@@ -38,7 +38,10 @@ export function FacilityMap({ cityHall, insets }: FacilityMapProps): ReactElemen
     (state) => state.map,
   );
   const origin = useStoreSelector((state) => selectDefaultOrigin(state, cityHall));
-  const originCamera = useMemo(() => ({ center: origin.point, zoom: STREET_ZOOM }), [origin]);
+  const originCamera = useMemo(
+    () => ({ center: origin.point, zoom: NEIGHBOURHOOD_ZOOM }),
+    [origin],
+  );
   const polygons = useMemo(
     () => (highlightedArea ? createAreaPolygons(highlightedArea.geometry) : []),
     [highlightedArea],

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LayerPicker } from '@/components/hazards/LayerPicker';
 import { NearbyList } from '@/components/nearby/NearbyList';
 import { Pill } from '@/components/ui/Pill';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,6 +13,7 @@ import type { DataPack } from '@/types/dataPack';
 import { MapBannerCard } from './MapBannerCard';
 import { MapControls } from './MapControls';
 import { OfflineBadge } from './OfflineBadge';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 interface MapListLayoutProps {
   pack: DataPack;
@@ -22,18 +24,29 @@ export function MapListLayout({ pack }: MapListLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isLayerPickerVisible, setIsLayerPickerVisible] = useState(false);
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.surface }]}>
       <NearbyList pack={pack}>
         <View style={styles.header}>
           <MapBannerCard />
           <View style={styles.toolbar}>
-            <MapControls direction="row" hasRecenter={false} />
+            <MapControls
+              direction="row"
+              hasRecenter={false}
+              onLayersPress={() => setIsLayerPickerVisible(true)}
+            />
             <OfflineBadge />
             {pack.manifest.isSampleData && <Pill label={t('map.sampleData')} />}
           </View>
         </View>
       </NearbyList>
+      <TabBarBackdrop />
+      <LayerPicker
+        isVisible={isLayerPickerVisible}
+        onClose={() => setIsLayerPickerVisible(false)}
+      />
     </View>
   );
 }

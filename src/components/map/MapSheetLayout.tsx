@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LayerPicker } from '@/components/hazards/LayerPicker';
 import { NearbySheet } from '@/components/nearby/NearbySheet';
 import { useViewSize } from '@/hooks/map/useViewSize';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -14,10 +15,11 @@ import { MapBannerCard } from './MapBannerCard';
 import { MAP_CONTROLS_LENGTH, MapControls } from './MapControls';
 import { OfflineBadge } from './OfflineBadge';
 import { StatusBarScrim } from './StatusBarScrim';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 const OVERLAY_MARGIN = spacing.sm;
 /** The handle and the title row. */
-const COLLAPSED_CONTENT_HEIGHT = 68;
+const COLLAPSED_CONTENT_HEIGHT = 64;
 
 interface MapSheetLayoutProps {
   pack: DataPack;
@@ -29,6 +31,7 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const bannerTop = useSafeAreaInsets().top + spacing.xs;
   const [bannerHeight, setBannerHeight] = useState(0);
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const [isLayerPickerVisible, setIsLayerPickerVisible] = useState(false);
   const collapsedHeight = useBottomTabBarHeight() + COLLAPSED_CONTENT_HEIGHT;
   const halfHeight = Math.round(height / 2);
   const halfSheetTop = height - halfHeight;
@@ -51,13 +54,16 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
       <FacilityMap cityHall={pack.manifest.cityHall} insets={mapInsets} />
       <StatusBarScrim />
       <View
-        style={[styles.banners, { top: bannerTop }]}
+        style={[styles.banners, { top: bannerTop }, isLayerPickerVisible && styles.hidden]}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
         <MapBannerCard maxHeight={overlayHeight - MIN_TOUCH_SIZE} />
         <OfflineBadge />
       </View>
       <Animated.View style={[styles.controls, controlsOffset]}>
-        <MapControls direction={doesColumnFit ? 'column' : 'row'} />
+        <MapControls
+          direction={doesColumnFit ? 'column' : 'row'}
+          onLayersPress={() => setIsLayerPickerVisible(true)}
+        />
       </Animated.View>
       <NearbySheet
         pack={pack}
@@ -66,6 +72,11 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
         expandedHeight={height - bannerTop + spacing.xxs}
         animatedTop={sheetTop}
         onCollapsedChange={setIsSheetCollapsed}
+      />
+      <TabBarBackdrop />
+      <LayerPicker
+        isVisible={isLayerPickerVisible}
+        onClose={() => setIsLayerPickerVisible(false)}
       />
     </View>
   );
@@ -80,5 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  // The Layer Picker leaves only the map behind the banners to show the effect of a toggle.
+  hidden: { opacity: 0 },
   controls: { position: 'absolute', right: OVERLAY_MARGIN, bottom: OVERLAY_MARGIN },
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   createFacility,
@@ -86,7 +87,7 @@ describe('the origin of Nearby', () => {
       { permissions: { location: 'denied' } },
       'Location is not allowed. Distances are from city hall.',
     ],
-    [{ position: null }, 'Finding your position. Distances are from city hall for now.'],
+    [{ position: null }, 'Finding your position. Distances are from city hall.'],
     [{ isPositioningEnabled: false }, 'Cannot find your position. Distances are from city hall.'],
     [{ fixAgeMs: 600_000 }, 'Distances are from your last known position, at 14:10.'],
   ])('is stated for %j', async (device, expectedText) => {
@@ -140,6 +141,18 @@ describe('the Favourites view', () => {
     await advanceTime();
 
     expect(screen.queryByText('旧体育館')).toBeNull();
+  });
+
+  it('closes on the Android back button', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const app = await renderApp();
+    const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+    await app.user.press(screen.getByRole('button', { name: 'Favourites' }));
+    platformName.restore();
+
+    await act(async () => addBackListener.mock.lastCall[1]());
+
+    expect(screen.getByRole('heading', { name: 'Nearby' })).toBeVisible();
   });
 
   it('returns to Nearby', async () => {

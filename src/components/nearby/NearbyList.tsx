@@ -21,7 +21,7 @@ import { OriginNote } from './OriginNote';
 
 interface NearbyListProps extends Pick<
   ComponentProps<typeof FacilityList>,
-  'renderScrollComponent'
+  'ref' | 'renderScrollComponent'
 > {
   pack: DataPack;
   /** Scrolls with the list, above its header. */
@@ -29,11 +29,7 @@ interface NearbyListProps extends Pick<
 }
 
 /** The header scrolls with the rows, so that large text never leaves them without room. */
-export function NearbyList({
-  pack,
-  renderScrollComponent,
-  children,
-}: NearbyListProps): ReactElement {
+export function NearbyList({ pack, children, ...listProps }: NearbyListProps): ReactElement {
   const { t } = useTranslation();
   const tabBarHeight = useBottomTabBarHeight();
   const view = useStoreSelector(selectSheetView);
@@ -41,13 +37,13 @@ export function NearbyList({
 
   return (
     <FacilityList
+      {...listProps}
       items={items}
       bottomInset={tabBarHeight}
-      renderScrollComponent={renderScrollComponent}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={[styles.header, items.length === 0 && styles.headerAboveMessage]}>
           {children}
-          <PinnedEvacuationAdvice />
+          {view.kind === 'nearby' && <PinnedEvacuationAdvice />}
           <StorageFaultCallout />
           <View>
             <NearbyTitle />
@@ -71,4 +67,5 @@ export function NearbyList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
+  headerAboveMessage: { marginBottom: spacing.sm },
 });

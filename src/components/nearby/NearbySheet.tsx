@@ -1,10 +1,24 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { FacilityListItem } from '@/domain/facilities/facilityList';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useStoreSelector } from '@/redux/hooks';
-import { selectCameraRequestId, selectSheetView } from '@/redux/slices/mapSlice';
+import {
+  selectCameraRequestId,
+  selectIsCameraOnArea,
+  selectSheetView,
+} from '@/redux/slices/mapSlice';
 import type { DataPack } from '@/types/dataPack';
 
 import { NearbyList } from './NearbyList';
@@ -32,18 +46,26 @@ export function NearbySheet({
   onCollapsedChange,
 }: NearbySheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
+  const listRef = useRef<FlashListRef<FacilityListItem>>(null);
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const [isExpanded, setIsExpanded] = useState(false);
   const sheetView = useStoreSelector(selectSheetView);
   const cameraRequestId = useStoreSelector(selectCameraRequestId);
+  const isCameraOnArea = useStoreSelector(selectIsCameraOnArea);
   const snapPoints = useMemo(
     () => [collapsedHeight, halfHeight, expandedHeight],
     [collapsedHeight, expandedHeight, halfHeight],
   );
 
   const snapToHalf = useCallback(() => sheetRef.current?.snapToIndex(SNAP_INDEXES.half), []);
-  // Whoever moved the camera or chose another list needs to see both the map and the list.
-  useEffect(snapToHalf, [cameraRequestId, sheetView, snapToHalf]);
+  const revealMap = useEffectEvent(() =>
+    sheetRef.current?.snapToIndex(isCameraOnArea ? SNAP_INDEXES.collapsed : SNAP_INDEXES.half),
+  );
+  const revealList = useEffectEvent(() => {
+    if (!isExpanded) snapToHalf();
+  });
+  useEffect(() => revealList(), [sheetView]);
+  useEffect(() => revealMap(), [cameraRequestId]);
   useHardwareBack(isExpanded, snapToHalf);
 
   const renderHandle = useCallback(
@@ -73,8 +95,10 @@ export function NearbySheet({
       onChange={(snapIndex) => {
         setIsExpanded(snapIndex === SNAP_INDEXES.expanded);
         onCollapsedChange(snapIndex === SNAP_INDEXES.collapsed);
+        // A lowered sheet does not scroll, so it must show the nearest rows.
+        if (snapIndex !== SNAP_INDEXES.expanded) listRef.current?.scrollToTop();
       }}>
-      <NearbyList pack={pack} renderScrollComponent={renderScrollComponent} />
+      <NearbyList ref={listRef} pack={pack} renderScrollComponent={renderScrollComponent} />
     </BottomSheet>
   );
 }

@@ -4,7 +4,9 @@ import type { MapRegion } from '@/types/map';
 
 import { projectCoordinate, unprojectPoint } from './projection';
 
-/** Shows about ten minutes' walk across a phone, with street names. */
+/** Shows about ten minutes' walk in each direction on a phone. */
+export const NEIGHBOURHOOD_ZOOM = 15;
+/** Shows buildings and street names. */
 export const STREET_ZOOM = 16;
 
 const MAX_FIT_ZOOM = 17;

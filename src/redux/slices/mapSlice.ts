@@ -5,7 +5,7 @@ import {
   FACILITY_TYPES,
   type FacilityFilter,
 } from '@/domain/facilities/facilityFilter';
-import { computeBounds, type MapCamera, STREET_ZOOM } from '@/domain/map/camera';
+import { computeBounds, type MapCamera, NEIGHBOURHOOD_ZOOM } from '@/domain/map/camera';
 import { listPolygonRings } from '@/domain/map/rings';
 import { resetUserState } from '@/redux/storedReducer';
 import type { AreaGeometry, Coordinate, FacilityType, HazardType } from '@/types/api';
@@ -82,7 +82,7 @@ export const mapSlice = createSlice({
       state.filter = { ...DEFAULT_FACILITY_FILTER, hazardType };
       state.sheetView = { kind: 'nearby' };
       state.markedPoint = point;
-      requestCamera(state, point && { center: point, zoom: STREET_ZOOM });
+      requestCamera(state, point && { center: point, zoom: NEIGHBOURHOOD_ZOOM });
     },
     highlightArea(state, { payload: area }: PayloadAction<HighlightedArea>) {
       state.highlightedArea = area;
@@ -91,6 +91,7 @@ export const mapSlice = createSlice({
     },
     clearHighlightedArea(state) {
       state.highlightedArea = null;
+      requestCamera(state, null);
     },
   },
   extraReducers(builder) {
@@ -101,6 +102,7 @@ export const mapSlice = createSlice({
     selectSheetView: (state) => state.sheetView,
     selectMarkedPoint: (state) => state.markedPoint,
     selectHighlightedArea: (state) => state.highlightedArea,
+    selectIsCameraOnArea: (state) => state.camera !== null && 'bounds' in state.camera,
     selectCameraRequestId: (state) => state.cameraRequestId,
   },
 });
@@ -122,5 +124,6 @@ export const {
   selectSheetView,
   selectMarkedPoint,
   selectHighlightedArea,
+  selectIsCameraOnArea,
   selectCameraRequestId,
 } = mapSlice.selectors;

@@ -201,6 +201,14 @@ describe('the Map with a screen reader', () => {
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   });
 
+  it('offers the hazard layers', async () => {
+    const app = await renderApp(SCREEN_READER);
+
+    await app.user.press(screen.getByRole('button', { name: 'Hazard layers' }));
+
+    expect(screen.getByRole('switch', { name: /Inundation/ })).toBeOnTheScreen();
+  });
+
   it.each([
     ['AR view', 'Ar'],
     ['Search facilities', 'FacilitySearch'],

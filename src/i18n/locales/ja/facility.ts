@@ -14,13 +14,13 @@ export const facility: JapaneseTranslation<typeof english> = {
   },
   openStatuses: { unknown: '開設状況不明', open: '開設中', closed: '閉鎖中', full: '満員' },
   typeExplanations: {
-    shelter: '自宅に戻れないときに、しばらく滞在する施設です。',
-    emergency_shelter: '迫る危険から命を守るために、一時的に逃げる場所です。',
+    shelter: '自宅に戻れないときに滞在する施設です。',
+    emergency_shelter: '迫る危険から一時的に逃れる場所です。',
     aed: '心停止の人に電気ショックを行う機器です。',
   },
   statusTime: '{{time}} 更新',
   restricted: '対象者限定',
-  restrictionExplanation: 'この施設は、受け入れる方が限られています。',
+  restrictionExplanation: '利用できる方が限られています。',
   hazardsNotStated: '対応する災害の記載なし',
   suitedHazards: '{{hazards}}に対応',
   unlisted: {

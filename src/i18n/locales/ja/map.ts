@@ -26,7 +26,7 @@ export const map: JapaneseTranslation<typeof english> = {
     noneWithinRadius: '5 km 以内に施設はありません',
     nearestBeyondRadius: 'いちばん近い施設を表示しています。',
     noMatchTitle: '条件に合う施設がありません',
-    noMatchMessage: '選んだ種類と災害にあてはまる施設は、登録されていません。',
+    noMatchMessage: '施設や災害の種類を変えてお試しください。',
     noTypeMessage: '施設の種類を1つ以上選んでください。',
     resetFilter: 'すべての施設を表示',
   },
@@ -46,7 +46,7 @@ export const map: JapaneseTranslation<typeof english> = {
   favourites: {
     title: 'お気に入り',
     emptyTitle: 'お気に入りはまだありません',
-    emptyMessage: '施設の画面で星のボタンを押すと、ここに表示されます。',
+    emptyMessage: '施設の画面の星のボタンで登録できます。',
   },
   site: { title: 'この場所の施設' },
   search: {
