@@ -35,6 +35,17 @@ it('uses the pack’s label for an unknown class', () => {
   );
 });
 
+it('counts the zones beyond maxZoneCount', () => {
+  const report = [
+    createZoneResult('seismic_intensity', '7'),
+    createZoneResult('inundation', '3-5'),
+  ];
+
+  expect(formatHazardSummary(t, { status: 'ready', report }, 1)).toBe(
+    'Inundation 3.0–5.0 m +1 more',
+  );
+});
+
 it('leaves the warning area out of the summary of a special warning area', () => {
   const report = [
     createZoneResult('sediment_warning', 'landslide'),

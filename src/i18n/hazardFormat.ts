@@ -41,6 +41,14 @@ export function listSummaryItems(t: TFunction, state: HazardReportState): string
     .map((zone) => formatHazardZone(t, zone));
 }
 
-export function formatHazardSummary(t: TFunction, state: HazardReportState): string {
-  return listSummaryItems(t, state).join(t('common.factSeparator'));
+/** Names the worst `maxZoneCount` zones and counts the rest. */
+export function formatHazardSummary(
+  t: TFunction,
+  state: HazardReportState,
+  maxZoneCount = Infinity,
+): string {
+  const items = listSummaryItems(t, state);
+  const summary = items.slice(0, maxZoneCount).join(t('common.factSeparator'));
+  const zoneCount = items.length - maxZoneCount;
+  return zoneCount > 0 ? `${summary} ${t('hazards.summary.moreZones', { zoneCount })}` : summary;
 }

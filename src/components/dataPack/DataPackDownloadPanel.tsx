@@ -14,7 +14,6 @@ export function DataPackDownloadPanel(): ReactElement {
 
   return (
     <IllustratedMessage
-      isCompact
       illustration={status === 'damaged' ? 'error' : 'download'}
       title={t(`dataPack.${status}.title`)}
       message={t(`dataPack.${status}.message`)}>

@@ -14,7 +14,10 @@ import { HazardSwatch } from './HazardSwatch';
 const MIN_STEP_WIDTH = 44;
 
 function formatStepLabel(t: TFunction, layerId: HazardLayerId, entry: LegendEntry): string {
-  if (layerId !== 'inundation') return formatHazardClass(t, layerId, entry);
+  const label = formatHazardClass(t, layerId, entry);
+  // On one line, six labels such as "5 lower" run together on a small phone.
+  if (layerId === 'seismic_intensity') return label.replace(' ', '\n');
+  if (layerId !== 'inundation') return label;
   const { minM, maxM } = parseDepthRange(entry.value);
   return maxM === null
     ? t('hazards.picker.depthFrom', { depthM: minM })
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
   scale: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: spacing.xs },
   step: { flexGrow: 1, gap: 2, paddingTop: spacing.xs },
   stepColor: { height: spacing.sm, borderRadius: 3 },
-  stepLabel: { textAlign: 'center', paddingHorizontal: 2 },
+  stepLabel: { textAlign: 'center' },
 });

@@ -82,7 +82,7 @@ export const hazards: JapaneseTranslation<typeof english> = {
     sourceLayers: '{{layers}}（{{dataYear}}年）',
     showFacilities: {
       flood: '洪水に対応した避難先を見る',
-      sediment: '土砂災害に対応した避難先を見る',
+      sediment: '土砂災害時の避難先を見る',
       earthquake: '地震に対応した避難先を見る',
       any: 'この地点の近くの施設を見る',
     },

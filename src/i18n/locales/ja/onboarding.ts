@@ -27,7 +27,7 @@ export const onboarding: JapaneseTranslation<typeof english> = {
     allow: '通知を許可する',
   },
   download: {
-    title: '電波がなくても\n使えるようにします',
+    title: '電波がなくても\n地図を使えます',
     message: '地図、避難所、ハザードマップを、この端末に保存します。',
   },
   ready: {
