@@ -25,7 +25,7 @@ function assertPortIsFree(port: number): Promise<void> {
 
 /** Resolves to false if the server exits first. */
 async function waitUntilHealthy(server: Command): Promise<boolean> {
-  while (!server.exited) {
+  while (server.state === 'started') {
     const response = await fetch(`http://localhost:${PORTS.server}/health`).catch(() => null);
     if (response?.ok) return true;
     await setTimeout(HEALTH_POLL_INTERVAL_MS);
