@@ -10,5 +10,5 @@ export const storedHazardLayersSchema = z.object({
     'sediment_warning',
     'sediment_special',
   ]),
-  opacityPercent: z.number().min(0).max(100).catch(60),
+  opacityPercent: z.number().min(0).max(100).catch(50),
 });

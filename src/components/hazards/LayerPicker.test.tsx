@@ -45,7 +45,7 @@ it('says which layers the city does not publish', async () => {
 });
 
 it.each([
-  ['valueChange', 0.6],
+  ['valueChange', 0.5],
   ['slidingComplete', 0.25],
 ])(
   'after the slider’s %s event at 25, draws the layers with opacity %d',
