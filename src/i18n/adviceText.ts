@@ -9,8 +9,6 @@ import { formatHazardSummary } from './hazardFormat';
 import { getTranslator } from './index';
 import { formatHeadline, formatLevelLabel, getPublishedText } from './noticeText';
 
-const MAX_ZONE_COUNT = 2;
-
 /** No layer maps tsunami, so "outside the mapped zones" would be read as a reason to stay. */
 export function formatAdviceHazard(
   { hazardTypes }: EvacuationAdvice,
@@ -21,7 +19,7 @@ export function formatAdviceHazard(
   if (hazardTypes.includes('tsunami')) return t('alerts.advice.tsunamiNotMapped');
   if (state.status !== 'ready') return formatHazardSummary(t, state);
   const report = narrowHazardReport(state.report, hazardTypes);
-  return formatHazardSummary(t, { ...state, report }, MAX_ZONE_COUNT);
+  return formatHazardSummary(t, { ...state, report });
 }
 
 export function formatDestinationCaption(

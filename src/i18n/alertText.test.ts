@@ -29,6 +29,6 @@ describe('formatRequiredAction', () => {
   it('tells everyone to leave in a level 3 tsunami order', () => {
     const order = createEvacuationOrder({ alertLevel: 3, hazardTypes: ['tsunami'] });
 
-    expect(formatRequiredAction(order, 'ja')).toBe('今すぐ高台か津波避難ビルへ逃げてください。');
+    expect(formatRequiredAction(order, 'ja')).toBe('今すぐ高台か津波避難ビルへ避難');
   });
 });

@@ -49,11 +49,14 @@ it('names the saved place that a sediment alert covers', async () => {
   expect(getBannerNames()).toEqual(['Equivalent to level 3, Landslide risk, Around Home']);
 });
 
-it('appears when the user enters the area', async () => {
-  const app = await renderApp({ backend: { notices: [DISTANT_ORDER] } });
+it('appears when a move of 20 m enters the area', async () => {
+  const app = await renderApp({
+    backend: { notices: [DISTANT_ORDER] },
+    device: { position: createPoint(790) },
+  });
   expect(getBannerNames()).toEqual([]);
 
-  await app.updateDevice({ position: createPoint(900) });
+  await app.updateDevice({ position: createPoint(810) });
 
   expect(getBannerNames()).toHaveLength(1);
 });

@@ -22,7 +22,10 @@ export function LevelPills({ notice, surfaceColors }: LevelPillsProps): ReactEle
       {notice.isDrill && <Pill tone="info" label={t('notices.drill')} />}
       <Pill
         label={formatLevelLabel(notice, language)}
-        fixedColors={{ foreground: surfaceColors.background, background: surfaceColors.foreground }}
+        fixedColors={{
+          foreground: surfaceColors.inverseText ?? surfaceColors.background,
+          background: surfaceColors.foreground,
+        }}
       />
     </>
   );

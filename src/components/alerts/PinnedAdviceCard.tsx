@@ -25,10 +25,14 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
   const { t } = useTranslation();
   const language = useLanguage();
   const { height, fontScale } = useWindowDimensions();
-  const { notice, steps } = advice;
+  const { notice, place, steps, destination } = advice;
   const noticeColors = useNoticeColors(notice, 'active');
   const textColor = { color: noticeColors.foreground };
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_CARD;
+
+  // A saved place is always named at the top, or its advice would be read as the user's own.
+  const isHazardInHeader = !isCompact || !place.useCurrent;
+  const actions = <AdviceActions advice={advice} isCompact />;
 
   const header = (
     <>
@@ -40,7 +44,9 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
         {notice.isDrill && t('notices.drillPrefix')}
         {formatRequiredAction(notice, language) ?? t('alerts.advice.title')}
       </Typography>
-      <PlaceHazardText advice={advice} variant="caption" style={textColor} />
+      {isHazardInHeader && (
+        <PlaceHazardText advice={advice} variant="caption" isBold style={textColor} />
+      )}
     </>
   );
 
@@ -50,12 +56,14 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
         step === 'facility' ? (
           <Fragment key={step}>
             <AdviceDestination advice={advice} isCompact={isCompact} />
-            <AdviceActions advice={advice} isCompact />
+            {destination && actions}
           </Fragment>
         ) : (
           <InstructionText key={step} instruction={step} />
         ),
       )}
+      {!isHazardInHeader && <PlaceHazardText advice={advice} color="caution" isBold />}
+      {!destination && actions}
     </LevelCard>
   );
 }

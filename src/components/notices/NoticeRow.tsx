@@ -64,11 +64,14 @@ export const NoticeRow = memo(function NoticeRow({
           hasEnded && { backgroundColor: colors.surfaceMuted, boxShadow: [] },
           isUnread && [styles.unreadCard, { borderLeftColor: colors.primary }],
         ]}>
-        <View style={styles.facts}>
-          <Pill label={stateLabel} fixedColors={noticeColors} />
-          <Typography variant="caption" color="textSecondary">
-            {categoryLabel}
-          </Typography>
+        <View style={styles.firstLine}>
+          <View style={styles.facts}>
+            {' '}
+            <Pill label={stateLabel} fixedColors={noticeColors} />
+            <Typography variant="caption" color="textSecondary">
+              {categoryLabel}
+            </Typography>
+          </View>
           <View style={styles.age}>
             <Typography variant="caption" color="textSecondary">
               {ageLabel}
@@ -90,7 +93,14 @@ const styles = StyleSheet.create({
     borderLeftWidth: UNREAD_EDGE_WIDTH,
     paddingLeft: spacing.md + 1 - UNREAD_EDGE_WIDTH,
   },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  age: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+  firstLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxs },
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  age: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   unreadDot: { width: 9, height: 9, borderRadius: radius.full },
 });

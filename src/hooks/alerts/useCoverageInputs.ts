@@ -1,6 +1,6 @@
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useStoreSelector } from '@/redux/hooks';
-import { selectUserPlaces } from '@/redux/selectors/watchAreaSelectors';
+import { selectAlertPlaces } from '@/redux/selectors/alertSelectors';
 import type { AreaGeometry } from '@/types/api';
 import type { UserPlace } from '@/types/notices';
 
@@ -10,6 +10,7 @@ interface CoverageInputs {
 }
 
 export function useCoverageInputs(): CoverageInputs {
-  const places = useStoreSelector(selectUserPlaces);
-  return { places, cityBoundary: useDataPack()?.manifest.boundary ?? null };
+  const cityBoundary = useDataPack()?.manifest.boundary ?? null;
+  const places = useStoreSelector((state) => selectAlertPlaces(state, cityBoundary));
+  return { places, cityBoundary };
 }

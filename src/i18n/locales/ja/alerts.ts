@@ -20,7 +20,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
       message: '避難情報や気象情報、市からのお知らせが届くと、ここに表示されます。',
     },
     filtered: {
-      title: '該当するお知らせなし',
+      title: '該当するお知らせはありません',
       message: 'ほかの種類のお知らせが届いています。',
     },
     offline: {
@@ -36,7 +36,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
   },
   detail: {
     title: 'お知らせ',
-    drill: 'これは訓練です。実際の災害ではありません。',
+    drill: '訓練です。実際の災害ではありません。',
     ended: {
       expired: 'この情報は、有効期限が過ぎています。',
       superseded: 'この情報は、更新されています。',
@@ -71,9 +71,9 @@ export const alerts: JapaneseTranslation<typeof english> = {
   advice: {
     title: '避難先を確認してください',
     instructions: {
-      upperFloor: '外がすでに危険なときは、建物の上の階か、近くの頑丈な建物へ移動してください。',
-      upperFloorNow: '外が危険なときは、今すぐ建物の上の階か、近くの頑丈な建物へ移動してください。',
-      highGround: '今すぐ高台か津波避難ビルへ逃げてください。',
+      upperFloor: '外がすでに危険なときは、上の階か近くの頑丈な建物へ移動してください。',
+      upperFloorNow: '外が危険なら、今すぐ上の階か近くの頑丈な建物へ移動してください。',
+      highGround: '今すぐ高台か津波避難ビルへ避難',
     },
     placeHazard: '{{placeName}}の想定：{{hazard}}',
     tsunamiNotMapped: '津波はこの地図では確認できません',

@@ -1,0 +1,150 @@
+import { createCancellation, createSuccessor } from '../../test/factories/noticeChain';
+import type { AppDriver } from '../support/appDriver';
+import { expect, test } from '../support/fixtures';
+import {
+  createNoticePage,
+  getRelativeTimestamp,
+  ORDER,
+  PARENTS_HOME,
+  replaceNotices,
+  ROUTINE_NOTICES,
+  SEDIMENT_ALERT,
+} from '../support/sceneNotices';
+
+const STORED_NOTICES = [ORDER, SEDIMENT_ALERT, ...ROUTINE_NOTICES];
+
+function launchWithNotices(app: AppDriver) {
+  return app.launchApp({
+    storedNotices: STORED_NOTICES,
+    storedState: {
+      watchAreas: { places: [PARENTS_HOME] },
+      notices: {
+        receivedIds: STORED_NOTICES.map(({ id }) => id),
+        readIds: ROUTINE_NOTICES.map(({ id }) => id),
+      },
+    },
+    responses: { '/notices': createNoticePage([]), '/push/tokens': 'pending' },
+  });
+}
+
+async function captureDetail(app: AppDriver, noticeId: string, sceneName: string) {
+  await app.openScreen('NoticeDetail', { noticeId });
+  await app.captureScene(`detail-${sceneName}`);
+}
+
+test('list', async ({ app, page, t }) => {
+  await launchWithNotices(app);
+  await app.openScreen('Tabs', { screen: 'Notices' });
+  await app.captureScene('list');
+
+  await app.mockResponse('/notices', 503);
+  await page.getByRole('button', { name: t('alerts.list.refresh') }).click();
+  await expect(page.getByText(t('alerts.list.failedWarning'))).toBeVisible();
+  await app.captureScene('list-refresh-failed');
+
+  await app.updateDevice({ connectionType: 'none' });
+  await app.captureScene('list-offline');
+});
+
+test('other lists', async ({ app, page, t }) => {
+  await launchWithNotices(app);
+  await app.openScreen('Tabs', { screen: 'Notices' });
+  await replaceNotices(app, [
+    ORDER,
+    createCancellation(ORDER, {
+      title: '避難指示を解除しました',
+      translations: {},
+      issuedAt: getRelativeTimestamp(-2),
+    }),
+    {
+      ...ORDER,
+      id: 'drill',
+      isDrill: true,
+      issuedAt: getRelativeTimestamp(0),
+      title: 'みなも川の氾濫を想定した総合防災訓練にともなう避難指示の発令について',
+      areaName: '本町一丁目から六丁目、栄町一丁目から五丁目、紺屋町、川端町、城山の一部',
+      translations: {},
+    },
+  ]);
+  await app.captureScene('list-drill-and-lift');
+
+  await page.getByRole('radio', { name: t('notices.categories.weather') }).click();
+  await app.captureScene('list-filtered-empty');
+
+  await replaceNotices(app, []);
+  await app.captureScene('list-empty');
+});
+
+test('nothing stored', async ({ app, page, t }) => {
+  await app.launchApp({ responses: { '/notices': 503, '/push/tokens': 'pending' } });
+  await app.openScreen('Tabs', { screen: 'Notices' });
+  await expect(page.getByText(t('alerts.list.failed.title'))).toBeVisible();
+  await app.captureScene('list-empty-failed');
+
+  await app.updateDevice({ connectionType: 'none' });
+  await app.captureScene('list-empty-offline');
+});
+
+test('loading', async ({ app }) => {
+  await app.launchApp({ responses: { '/notices': 'pending', '/push/tokens': 'pending' } });
+  await app.openScreen('Tabs', { screen: 'Notices' });
+  await app.captureScene('list-loading');
+});
+
+test('active details', async ({ app, page, t }) => {
+  await launchWithNotices(app);
+  await captureDetail(app, ORDER.id, 'level-4');
+  await app.captureScene('detail-facts', {
+    prepareVariant: () =>
+      page
+        .getByText(t('alerts.detail.issuedAt'), { exact: true })
+        .evaluate((element) => element.scrollIntoView()),
+  });
+  await captureDetail(app, SEDIMENT_ALERT.id, 'saved-place');
+  await captureDetail(app, 'thunder', 'advisory');
+
+  await replaceNotices(app, [
+    {
+      ...ORDER,
+      alertLevel: 5,
+      areaGeo: null,
+      areaName: '市内全域',
+      title: '緊急安全確保を発令しました',
+      translations: {},
+    },
+    SEDIMENT_ALERT,
+  ]);
+  await captureDetail(app, ORDER.id, 'level-5');
+  await captureDetail(app, SEDIMENT_ALERT.id, 'lower-priority');
+
+  await replaceNotices(app, [
+    {
+      ...ORDER,
+      isDrill: true,
+      hazardTypes: ['tsunami'],
+      body: '大津波警報が発表されました。',
+      translations: {},
+    },
+  ]);
+  await captureDetail(app, ORDER.id, 'tsunami-drill');
+});
+
+test('details without advice', async ({ app }) => {
+  await launchWithNotices(app);
+  await captureDetail(app, 'wind', 'expired');
+  await captureDetail(app, 'deleted', 'missing');
+
+  await app.updateDevice({ permissions: { location: 'denied' } });
+  await captureDetail(app, ORDER.id, 'no-position');
+
+  const correction = createSuccessor(ORDER, { issuedAt: getRelativeTimestamp(-3) });
+  const lift = createCancellation(correction, {
+    title: '避難指示を解除しました',
+    body: '川の水位が下がったため、避難指示を解除しました。',
+    translations: {},
+    issuedAt: getRelativeTimestamp(0),
+  });
+  await replaceNotices(app, [ORDER, correction, lift]);
+  await captureDetail(app, ORDER.id, 'superseded');
+  await captureDetail(app, lift.id, 'cancellation');
+});
