@@ -4,6 +4,7 @@ import { type Persistor, persistStore, REHYDRATE } from 'redux-persist';
 import type { SliceStorage } from '@/services/sliceStorage.service';
 
 import type { RootState } from './rootReducer';
+import { updateSettings } from './slices/settingsSlice';
 import { resetUserState } from './storedReducer';
 import {
   pickStoredFields,
@@ -21,6 +22,7 @@ export interface Persistence {
   saveChange(sliceName: StoredSliceName, action: UnknownAction): Promise<void>;
   /** Repeats the failed read or write of each slice in `storageFaults`. */
   retryFailedSlices(): Promise<void>;
+  /** Resets and removes every slice, keeping only the language. Rejects after trying them all. */
   deleteAllSlices(): Promise<void>;
 }
 
@@ -38,7 +40,7 @@ export function createPersistence(
 ): Persistence {
   const persistor = persistStore(store);
   const rehydration = waitForBootstrap(persistor);
-  let latestSave: Promise<unknown> = rehydration;
+  let latestOperation: Promise<unknown> = rehydration;
 
   function getStoredFields(sliceName: StoredSliceName): object {
     return pickStoredFields(sliceName, store.getState()[sliceName]);
@@ -76,25 +78,39 @@ export function createPersistence(
     }
   }
 
+  async function resetAndRemoveSlices(): Promise<void> {
+    const { language } = store.getState().settings;
+    store.dispatch(resetUserState());
+    store.dispatch(updateSettings({ language }));
+    // Without this flush, redux-persist would recreate the rows after their removal.
+    await flushWrites();
+
+    const operations = [
+      ...STORED_SLICE_NAMES.map((sliceName) => sliceStorage.removeSlice(sliceName)),
+      sliceStorage.writeSlice('settings', getStoredFields('settings')),
+    ];
+    await Promise.allSettled(operations);
+    await Promise.all(operations);
+  }
+
+  /** Operations run one at a time, so that a rollback never undoes a later save or a deletion. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    const result = latestOperation.then(operation);
+    latestOperation = Promise.allSettled([result]);
+    return result;
+  }
+
   return {
     flushWrites,
 
     waitForRehydration: () => rehydration,
 
-    saveChange(sliceName, action) {
-      // Saves run one at a time, so that a rollback never undoes a later, successful save.
-      const save = latestSave.then(() => writeOrRollBack(sliceName, action));
-      latestSave = Promise.allSettled([save]);
-      return save;
-    },
+    saveChange: (sliceName, action) => enqueueOperation(() => writeOrRollBack(sliceName, action)),
 
     async retryFailedSlices() {
       await Promise.allSettled(STORED_SLICE_NAMES.map(retrySlice));
     },
 
-    async deleteAllSlices() {
-      store.dispatch(resetUserState());
-      await Promise.all(STORED_SLICE_NAMES.map((sliceName) => sliceStorage.removeSlice(sliceName)));
-    },
+    deleteAllSlices: () => enqueueOperation(resetAndRemoveSlices),
   };
 }

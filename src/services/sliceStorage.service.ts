@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { StorageService } from './storage.service';
@@ -6,6 +7,8 @@ import type { StorageService } from './storage.service';
 export const STORAGE_FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'slice:';
+/** Android writes a row that exceeds its 2 MiB cursor window, but can never read it again. */
+const MAX_ROW_BYTES = 2_000_000;
 
 const storedCopySchema = z.object({
   version: z.literal(STORAGE_FORMAT_VERSION),
@@ -66,12 +69,25 @@ export function createSliceStorage(
   ): Promise<object | undefined> {
     const { primaryKey, backupKey } = getSliceKeys(sliceName);
     try {
-      return await readCopy(primaryKey, schema);
+      return (await readCopy(primaryKey, schema)) ?? (await readCopy(backupKey, schema));
     } catch (error) {
       const backupState = await readCopy(backupKey, schema);
       if (backupState === undefined) throw error;
       return backupState;
     }
+  }
+
+  async function writeBothCopies(sliceName: string, json: string): Promise<void> {
+    const rowBytes = strToU8(json).length;
+    if (rowBytes > MAX_ROW_BYTES) {
+      throw new Error(
+        `cannot write slice "${sliceName}": ${rowBytes} bytes exceed the limit of ${MAX_ROW_BYTES}`,
+      );
+    }
+    const { primaryKey, backupKey } = getSliceKeys(sliceName);
+    // The backup is written first, so it is never older than the primary copy.
+    await storage.setItem(backupKey, json);
+    await storage.setItem(primaryKey, json);
   }
 
   function waitForWrite(sliceName: string): Promise<void> {
@@ -96,14 +112,9 @@ export function createSliceStorage(
     writeSlice(sliceName, state) {
       const isWritable = writableSliceNames.has(sliceName);
       const json = JSON.stringify({ version: STORAGE_FORMAT_VERSION, state });
-      const { primaryKey, backupKey } = getSliceKeys(sliceName);
       return enqueueWrite(sliceName, async () => {
         if (!isWritable) throw new Error(`cannot write slice "${sliceName}": its read failed`);
-        // The backup is written first, so it is never older than the primary copy.
-        const write = storage
-          .setItem(backupKey, json)
-          .then(() => storage.setItem(primaryKey, json));
-        await reportFault(sliceName, 'write', write);
+        await reportFault(sliceName, 'write', writeBothCopies(sliceName, json));
       });
     },
 

@@ -1,4 +1,131 @@
 import type { JapaneseTranslation } from '../../translationTypes';
 import type { settings as english } from '../en/settings';
 
-export const settings: JapaneseTranslation<typeof english> = {};
+export const settings: JapaneseTranslation<typeof english> = {
+  readiness: {
+    ready: '準備ができています',
+    checking: '設定を確認しています',
+    fixCount_other: '確認が必要な項目：{{count}}件',
+    lastContactAt: '市との最終通信 {{time}}',
+    noContact: '市とまだ通信していません',
+    items: {
+      offlineData: '地図データ',
+      notifications: '通知',
+      backgroundLocation: '位置情報の常時利用',
+      pushConnection: '速報の受信',
+      lastContact: '最新のお知らせ',
+    },
+    fixes: {
+      offlineData: '取得',
+      notifications: 'オンにする',
+      backgroundLocation: '許可',
+      pushConnection: '再接続',
+      lastContact: '再取得',
+    },
+    fixLabel: '{{item}}：{{fix}}',
+    problems: {
+      offlineData: '地図と避難所の表示に必要です。',
+      notifications: '情報が届いても通知されません。',
+      evacuationOff: '避難情報の通知がオフです。',
+      backgroundLocation: '許可すると、アプリを閉じても移動先の情報が届きます。',
+      pushConnection: '市に接続できていません。',
+      offline: 'Wi-Fiかモバイル通信に接続してください。',
+      lastContact: '未受信の情報があるかもしれません。',
+    },
+    enabled: 'オン',
+    connected: '接続済み',
+    connecting: '接続しています…',
+    preparing: '準備しています…',
+    contactSucceeded: '最新のお知らせを取得しました',
+    contactFailed: '市に接続できませんでした。通信状況をご確認ください。',
+    fixFailed: '変更できませんでした。端末の設定から変更してください。',
+    backgroundDelay:
+      'アプリを終了したときや省電力中は、15分以上遅れる場合があります。端末の「緊急速報メール」はオンのままにしてください。',
+  },
+  testNotification: {
+    action: 'テスト通知を送る',
+    title: 'テスト通知',
+    body: 'これはテストです。市からの防災情報は、このように表示されます。',
+    failed: '通知を表示できませんでした。端末の設定で通知を許可してください。',
+  },
+  language: { title: '言語 / Language', names: { ja: '日本語', en: 'English' } },
+  appSection: 'アプリの情報',
+  about: {
+    title: 'このアプリについて',
+    version: 'バージョン {{version}}',
+    summary: '避難所やハザードマップを、電波がなくても確認できる市の防災アプリです。',
+    disclaimer:
+      'ハザードマップは想定であり、それを超える災害が起こることもあります。市の指示と周囲の状況に従って行動してください。',
+    dataTitle: 'データの提供元',
+    city: '自治体',
+    dataVersion: 'データの版',
+    baseMap: '地図・徒歩ルート',
+    facilities: '避難所・AED',
+    sampleData: 'サンプルデータです。実際の避難には使用しないでください。',
+    noPack: 'オフラインデータをダウンロードすると、提供元が表示されます。',
+    fontsTitle: 'フォントとアイコン',
+  },
+  privacy: {
+    title: 'プライバシー',
+    headline: '記録はこの端末だけに保存します',
+    summary: 'アカウント登録、利用状況の解析、広告はありません。',
+    sentTitle: '市に送信する情報',
+    sent: {
+      token: {
+        title: '通知用の識別番号（トークン）',
+        body: '通知を届けるための無作為な番号です。お名前や電話番号とは結び付きません。',
+      },
+      meshes: {
+        title: '約1km四方の区画（メッシュコード）',
+        body: '通知を受け取る場所と、受信済みで発令中の情報の区画です。市は識別番号とともに保管します。市外では、地図の取得にも現在地の区画を使います。',
+      },
+      weather: {
+        title: '天気：区画の中心点',
+        body: '天気予報は、正確な現在地ではなく、約1km四方の区画の中心点で取得します。',
+      },
+      route: {
+        title: 'ルート：出発地と目的地',
+        body: '正確な現在地と目的地は、ルート画面を開いている間だけ送信します。識別番号は付けず、記録も保存もしません。',
+      },
+    },
+    keptTitle: '端末の中だけで扱う情報',
+    kept: {
+      records: {
+        title: 'ご自身の記録',
+        body: '安否の状況、家族の連絡先、確認の記録、お気に入り、場所の名前です。バックアップには含まれず、ご自身で共有や書き出しをしない限り、端末の外には出ません。',
+      },
+      position: {
+        title: '検索・コンパス・カメラ',
+        body: '周辺の検索、危険度の確認、コンパスは端末の中で処理します。カメラの映像は保存も送信もしません。',
+      },
+      categories: {
+        title: '通知する情報の設定',
+        body: '通知の振り分けは端末の中で行います。設定の内容や、どのお知らせを読んだかは、市に伝わりません。',
+      },
+    },
+    otherTitle: 'あわせてご確認ください',
+    other: {
+      mapComponent: {
+        title: '端末の地図表示機能',
+        body: '市の地図の表示に、iPhoneではAppleのマップ（MapKit）、AndroidではGoogle Maps SDKを使います。これらは各社のプライバシーポリシーに基づき、AppleやGoogleと通信することがあります。',
+      },
+      otherApps: {
+        title: '電話・SMS・災害用伝言板',
+        body: 'いずれもこのアプリの外で開きます。伝言板で確認するときは、電話番号をクリップボードにコピーします。',
+      },
+      deletion: {
+        title: 'データの削除',
+        body: '設定の「すべてのデータを削除」で、端末の記録と、市が保管する識別番号を削除します。オフラインのときは、市に接続できるまで識別番号だけを残します。',
+      },
+    },
+  },
+  deleteAll: {
+    action: 'すべてのデータを削除',
+    title: 'すべてのデータを削除しますか？',
+    message:
+      '安否の履歴、家族の連絡先、確認の記録、お気に入り、登録した場所、お知らせ、オフラインデータを削除します。もう一度設定するまで通知は届きません。元に戻すことはできません。',
+    progress: 'データを削除しています…',
+    succeeded: 'すべてのデータを削除しました',
+    failed: '一部のデータを削除できませんでした。設定から、もう一度削除してください。',
+  },
+};

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/common/ToastHost';
+import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
+import { selectContacts } from '@/redux/slices/familySlice';
+import { selectSafetyStatuses } from '@/redux/slices/safetyStatusesSlice';
+import { exportSafetyLog } from '@/redux/thunks/safetyThunks';
+
+export function useSafetyLogExport(): () => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const hasRecords = useStoreSelector(
+    (state) => selectSafetyStatuses(state).length + selectContacts(state).length > 0,
+  );
+
+  return async () => {
+    if (!hasRecords) return showToast('error', t('safety.export.empty'));
+    await dispatch(exportSafetyLog()).catch(() => showToast('error', t('safety.export.failed')));
+  };
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ControlledTextField } from '@/components/form/ControlledTextField';
+import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
+import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
+import { Button } from '@/components/ui/Button';
+import { MAX_NAME_LENGTH, MAX_RELATION_LENGTH } from '@/constants/safety';
+import { useContactForm } from '@/hooks/safety/useContactForm';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { contactId } = route.params;
+  const { control, setFocus, hasUnsavedChanges, isSaving, submitForm } = useContactForm(contactId);
+
+  return (
+    <StackScreenLayout
+      title={t(contactId ? 'safety.contact.editTitle' : 'safety.family.addContact')}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}>
+      <ControlledTextField
+        control={control}
+        name="name"
+        label={t('safety.contact.name')}
+        placeholder={t('safety.contact.namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('relation')}
+      />
+      <ControlledTextField
+        control={control}
+        name="relation"
+        label={t('safety.contact.relation')}
+        placeholder={t('safety.contact.relationPlaceholder')}
+        maxLength={MAX_RELATION_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <ControlledTextField
+        control={control}
+        name="phone"
+        label={t('safety.contact.phone')}
+        placeholder={t('safety.contact.phonePlaceholder')}
+        inputMode="tel"
+      />
+      <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </StackScreenLayout>
+  );
+}
