@@ -9,6 +9,8 @@ describe('formatAedHours', () => {
     [{}, null],
     [{ days: '月火水', startTime: '08:30:00', endTime: '１７：１５' }, '月火水 8:30～17:15'],
     [{ startTime: '1899-12-30T08:29:59.999Z', endTime: '0.75' }, '8:30～18:00'],
+    [{ days: '月火水木金', startTime: '9:00', endTime: '17:00' }, '平日 9:00～17:00'],
+    [{ days: '月火水木金土', startTime: '9:00', endTime: '17:00' }, '月～土 9:00～17:00'],
     [{ days: '月火水木金土日', startTime: '0:00', endTime: '23:59' }, '毎日 24時間'],
     [{ startTime: '6:00', endTime: '1899-12-31T00:00:00.000Z' }, '6:00～24:00'],
     [{ startTime: '9時', endTime: '日没' }, '9時～日没'],

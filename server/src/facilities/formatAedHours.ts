@@ -11,6 +11,12 @@ export interface AedHoursCells {
 
 const MINUTES_PER_DAY = 24 * 60;
 
+const DAY_RANGE_LABELS = new Map([
+  ['月火水木金', '平日'],
+  ['月火水木金土', '月～土'],
+  ['月火水木金土日', '毎日'],
+]);
+
 function formatMinuteCount(minuteCount: number): string {
   // A spreadsheet's time can fall a millisecond short of its minute.
   const roundedCount = Math.round(minuteCount);
@@ -34,9 +40,9 @@ function formatTimeRange({ startTime, endTime, timeRange }: AedHoursCells): stri
   return range === '0:00～23:59' || range === '0:00～24:00' ? '24時間' : range;
 }
 
-/** Composes text such as `月火水木金 8:30～17:15（祝日を除く）`, or null when the list states no hours. */
+/** Composes text such as `平日 8:30～17:15（祝日を除く）`, or null when the list states no hours. */
 export function formatAedHours(cells: AedHoursCells): string | null {
-  const days = cells.days === '月火水木金土日' ? '毎日' : cells.days;
+  const days = DAY_RANGE_LABELS.get(cells.days) ?? cells.days;
   const schedule = `${days} ${formatTimeRange(cells)}`.trim();
   if (schedule === '') return cells.remark || null;
   return cells.remark === '' ? schedule : `${schedule}（${cells.remark}）`;
