@@ -43,6 +43,7 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
     top: bannerTop + bannerHeight,
     bottom: isSheetCollapsed ? collapsedHeight : halfHeight,
     right: (doesColumnFit ? MIN_TOUCH_SIZE : MAP_CONTROLS_LENGTH) + spacing.xxs,
+    controlRowHeight: doesColumnFit ? 0 : MIN_TOUCH_SIZE + OVERLAY_MARGIN,
   };
   // The controls follow the sheet down, and stay behind it when it expands.
   const controlsOffset = useAnimatedStyle(() => ({

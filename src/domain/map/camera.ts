@@ -30,6 +30,8 @@ export interface MapInsets {
   bottom: number;
   /** The width of controls in the bottom right corner. It moves the captions, not the camera. */
   right?: number;
+  /** The height of controls that reach the middle. It moves the camera, not the captions. */
+  controlRowHeight?: number;
 }
 
 /** `points` must not be empty. */

@@ -24,8 +24,10 @@ export function useMapRegion(
   camera: MapCamera,
   cameraKey: unknown,
   size: ViewSize,
-  { top, bottom }: MapInsets,
+  insets: MapInsets,
 ): MapRegionControl {
+  const { top } = insets;
+  const bottom = insets.bottom + (insets.controlRowHeight ?? 0);
   const [lastPan, setLastPan] = useState<(RegionState & { cameraKey: unknown }) | null>(null);
   const cameraRegion = useMemo(
     () => computeRegion(camera, size, { top, bottom }),
