@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import { findMeshCode } from '@/domain/geo/mesh';
+import { countCodePoints } from '@/domain/text/codePoints';
 
 import { createRecordListSchema } from './storage.schemas';
 
@@ -30,7 +31,7 @@ export const watchPlaceFormSchema = z.object({
     .trim()
     .min(1, 'watchAreas.form.errors.labelRequired')
     .refine(
-      (label) => [...label].length <= MAX_PLACE_LABEL_LENGTH,
+      (label) => countCodePoints(label) <= MAX_PLACE_LABEL_LENGTH,
       'watchAreas.form.errors.labelTooLong',
     ),
   point: coordinateSchema.nullable().transform((point, context) => {

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -19,6 +20,7 @@ interface AppContentProps {
 }
 
 export function AppContent({ navigationRef }: AppContentProps): ReactElement {
+  const { t } = useTranslation();
   const { system } = useServices();
   const { persistence } = useAppStore();
   const [isRehydrated, setIsRehydrated] = useState(false);
@@ -46,7 +48,7 @@ export function AppContent({ navigationRef }: AppContentProps): ReactElement {
           <AppNavigator navigationRef={navigationRef} />
         </ErrorBoundary>
       ) : (
-        <LoadingIndicator />
+        <LoadingIndicator message={isDeletingData ? t('settings.deleteAll.progress') : undefined} />
       )}
       <ToastHost />
     </>

@@ -27,7 +27,7 @@ interface ControlledTextFieldProps<Input extends FieldValues, Output> extends Te
 export function ControlledTextField<Input extends FieldValues, Output>({
   control,
   name,
-  maxLength,
+  maxLength = Infinity,
   hasCounter = false,
   ...textFieldProps
 }: ControlledTextFieldProps<Input, Output>): ReactElement {

@@ -60,7 +60,8 @@ export function MyStatusCard(): ReactElement {
         hasCounter
         multiline
       />
-      <LatestStatusCaption />
+      {/* The store holds the record before its write has succeeded. */}
+      {!isSubmitting && <LatestStatusCaption />}
       <View>
         <ButtonRow>
           <Button label={t('common.save')} isDisabled={isSubmitting} onPress={submitSave} />

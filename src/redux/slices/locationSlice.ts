@@ -4,6 +4,7 @@ import { computeDistanceM } from '@/domain/geo/geodesy';
 import type { Coordinate } from '@/types/api';
 import type { PositionFix } from '@/types/device';
 
+import { resetUserState } from '../storedReducer';
 import { setPermissionStatus } from './deviceSlice';
 
 const COARSE_POSITION_THRESHOLD_M = 50;
@@ -36,6 +37,7 @@ export const locationSlice = createSlice({
     },
   },
   extraReducers(builder) {
+    builder.addCase(resetUserState, () => initialState);
     builder.addCase(setPermissionStatus, (state, { payload: { kind, status } }) =>
       kind === 'location' && status !== 'granted' ? initialState : state,
     );

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/form/DeleteButton';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Button } from '@/components/ui/Button';
-import { DeletePlaceButton } from '@/components/watchAreas/DeletePlaceButton';
 import { PlaceLabelField } from '@/components/watchAreas/PlaceLabelField';
 import { PlacePointField } from '@/components/watchAreas/PlacePointField';
 import { useWatchPlaceForm } from '@/hooks/watchAreas/useWatchPlaceForm';
@@ -25,7 +25,14 @@ export function WatchPlaceFormScreen({ route }: RootScreenProps<'WatchPlaceForm'
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={savePlace} />}>
       <PlaceLabelField control={control} />
       <PlacePointField control={control} />
-      {place && <DeletePlaceButton placeLabel={place.label} onDelete={deletePlace} />}
+      {place && (
+        <DeleteButton
+          label={t('watchAreas.form.delete')}
+          dialogTitle={t('watchAreas.form.deleteTitle', { label: place.label })}
+          dialogMessage={t('watchAreas.form.deleteMessage')}
+          onDelete={deletePlace}
+        />
+      )}
       <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </StackScreenLayout>
   );
