@@ -47,6 +47,20 @@ describe('POST /publisher/notices', () => {
     expect(body.issuedAt).toBe('2027-07-01T09:00:00.000Z');
   });
 
+  it.each([
+    [{ meshCodes: null }, { meshCodes: [] }],
+    [{ hazardTypes: null }, { hazardTypes: [] }],
+    [{ isCancellation: null }, { isCancellation: false }],
+    [{ isDrill: null }, { isDrill: false }],
+    [{ translations: null }, { translations: {} }],
+    [{ translations: { en: null } }, { translations: {} }],
+    [{ issuedAt: null }, { issuedAt: expect.any(String) }],
+  ])('treats %j as omitted', async (overrides, expectedFields) => {
+    const { body } = await postNotice(server, overrides);
+
+    expect(body).toEqual(expect.objectContaining(expectedFields));
+  });
+
   it('converts expiresAt to UTC', async () => {
     const { body } = await postNotice(server, { expiresAt: '2027-07-02T06:00:00+09:00' });
 
@@ -150,6 +164,7 @@ describe('invalid input', () => {
 
   it.each([
     ['Unrecognized key: "meshCode"', { meshCode: MESH_A }],
+    ['id: Invalid input: expected string', { id: undefined }],
     ['id: must start with a letter or digit', { id: 'two words' }],
     ['title: must not be blank', { title: '　' }],
     ['title: Too big', { title: 'あ'.repeat(201) }],

@@ -73,6 +73,7 @@ describe('supersededNoticeId', () => {
 describe("a successor's meshCodes", () => {
   it.each([
     ['are inherited when omitted', undefined, [MESH_A, MESH_B]],
+    ['are inherited when null', null, [MESH_A, MESH_B]],
     ['can add a mesh', [MESH_A, MESH_B, MESH_C], [MESH_A, MESH_B, MESH_C]],
     ['can widen to city-wide', [], []],
   ])('%s', async (_, meshCodes, expectedMeshCodes) => {

@@ -67,22 +67,24 @@ const noticeAreaSchema = areaGeometrySchema
 /** Strict, because a misspelt `meshCodes` or `isDrill` would alert the whole city for real. */
 export const noticeInputSchema = z
   .strictObject({
-    id: noticeIdSchema,
+    id: noticeIdSchema.openapi({
+      description: 'Chosen by the publisher, so that a retry is safe.',
+    }),
     category: noticeCategorySchema,
     level: noticeLevelSchema,
     ...textFields,
     areaGeo: noticeAreaSchema.nullish(),
-    issuedAt: z.string().optional().openapi({ description: 'Ignored: the server sets it.' }),
+    issuedAt: z.string().nullish().openapi({ description: 'Ignored: the server sets it.' }),
     expiresAt: timestampSchema.nullish(),
-    meshCodes: z.array(meshCodeSchema).max(NOTICE_LIMITS.meshCount).optional().openapi({
+    meshCodes: z.array(meshCodeSchema).max(NOTICE_LIMITS.meshCount).nullish().openapi({
       description: "Empty means city-wide. If omitted: the superseded notice's, else city-wide.",
     }),
     alertLevel: alertLevelSchema.nullish(),
-    hazardTypes: z.array(hazardTypeSchema).optional(),
+    hazardTypes: z.array(hazardTypeSchema).nullish(),
     supersededNoticeId: noticeIdSchema.nullish(),
-    isCancellation: z.boolean().optional(),
-    isDrill: z.boolean().optional(),
-    translations: z.strictObject({ en: z.strictObject(textFields).optional() }).optional(),
+    isCancellation: z.boolean().nullish(),
+    isDrill: z.boolean().nullish(),
+    translations: z.strictObject({ en: z.strictObject(textFields).nullish() }).nullish(),
   })
   .openapi('NoticeInput', {
     example: {

@@ -42,7 +42,7 @@ function buildNotice(input: NoticeInput, issuedAt: Date, predecessor?: Notice): 
     supersededNoticeId: input.supersededNoticeId ?? null,
     isCancellation: input.isCancellation ?? false,
     isDrill: input.isDrill ?? false,
-    translations: input.translations ?? {},
+    translations: input.translations?.en ? { en: input.translations.en } : {},
   };
 }
 
