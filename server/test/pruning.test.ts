@@ -39,6 +39,16 @@ describe('pruning notices', () => {
 
     expect(await listStoredIds()).toEqual(expectedIds);
   });
+
+  it('deletes an old announcement that has no expiresAt', async () => {
+    setDay(0);
+    await publishNotices(server, { id: 'announcement' }, { id: 'newest' });
+    setDay(401);
+
+    await pruneOldData(server.context);
+
+    expect(await listStoredIds()).toEqual(['newest']);
+  });
 });
 
 describe('pruning push tokens', () => {

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context.js';
 import { prunePacks } from '../datapack/prunePacks.js';
-import { deleteEndedNotices } from '../notices/notices.repository.js';
+import { deleteOldNotices } from '../notices/notices.repository.js';
 import { deleteUnusedPushTokens } from '../push/pushTokens.repository.js';
 import { HOUR_MS, MINUTE_MS, subtractDays } from '../time.js';
 
@@ -29,7 +29,7 @@ async function deleteInBatches(deleteBatch: (limit: number) => Promise<number>):
   return totalCount;
 }
 
-/** Idempotent, so every replica runs it. An active notice is never deleted. */
+/** Idempotent, so every replica runs it. An active evacuation notice is never deleted. */
 export async function pruneOldData({
   config,
   database,
@@ -40,7 +40,7 @@ export async function pruneOldData({
   const usedBefore = subtractDays(now, PUSH_TOKEN_RETENTION_DAYS);
   return {
     noticeCount: await deleteInBatches((limit) =>
-      deleteEndedNotices(database, { issuedBefore, now, limit }),
+      deleteOldNotices(database, { issuedBefore, now, limit }),
     ),
     pushTokenCount: await deleteInBatches((limit) =>
       deleteUnusedPushTokens(database, { usedBefore, limit }),

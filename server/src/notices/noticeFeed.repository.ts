@@ -4,7 +4,7 @@ import type { Database } from '../db/database.js';
 import { subtractDays } from '../time.js';
 import type { NoticeCursor } from './noticeCursor.js';
 import type { LogPosition } from './noticeLog.repository.js';
-import { isActiveAt } from './notices.repository.js';
+import { isActiveEvacuationAt } from './notices.repository.js';
 import { noticeMeshesTable, noticesTable } from './notices.table.js';
 
 const INITIAL_FETCH_DAYS = 90;
@@ -28,7 +28,7 @@ function isInRange({ cursor, head }: FeedRange): SQL | undefined {
 function isInInitialFetch(now: Date): SQL | undefined {
   return or(
     gte(noticesTable.issuedAt, subtractDays(now, INITIAL_FETCH_DAYS)),
-    and(eq(noticesTable.category, 'evacuation'), isActiveAt(now)),
+    isActiveEvacuationAt(now),
   );
 }
 

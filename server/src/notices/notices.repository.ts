@@ -19,10 +19,15 @@ export function parsePayload(payload: string): Notice {
 }
 
 /** Not expired, not superseded and not a cancellation. */
-export function isActiveAt(now: Date): SQL {
+function isActiveAt(now: Date): SQL {
   const { isSuperseded, isCancellation, expiresAt } = noticesTable;
   return sql`(NOT ${isSuperseded} AND NOT ${isCancellation}
     AND (${expiresAt} IS NULL OR ${expiresAt} > ${sql.param(now, expiresAt)}))`;
+}
+
+/** Such a notice is served and stored whatever its age. */
+export function isActiveEvacuationAt(now: Date): SQL {
+  return sql`(${eq(noticesTable.category, 'evacuation')} AND ${isActiveAt(now)})`;
 }
 
 async function findNoticesByColumn(
@@ -97,7 +102,7 @@ export async function listNotices(
 }
 
 /** Returns the deleted row count. The newest entry stays, because current cursors point at it. */
-export async function deleteEndedNotices(
+export async function deleteOldNotices(
   database: Database,
   { issuedBefore, now, limit }: { issuedBefore: Date; now: Date; limit: number },
 ): Promise<number> {
@@ -108,7 +113,7 @@ export async function deleteEndedNotices(
       and(
         lt(noticesTable.issuedAt, issuedBefore),
         lt(noticesTable.sequence, head.sequence),
-        not(isActiveAt(now)),
+        not(isActiveEvacuationAt(now)),
       ),
     )
     .limit(limit);
