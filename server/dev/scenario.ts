@@ -74,7 +74,10 @@ export async function playScenarioStep(
     case 'advisory':
       return publishStepNotice(context, RAIN_ADVISORY);
     case 'sediment-alert':
-      return publishStepNotice(context, buildSedimentNotice(getMeshCode(center), 4));
+      return publishStepNotice(
+        context,
+        buildSedimentNotice(getMeshCode(center), 4, context.getNow()),
+      );
     case 'shelters-open':
       await publishNearestStatuses(context, center, [
         'open',

@@ -54,20 +54,43 @@ describe('POST /publisher/jma-reports', () => {
     ]);
   });
 
+  it('derives the id from the report, so that a replay after a restore repeats it', async () => {
+    expect(await reportKinds(0, [['03']])).toMatchObject([
+      { id: 'jma-0199900-heavy_rain-2026-07-01T00:00:00.000Z' },
+    ]);
+  });
+
   it.each([
-    ['大雨', '10', 'advisory', 2],
-    ['土砂', '49', 'emergency', 4],
-    ['高潮', '38', 'emergency', 5],
-    ['暴風', '02', 'warning', null],
-    ['波浪', '37', 'emergency', null],
-    ['大雪', '06', 'warning', null],
-    ['その他注意報', '14', 'advisory', null],
-  ])(
-    'gives %s code %s the level %s and alertLevel %s',
-    async (subject, code, level, alertLevel) => {
-      expect(await reportKinds(0, [[code]], { subject })).toMatchObject([{ level, alertLevel }]);
-    },
-  );
+    ['大雨', '10', 'レベル２大雨注意報', 'advisory', 2],
+    ['大雨', '03', 'レベル３大雨警報', 'warning', 3],
+    ['大雨', '43', 'レベル４大雨危険警報', 'emergency', 4],
+    ['大雨', '33', 'レベル５大雨特別警報', 'emergency', 5],
+    ['土砂', '29', 'レベル２土砂災害注意報', 'advisory', 2],
+    ['土砂', '09', 'レベル３土砂災害警報', 'warning', 3],
+    ['土砂', '49', 'レベル４土砂災害危険警報', 'emergency', 4],
+    ['土砂', '39', 'レベル５土砂災害特別警報', 'emergency', 5],
+    ['高潮', '19', 'レベル２高潮注意報', 'advisory', 2],
+    ['高潮', '08', 'レベル３高潮警報', 'warning', 3],
+    ['高潮', '48', 'レベル４高潮危険警報', 'emergency', 4],
+    ['高潮', '38', 'レベル５高潮特別警報', 'emergency', 5],
+    ['暴風', '15', '強風注意報', 'advisory', null],
+    ['暴風', '05', '暴風警報', 'warning', null],
+    ['暴風', '35', '暴風特別警報', 'emergency', null],
+    ['暴風', '13', '風雪注意報', 'advisory', null],
+    ['暴風', '02', '暴風雪警報', 'warning', null],
+    ['暴風', '32', '暴風雪特別警報', 'emergency', null],
+    ['波浪', '16', '波浪注意報', 'advisory', null],
+    ['波浪', '07', '波浪警報', 'warning', null],
+    ['波浪', '37', '波浪特別警報', 'emergency', null],
+    ['大雪', '12', '大雪注意報', 'advisory', null],
+    ['大雪', '06', '大雪警報', 'warning', null],
+    ['大雪', '36', '大雪特別警報', 'emergency', null],
+    ['その他注意報', '14', '雷注意報', 'advisory', null],
+  ])('publishes %s code %s as %s', async (subject, code, title, level, alertLevel) => {
+    expect(await reportKinds(0, [[code]], { subject })).toMatchObject([
+      { title, level, alertLevel },
+    ]);
+  });
 
   it.each([
     ['an upgrade', [['43']], { title: 'レベル４大雨危険警報に切り替え', alertLevel: 4 }],

@@ -50,6 +50,10 @@ describe('PUT /publisher/sediment-risk', () => {
     });
   });
 
+  it('derives the id from the reading, so that a replay after a restore repeats it', async () => {
+    expect((await raiseAlert()).id).toBe('sediment-52382235-2026-07-01T00:00:00.000Z');
+  });
+
   it('uses the cell as the area', async () => {
     const [southWest, , northEast] = (await raiseAlert()).areaGeo.coordinates[0];
     expect([...southWest, ...northEast].map((value) => value.toFixed(4))).toEqual([

@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import type { NoticeInput } from '../notices/noticeInput.schemas.js';
 import { getNoticeLevel } from '../notices/noticeRules.js';
+import type { JmaReport } from './parseJmaReport.js';
 import type { LocalizedText, WarningFamily, WarningSeverity } from './warningFamilies.js';
 import type { WarningChange } from './warningTransitions.js';
 
 export interface WeatherNoticeSubject {
+  report: JmaReport;
   family: WarningFamily;
   change: WarningChange;
+  areaCode: string;
   areaName: LocalizedText;
-  reportedAt: Date;
 }
 
 const ADVICE_BY_ALERT_LEVEL: Record<WarningSeverity, LocalizedText> = {
@@ -113,12 +113,14 @@ function formatJapanTime(time: Date, locale: string): string {
   });
 }
 
+/** The id is deterministic, so that a report replayed after a database restore repeats it. */
 export function buildWeatherNotice(subject: WeatherNoticeSubject): NoticeInput {
-  const { family, change, areaName, reportedAt } = subject;
+  const { family, change, areaCode, areaName } = subject;
+  const { createdAt, reportedAt } = subject.report;
   const { title, action } = describeChange(change);
   const advice = getAdvice(subject);
   return {
-    id: `jma-${family.id}-${randomUUID()}`,
+    id: `jma-${areaCode}-${family.id}-${createdAt.toISOString()}`,
     category: 'weather',
     ...getLevels(subject),
     title: title.ja,

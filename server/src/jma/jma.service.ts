@@ -61,12 +61,7 @@ export async function publishJmaReport(
         const change = findWarningChange(family, storedState, reportedState);
         if (change) {
           const areaName = localizeAreaName(reportedState.areaName, city.name);
-          const input = buildWeatherNotice({
-            family,
-            change,
-            areaName,
-            reportedAt: report.reportedAt,
-          });
+          const input = buildWeatherNotice({ report, family, change, areaCode, areaName });
           pendingNotices.push({ input, previousNoticeId: noticeId });
           noticeId = input.id;
         }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getMeshPolygon } from '../geo/mesh.js';
 import type { NoticeInput } from '../notices/noticeInput.schemas.js';
 import { getNoticeLevel } from '../notices/noticeRules.js';
@@ -49,14 +47,18 @@ const TEXTS_BY_LEVEL = {
   },
 };
 
-/** Composes the alert for one mesh, or its lift when `publishedLevel` is 0. */
+/**
+ * Composes the alert for one mesh, or its lift when `publishedLevel` is 0. The id is deterministic,
+ * so that uploads replayed after a database restore continue the chains that phones already hold.
+ */
 export function buildSedimentNotice(
   meshCode: string,
   publishedLevel: MeshState['publishedLevel'],
+  observedAt: Date,
 ): NoticeInput {
   const { ja, en } = TEXTS_BY_LEVEL[publishedLevel];
   return {
-    id: `sediment-${meshCode}-${randomUUID()}`,
+    id: `sediment-${meshCode}-${observedAt.toISOString()}`,
     category: 'sediment_alert',
     level: getNoticeLevel(publishedLevel),
     ...ja,

@@ -56,7 +56,7 @@ export async function publishSedimentRisk(
 
       let noticeId = storedRow?.noticeId ?? null;
       if (state.publishedLevel !== (storedRow?.publishedLevel ?? 0)) {
-        const input = buildSedimentNotice(meshCode, state.publishedLevel);
+        const input = buildSedimentNotice(meshCode, state.publishedLevel, observedAt);
         pendingNotices.push({ input, previousNoticeId: noticeId });
         noticeId = input.id;
       }
