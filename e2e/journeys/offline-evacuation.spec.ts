@@ -1,8 +1,9 @@
 import { computeDestination } from '@/domain/geo/geodesy';
 
-import { NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { expect, test } from '../support/fixtures';
 
+/** No other facility is close enough to share this shelter's pin. */
+const SHELTER_NAME = '川端会館';
 /** The shelter's bearing of 112°, less the true heading of a phone that faces magnetic north. */
 const EXPECTED_ARROW_DEG = 120;
 
@@ -31,13 +32,13 @@ test('a resident installs the app, loses the network and reaches a shelter', asy
     await app.relaunchApp();
     await expect(page.getByText('Offline', { exact: true })).toBeVisible();
 
-    const shelter = await app.findFacility(NEAREST_SHELTER_NAME);
+    const shelter = await app.findFacility(SHELTER_NAME);
     await app.updateDevice({
       position: computeDestination(shelter, 292, 300),
       magneticHeadingDeg: 0,
     });
-    await page.getByAltText(NEAREST_SHELTER_NAME).click();
-    await expect(page.getByText('みなも市紺屋町2-1-5')).toBeVisible();
+    await page.getByAltText(SHELTER_NAME).click();
+    await expect(page.getByText(shelter.address)).toBeVisible();
   });
 
   await test.step('check 3: the Compass points at the shelter, 300 m away', async () => {
@@ -54,7 +55,7 @@ test('a resident installs the app, loses the network and reaches a shelter', asy
   });
 
   await test.step('check 4: within 15 m, the Compass says Arrived', async () => {
-    const shelter = await app.findFacility(NEAREST_SHELTER_NAME);
+    const shelter = await app.findFacility(SHELTER_NAME);
     await app.updateDevice({ position: computeDestination(shelter, 292, 15) });
     await expect(page.getByRole('heading', { name: 'Arrived' })).toBeVisible();
   });

@@ -2,7 +2,7 @@ import { DEMO_POINTS } from '../support/demoCity';
 import { test } from '../support/fixtures';
 import { captureSceneWithText, openGuidanceScreen } from '../support/guidance';
 
-test('AR with the camera', async ({ app, t }) => {
+test('AR with the camera', async ({ app, page, t }) => {
   await app.launchApp({ device: { magneticHeadingDeg: 115 } });
   await openGuidanceScreen(app, 'Ar');
   await captureSceneWithText(app, 'labels', t('guidance.ar.hints.standStill'));
@@ -11,9 +11,9 @@ test('AR with the camera', async ({ app, t }) => {
   await captureSceneWithText(app, 'edge-arrow', t('guidance.ar.targetSides.right'));
 
   await app.updateDevice({
-    position: DEMO_POINTS.highGround,
+    position: DEMO_POINTS.nearFault,
     accuracyM: 80,
-    magneticHeadingDeg: 100,
+    magneticHeadingDeg: 25,
   });
   await captureSceneWithText(app, 'empty-direction', t('guidance.ar.hints.emptyDirection'));
 
@@ -23,6 +23,17 @@ test('AR with the camera', async ({ app, t }) => {
     magneticHeadingDeg: 235,
   });
   await captureSceneWithText(app, 'empty-range', t('guidance.ar.hints.emptyRange'));
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  // The preview's phone is always upright, so this sensor reports one that lies flat.
+  await page.evaluate(() => {
+    window.shirubePreview.fakes.sensors.watchMotion = (onSample) => {
+      onSample({ gravity: { x: 0, y: 0, z: -9.8 }, magneticField: { x: 0, y: 30, z: -35 } });
+      return () => undefined;
+    };
+  });
+  await app.openScreen('Ar', {});
+  await captureSceneWithText(app, 'hold-upright', t('guidance.ar.hints.holdUpright'));
 });
 
 test('AR unavailable', async ({ app, page, t }) => {

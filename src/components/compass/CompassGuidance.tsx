@@ -10,7 +10,6 @@ import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
 import { useCompassPointer } from '@/hooks/guidance/useCompassPointer';
-import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
 import { useLanguage } from '@/hooks/useLanguage';
 import { composeCompassCue } from '@/i18n/guidanceFormat';
 import type { Coordinate, Facility } from '@/types/api';
@@ -36,7 +35,6 @@ export function CompassGuidance({
 }: CompassGuidanceProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isShortScreen = useIsShortScreen();
   const targetWarning = useTargetWarning(facility);
   const course = computeCompassCourse({
     position: fix,
@@ -69,7 +67,7 @@ export function CompassGuidance({
         course={course}
         direction={direction}
         accuracyM={fix.accuracyM}
-        isCompact={isShortScreen && hasWarning}
+        hasWarning={hasWarning}
       />
       {hasArrived && <ArrivalConditions facility={facility} />}
     </>

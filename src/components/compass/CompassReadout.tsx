@@ -1,29 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import type { CompassCourse } from '@/domain/guidance/compassCourse';
 import type { RelativeDirection } from '@/domain/guidance/relativeDirection';
+import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
 import { formatDirection, formatSpokenDistance } from '@/i18n/guidanceFormat';
 import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
+
+const LARGE_FONT_SCALE = 1.5;
 
 interface CompassReadoutProps {
   course: CompassCourse;
   direction: RelativeDirection | null;
   accuracyM: number | null;
-  /** Uses smaller numerals, to leave room for a warning. */
-  isCompact: boolean;
+  hasWarning: boolean;
 }
 
 export function CompassReadout({
   course,
   direction,
   accuracyM,
-  isCompact,
+  hasWarning,
 }: CompassReadoutProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  // The largest numerals would leave no room for the arrow.
+  const isCompact = fontScale > LARGE_FONT_SCALE || (isShortScreen && hasWarning);
   const { mode, bearingDeg, distanceM, nextTurn } = course;
   const directionText = formatDirection(t, direction, bearingDeg);
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFacility } from '../../../test/factories';
 import { assignLabelRows, computeViewOffset, getViewSide } from './arLabels';

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFacility, createPoint } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+import { advanceTime } from '../../../test/support/advanceTime';
 import { renderGuidanceScreen, updateDeviceAndRefresh } from '../../../test/support/guidance';
 import { queryCamera } from '../../../test/support/TestCameraView';
 
@@ -81,6 +83,20 @@ describe('the AR edge arrow', () => {
 });
 
 describe('AR states', () => {
+  it.each([
+    ['Hold the phone upright', { x: 0, y: 0, z: -9.8 }, { x: 0, y: 30, z: -35 }],
+    ['Calibrate sensor', { x: 0, y: -9.8, z: 0 }, { x: 200, y: -35, z: -30 }],
+  ])('show "%s" for gravity %j and field %j', async (expected, gravity, magneticField) => {
+    const app = await renderApp();
+    jest.spyOn(app.fakes.sensors, 'watchMotion').mockImplementation((onSample) => {
+      onSample({ gravity, magneticField });
+      return () => undefined;
+    });
+    await app.openScreen('Ar', {});
+    await advanceTime(1_000);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it.each([
     [{ magneticHeadingDeg: 270 }, 'Nothing in this direction. Turn slowly.'],
     [{ position: createPoint(1_800) }, 'No facilities within 1 km'],

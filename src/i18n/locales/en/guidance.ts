@@ -36,7 +36,7 @@ export const guidance = {
     },
   },
   compass: {
-    title: 'Evacuation compass',
+    title: 'Compass',
     voice: 'Spoken guidance',
     arrow: 'Direction arrow',
     directions: {
