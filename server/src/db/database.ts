@@ -1,5 +1,5 @@
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
-import { createPool, type Pool } from 'mysql2';
+import { createPool, type ConnectionOptions, type Pool } from 'mysql2';
 
 import type { Config } from '../config.js';
 import { isDatabaseUnavailable } from './databaseErrors.js';
@@ -13,10 +13,19 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type QueryExecutor = Database | Transaction;
 export type DatabaseConfig = Pick<Config, 'databaseUrl' | 'databaseTimeoutMs'>;
 
-export function createDatabase({ databaseUrl, databaseTimeoutMs }: DatabaseConfig): Database {
-  const pool = createPool({
+export function getConnectionOptions(databaseUrl: string): ConnectionOptions {
+  return {
     uri: databaseUrl,
     charset: 'utf8mb4',
+    // Without TLS, a user's first password login after each start of MySQL 8 needs the server's
+    // RSA key. The key is unverified, so a database across an untrusted network needs `?ssl=`.
+    allowPublicKeyRetrieval: true,
+  };
+}
+
+export function createDatabase({ databaseUrl, databaseTimeoutMs }: DatabaseConfig): Database {
+  const pool = createPool({
+    ...getConnectionOptions(databaseUrl),
     connectionLimit: CONNECTIONS_PER_POOL,
     // The socket's inactivity timeout also covers the handshake.
     connectTimeout: 0,

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { createConnection } from 'mysql2/promise';
 
 import { loadConfig } from '../../src/config.js';
+import { getConnectionOptions } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 
 const MIGRATION_TIMEOUT_MS = 120_000;
@@ -27,14 +28,14 @@ export async function dropTestDatabase(databaseUrl: string) {
   const serverUrl = new URL(databaseUrl);
   const databaseName = serverUrl.pathname.slice(1);
   serverUrl.pathname = '';
-  const connection = await createConnection(serverUrl.href);
+  const connection = await createConnection(getConnectionOptions(serverUrl.href));
   await connection.query('DROP DATABASE IF EXISTS ??', [databaseName]);
   await connection.end();
 }
 
 /** Restores the freshly migrated state. */
 export async function resetTestDatabase(databaseUrl: string) {
-  const connection = await createConnection(databaseUrl);
+  const connection = await createConnection(getConnectionOptions(databaseUrl));
   const [rows] = await connection.query({ sql: 'SHOW TABLES', rowsAsArray: true });
   await connection.query('SET foreign_key_checks = 0');
   await connection.beginTransaction();
