@@ -1,18 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IllustrationName } from '@/components/illustrations/Illustration';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { Typography } from '@/components/ui/Typography';
 import type { OnboardingStep } from '@/constants/onboardingSteps';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { SCREEN_INSET, spacing } from '@/theme';
 
 import { OnboardingHeader } from './OnboardingHeader';
 import { OnboardingIllustration } from './OnboardingIllustration';
-
-/** Below this window height, in units of text size, the layout uses smaller type. */
-const COMPACT_HEIGHT = 660;
 
 interface OnboardingLayoutProps {
   step: OnboardingStep;
@@ -32,8 +30,7 @@ export function OnboardingLayout({
   children,
 }: OnboardingLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const paddingHorizontal = isCompact ? SCREEN_INSET : spacing.xl;
   const paddingBottom = Math.max(insets.bottom, spacing.xs);
 

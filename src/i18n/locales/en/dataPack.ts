@@ -17,7 +17,7 @@ export const dataPack = {
   receivedSize: '{{received}} of {{total}}',
   waitingForWifi: {
     title: 'Waiting for Wi-Fi',
-    message: 'The download starts by itself when this app is open on Wi-Fi.',
+    message: 'On Wi-Fi, the download starts by itself while this app is open.',
   },
   offline: {
     title: 'No connection',
