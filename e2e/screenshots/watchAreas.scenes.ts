@@ -1,8 +1,7 @@
-import type { Locator } from '@playwright/test';
-
 import { createWatchPlace } from '../../test/factories/watchArea';
 import { DEMO_POINTS } from '../support/demoCity';
 import { expect, test } from '../support/fixtures';
+import { createScrollOptions } from '../support/scrolling';
 
 const PLACES = [
   createWatchPlace({ id: 'home', label: '自宅', ...DEMO_POINTS.deepFlood }),
@@ -13,10 +12,6 @@ const PLACES = [
   }),
   createWatchPlace({ id: 'work', label: '職場', ...DEMO_POINTS.tokyoStation }),
 ];
-
-function createScrollOptions(locator: Locator) {
-  return { prepareVariant: () => locator.evaluate((element) => element.scrollIntoView()) };
-}
 
 test('Alert Setup', async ({ app, page, t }) => {
   const atSection = createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') }));

@@ -1,0 +1,8 @@
+import type { Locator } from '@playwright/test';
+
+import type { CaptureOptions } from './captureScene';
+
+/** Captures the scene with `locator` scrolled to the top. */
+export function createScrollOptions(locator: Locator): CaptureOptions {
+  return { prepareVariant: () => locator.evaluate((element) => element.scrollIntoView()) };
+}
