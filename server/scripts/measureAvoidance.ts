@@ -12,7 +12,12 @@ import { ARCHIVE_FILE_NAME, readCurrentPack } from '../src/datapack/packStore.js
 import type { Facility } from '../src/facilities/facilities.schemas.js';
 import type { Coordinate } from '../src/geo/geo.schemas.js';
 import { type RouteStep, sumStepCosts } from '../src/routing/edgeTraversal.js';
-import { ANY_FLOOD_FLAG, HAZARD_FLAG, type HazardFlags } from '../src/routing/hazardWeights.js';
+import {
+  ANY_FLOOD_FLAG,
+  HAZARD_FLAG,
+  type HazardFlags,
+  NO_DATA_FLAG,
+} from '../src/routing/hazardWeights.js';
 import { createLocalProjection, getPlanarDistance } from '../src/routing/planarGeometry.js';
 import {
   type AvoidableHazardType,
@@ -86,8 +91,9 @@ function printComparison(avoidHazardType: AvoidableHazardType): void {
   );
 
   console.log(`${avoidHazardType}: ${exposedWalks.length} of ${walks.length} walks are exposed`);
+  const masks = { total: undefined, ...zones, 'no data': NO_DATA_FLAG[avoidHazardType] };
   console.table(
-    Object.entries({ total: undefined, ...zones }).map(([zone, mask]) => {
+    Object.entries(masks).map(([zone, mask]) => {
       const shortestKm = sumKilometers(
         exposedWalks.flatMap((walk) => walk.shortest),
         mask,

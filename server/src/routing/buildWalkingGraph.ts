@@ -2,9 +2,10 @@ import { bbox } from '@turf/bbox';
 
 import type { HazardLayer } from '../hazards/hazardLayer.js';
 import type { OsmWay } from '../pack-builder/gis/readOsmFeatures.js';
+import { createNoDataFinder } from './dataCoverage.js';
 import { findEdgeSpans } from './edgeHazards.js';
 import { createSpanFinder } from './hazardSpans.js';
-import { createHazardZones } from './hazardZones.js';
+import { createHazardZones, listZones } from './hazardZones.js';
 import { createLocalProjection } from './planarGeometry.js';
 import { indexSegments } from './segmentIndex.js';
 import { findConnectedNetwork, getOppositeNode } from './streetNetwork.js';
@@ -34,8 +35,9 @@ export function createWalkingGraph({ ways, hazardLayers }: WalkingGraphSources):
     throw new Error(`baseMap.osmFile has no walkable way among its ${ways.length} highways`);
   }
 
-  const hazardZones = createHazardZones(hazardLayers, projection);
-  const spansByEdge = findEdgeSpans(edges, createSpanFinder(hazardZones));
+  const hazardZones = createHazardZones(listZones(hazardLayers), projection);
+  const findNoDataFlags = createNoDataFinder(hazardLayers, projection);
+  const spansByEdge = findEdgeSpans(edges, createSpanFinder(hazardZones), findNoDataFlags);
   const spans = spansByEdge.flat();
   const nodeIndexes = new Map(nodes.map((node, index) => [node, index]));
   const edgeIndexes = new Map(edges.map((edge, index) => [edge, index]));
@@ -54,7 +56,7 @@ export function createWalkingGraph({ ways, hazardLayers }: WalkingGraphSources):
     edgeEndNodes: Uint32Array.from(edges, (edge) => nodeIndexes.get(edge.end)!),
     edgeFirstSpans: getOffsets(spansByEdge.map((edgeSpans) => edgeSpans.length)),
     spanEndFractions: Float32Array.from(spans, (span) => span.endFraction),
-    spanFlags: Uint8Array.from(spans, (span) => span.flags),
+    spanFlags: Uint16Array.from(spans, (span) => span.flags),
     edgeIndexData: indexSegments(edges.length, (index) => [edges[index]!.start, edges[index]!.end])
       .data,
     hazardZones,

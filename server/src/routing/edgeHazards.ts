@@ -1,4 +1,5 @@
 import type { OsmWay } from '../pack-builder/gis/readOsmFeatures.js';
+import type { NoDataFinder } from './dataCoverage.js';
 import type { HazardSpan, SpanFinder } from './hazardSpans.js';
 import { ANY_FLOOD_FLAG, HAZARD_FLAG } from './hazardWeights.js';
 import { type NetworkEdge, sumEdgeLengths } from './streetNetwork.js';
@@ -8,12 +9,16 @@ import { isBelowGround } from './wayAccess.js';
 const MAX_DRY_UNDERPASS_LENGTH_M = 200;
 
 /** Returns the spans of each edge, in the order of `edges`. */
-export function findEdgeSpans(edges: NetworkEdge[], findSpans: SpanFinder): HazardSpan[][] {
+export function findEdgeSpans(
+  edges: NetworkEdge[],
+  findSpans: SpanFinder,
+  findNoDataFlags: NoDataFinder,
+): HazardSpan[][] {
   const underpasses = findUnderpasses(edges, findSpans);
   return edges.map(({ start, end, way }) => {
-    const spans = findSpans(start, end);
-    if (!underpasses.has(way)) return spans;
-    return spans.map((span) => ({ ...span, flags: span.flags | HAZARD_FLAG.underpass }));
+    const edgeFlags =
+      findNoDataFlags(start, end) | (underpasses.has(way) ? HAZARD_FLAG.underpass : 0);
+    return findSpans(start, end).map((span) => ({ ...span, flags: span.flags | edgeFlags }));
   });
 }
 

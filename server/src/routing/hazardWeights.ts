@@ -16,6 +16,15 @@ export const HAZARD_FLAG = {
   underpass: 1 << 6,
 };
 
+/** Marks an edge that leaves the coverage of a published layer of the hazard. */
+export const NO_DATA_FLAG: Record<AvoidableHazardType, HazardFlags> = {
+  flood: 1 << 7,
+  sediment: 1 << 8,
+};
+
+/** The same as a sediment warning zone, or a flood depth of 0.5 to 3 m. */
+export const NO_DATA_WEIGHT = 6;
+
 /** Indexed by the inundation layer's `level`. Higher levels use the last flag. */
 const FLOOD_FLAGS = [
   HAZARD_FLAG.floodBelow50Cm,
@@ -26,11 +35,17 @@ const FLOOD_FLAGS = [
 
 export const ANY_FLOOD_FLAG = FLOOD_FLAGS.reduce((mask, flag) => mask | flag);
 
+interface RoutedLayer {
+  layerId: HazardLayerId;
+  hazardType: AvoidableHazardType;
+  mask: HazardFlags;
+}
+
 /** The layers that a route reports, with the flags that belong to each. */
-export const ROUTED_LAYERS: { layerId: HazardLayerId; mask: HazardFlags }[] = [
-  { layerId: 'inundation', mask: ANY_FLOOD_FLAG },
-  { layerId: 'sediment_warning', mask: HAZARD_FLAG.sedimentWarning },
-  { layerId: 'sediment_special', mask: HAZARD_FLAG.sedimentSpecial },
+export const ROUTED_LAYERS: RoutedLayer[] = [
+  { layerId: 'inundation', hazardType: 'flood', mask: ANY_FLOOD_FLAG },
+  { layerId: 'sediment_warning', hazardType: 'sediment', mask: HAZARD_FLAG.sedimentWarning },
+  { layerId: 'sediment_special', hazardType: 'sediment', mask: HAZARD_FLAG.sedimentSpecial },
 ];
 
 /** The cost of one metre, highest first. A* needs every weight to be at least 1. */

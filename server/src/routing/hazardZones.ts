@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
+import type { Position } from 'geojson';
 
 import type { HazardLayer } from '../hazards/hazardLayer.js';
-import { getZoneFlag } from './hazardWeights.js';
+import { getZoneFlag, type HazardFlags } from './hazardWeights.js';
 import type { LocalProjection } from './planarGeometry.js';
 
 /** Indexing runs of sides, not single sides, keeps the index small for millions of vertices. */
@@ -25,17 +26,23 @@ interface VertexRange {
   last: number;
 }
 
-/** Returns null when no layer has a zone that affects routes. */
-export function createHazardZones(
-  layers: HazardLayer[],
-  projection: LocalProjection,
-): HazardZones | null {
-  const zones = layers.flatMap((layer) =>
+export interface Zone {
+  flag: HazardFlags;
+  rings: Position[][];
+}
+
+/** Lists the zones that affect routes. */
+export function listZones(layers: HazardLayer[]): Zone[] {
+  return layers.flatMap((layer) =>
     layer.features.flatMap(({ geometry, properties }) => {
       const flag = getZoneFlag(layer.id, properties.level);
       return flag !== 0 && geometry.type === 'Polygon' ? { flag, rings: geometry.coordinates } : [];
     }),
   );
+}
+
+/** Returns null when `zones` is empty. */
+export function createHazardZones(zones: Zone[], projection: LocalProjection): HazardZones | null {
   if (zones.length === 0) return null;
 
   const vertexCount = zones

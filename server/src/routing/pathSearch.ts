@@ -8,18 +8,21 @@ import type { WalkingGraph } from './walkingGraph.js';
 
 const NONE = -1;
 
-/** Returns the cheapest walk between two points on edges. One exists, as the graph is connected. */
+/**
+ * Returns the cheapest walk between two points on edges. One exists, as the graph is connected.
+ * `edgeCosts` gives the cost of whole edges, and `profile` that of the partial edge at each end.
+ */
 export type PathFinder = (
   start: NearestSegment,
   goal: NearestSegment,
   profile: RoutingProfile,
+  edgeCosts: Float64Array,
 ) => EdgeTraversal[];
 
 /** A* with the straight-line distance as its heuristic. */
 export function createPathFinder(graph: WalkingGraph): PathFinder {
   const { nodeX, nodeY, nodeFirstArcs, arcTargetNodes, arcEdges, edgeStartNodes, edgeEndNodes } =
     graph;
-  const edgeCostsByProfile = computeEdgeCosts(graph);
 
   // Searches are synchronous, so they share this state. Each resets only the nodes that it reached.
   const queue = new FlatQueue<number>(arcEdges.length + 2);
@@ -89,10 +92,9 @@ export function createPathFinder(graph: WalkingGraph): PathFinder {
     return traversals.reverse();
   }
 
-  return (start, goal, profile) => {
+  return (start, goal, profile, edgeCosts) => {
     const getCost = (traversal: EdgeTraversal): number =>
       sumStepCosts(getTraversalSteps(graph, traversal), profile);
-    const edgeCosts = edgeCostsByProfile[profile];
     const goalEdge = goal.segmentIndex;
 
     resetSearch();
@@ -121,18 +123,4 @@ export function createPathFinder(graph: WalkingGraph): PathFinder {
     }
     return lastNode === NONE ? [directTraversal] : tracePath(start, lastNode, goal);
   };
-}
-
-function computeEdgeCosts(graph: WalkingGraph): Record<RoutingProfile, Float64Array> {
-  const edgeCount = graph.edgeStartNodes.length;
-  const shortest = new Float64Array(edgeCount);
-  const flood = new Float64Array(edgeCount);
-  const sediment = new Float64Array(edgeCount);
-  for (let edge = 0; edge < edgeCount; edge++) {
-    const steps = getTraversalSteps(graph, { edge, fromFraction: 0, toFraction: 1 });
-    shortest[edge] = sumStepCosts(steps, 'shortest');
-    flood[edge] = sumStepCosts(steps, 'flood');
-    sediment[edge] = sumStepCosts(steps, 'sediment');
-  }
-  return { shortest, flood, sediment };
 }

@@ -26,7 +26,7 @@ export interface WalkingGraph {
   /** Delimits the hazard spans of each edge, as `nodeFirstArcs` does the arcs. */
   edgeFirstSpans: Uint32Array;
   spanEndFractions: Float32Array;
-  spanFlags: Uint8Array;
+  spanFlags: Uint16Array;
   /** A serialized Flatbush index of the edges. */
   edgeIndexData: ArrayBufferLike;
   /** Kept for the connectors between a request's coordinates and the network. */

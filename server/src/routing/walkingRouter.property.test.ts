@@ -7,6 +7,7 @@ import { aStar } from 'ngraph.path';
 import { expect, it } from 'vitest';
 
 import {
+  createCoverage,
   createTestRouter,
   createWay,
   createZoneLayer,
@@ -72,8 +73,11 @@ const scenarioArbitrary = fc.record({
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function setUpScenario({ streets, zones, from, to }: Scenario) {
-  const layers = zones.map((zone) => createZoneLayer(zone.layerId, zone.level, zone.bounds));
+function setUpScenario({ streets, zones, from, to }: Scenario, coverageMaxX = 600) {
+  const layers = zones.map((zone) => ({
+    ...createZoneLayer(zone.layerId, zone.level, zone.bounds),
+    coverage: createCoverage([-100, -100, coverageMaxX, 600]),
+  }));
   const router = createTestRouter(
     streets.map((street) => createWay(street.join(' '))),
     layers,
@@ -137,18 +141,23 @@ const offStreetWalkArbitrary = fc.record({
 });
 
 it.each(['flood', 'sediment'] as const)(
-  'never increases weighted exposure by avoiding %s',
+  'never increases weighted exposure by avoiding %s, wherever the coverage ends',
   (avoidHazardType) => {
     fc.assert(
-      fc.property(scenarioArbitrary, offStreetWalkArbitrary, (scenario, walk) => {
-        const { router } = setUpScenario(scenario);
+      fc.property(
+        scenarioArbitrary,
+        offStreetWalkArbitrary,
+        fc.nat(600),
+        (scenario, walk, coverageMaxX) => {
+          const { router } = setUpScenario(scenario, coverageMaxX);
 
-        const [shortestExposure, avoidingExposure] = [walk, { ...walk, avoidHazardType }]
-          .map((query) => router.findSteps(query)!)
-          .map((steps) => sumStepCosts(steps, avoidHazardType) - sumStepCosts(steps, 'shortest'));
+          const [shortestExposure, avoidingExposure] = [walk, { ...walk, avoidHazardType }]
+            .map((query) => router.findSteps(query)!)
+            .map((steps) => sumStepCosts(steps, avoidHazardType) - sumStepCosts(steps, 'shortest'));
 
-        expect(avoidingExposure).toBeLessThanOrEqual(shortestExposure + 1e-6);
-      }),
+          expect(avoidingExposure).toBeLessThanOrEqual(shortestExposure + 1e-6);
+        },
+      ),
       RUN_OPTIONS,
     );
   },

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  createCoverage,
   createTestRouter,
   createWay,
   createZoneLayer,
@@ -187,6 +188,38 @@ describe('avoidance', () => {
     expect(router.findRoute({ ...WALK, avoidHazardType: 'flood' })?.distanceM).toBe(1400);
   });
 });
+
+describe.each([
+  { avoidHazardType: 'flood', layerId: 'inundation', level: 1 },
+  { avoidHazardType: 'sediment', layerId: 'sediment_warning', level: 3 },
+] as const)(
+  '$avoidHazardType avoidance at the edge of the coverage',
+  ({ avoidHazardType, layerId, level }) => {
+    function findDistanceM(ways, coverageBounds: Rectangle) {
+      const layer = {
+        ...createZoneLayer(layerId, level, ZONE),
+        coverage: createCoverage(coverageBounds),
+      };
+      return createTestRouter(ways, [layer]).findRoute({ ...WALK, avoidHazardType })?.distanceM;
+    }
+
+    it('does not exchange a zone for a longer street with no data', () => {
+      expect(findDistanceM([STREET, createDetour(60)], [-100, -100, 500, 20])).toBe(400);
+    });
+
+    it('prefers a detour with data to a shorter one without', () => {
+      const ways = [STREET, createDetour(60), createWay('0,0 0,-80 400,-80 400,0')];
+
+      expect(findDistanceM(ways, [-100, -100, 500, 20])).toBe(560);
+    });
+
+    it('does not detour around the part of the shortest route that has no data', () => {
+      const ways = [createDetour(60), createWay('0,0 0,-80 400,-80 400,0')];
+
+      expect(findDistanceM(ways, [-100, -100, 500, 20])).toBe(460);
+    });
+  },
+);
 
 describe('hazardSegments', () => {
   it('starts and ends at path points on the border of the zone', () => {

@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
 
 import { describeRoute } from './describeRoute.js';
-import { getTraversalSteps, type RouteStep } from './edgeTraversal.js';
+import { computeEdgeCosts } from './edgeCosts.js';
+import { type EdgeTraversal, getTraversalSteps, type RouteStep } from './edgeTraversal.js';
 import { createSpanFinder } from './hazardSpans.js';
 import { createPathFinder } from './pathSearch.js';
 import {
@@ -10,7 +11,7 @@ import {
   interpolatePoint,
   type Point,
 } from './planarGeometry.js';
-import type { RouteQuery, WalkingRoute } from './routing.schemas.js';
+import type { AvoidableHazardType, RouteQuery, WalkingRoute } from './routing.schemas.js';
 import { findNearestSegment, type NearestSegment } from './segmentIndex.js';
 import { getEdgeSegment, type WalkingGraph } from './walkingGraph.js';
 
@@ -30,6 +31,7 @@ export function createWalkingRouter(graph: WalkingGraph): WalkingRouter {
   const projection = createLocalProjection(graph.origin);
   const edgeIndex = Flatbush.from(graph.edgeIndexData);
   const findPath = createPathFinder(graph);
+  const { lengths, getAvoidanceCosts } = computeEdgeCosts(graph);
   const findSpans = createSpanFinder(graph.hazardZones);
 
   function snapToEdge(point: Point): NearestSegment {
@@ -46,6 +48,16 @@ export function createWalkingRouter(graph: WalkingGraph): WalkingRouter {
     }));
   }
 
+  function findTraversals(
+    start: NearestSegment,
+    goal: NearestSegment,
+    avoidHazardType: AvoidableHazardType | undefined,
+  ): EdgeTraversal[] {
+    const shortestPath = findPath(start, goal, 'shortest', lengths);
+    if (!avoidHazardType) return shortestPath;
+    return findPath(start, goal, avoidHazardType, getAvoidanceCosts(avoidHazardType, shortestPath));
+  }
+
   function findSteps({ from, to, avoidHazardType }: RouteQuery): RouteStep[] | null {
     const fromPoint = projection.project(from);
     const toPoint = projection.project(to);
@@ -55,7 +67,7 @@ export function createWalkingRouter(graph: WalkingGraph): WalkingRouter {
     if (from.lat === to.lat && from.lon === to.lon) return [];
 
     const steps = getConnectorSteps(fromPoint, start.point);
-    for (const traversal of findPath(start, goal, avoidHazardType ?? 'shortest')) {
+    for (const traversal of findTraversals(start, goal, avoidHazardType)) {
       steps.push(...getTraversalSteps(graph, traversal));
     }
     return steps.concat(getConnectorSteps(goal.point, toPoint));
