@@ -2,7 +2,7 @@ import { findAllColumns, findBestColumns, formatHeaders } from '../tables/column
 import type { Table } from '../tables/readTable.js';
 import { TableError } from '../tables/tableError.js';
 import type { FacilitySource } from './facilitySource.schemas.js';
-import { findHazardByHeader, type ListedHazard } from './hazardNames.js';
+import { findHazardByHeader, isExposureHeader, type ListedHazard } from './hazardNames.js';
 
 // prettier-ignore
 export const REQUIRED_FACILITY_COLUMNS = {
@@ -81,10 +81,12 @@ function findConfiguredColumn(headers: string[], header: string, settingName: st
 
 function findHazardFlagColumns(
   headers: string[],
+  groupHeaders: string[],
   source: FacilitySource,
 ): Map<ListedHazard, number[]> {
   const columnsByHazard = new Map<ListedHazard, number[]>();
   headers.forEach((header, columnIndex) => {
+    if (isExposureHeader(groupHeaders[columnIndex] ?? '')) return;
     const hazard = findHazardByHeader(header);
     if (hazard) columnsByHazard.set(hazard, [...(columnsByHazard.get(hazard) ?? []), columnIndex]);
   });
@@ -96,7 +98,7 @@ function findHazardFlagColumns(
 }
 
 export function resolveFacilityColumns(
-  { headers, columnIndexes }: Table<RequiredColumnName>,
+  { headers, groupHeaders, columnIndexes }: Table<RequiredColumnName>,
   source: FacilitySource,
 ): FacilityColumns {
   const latitudeHeader = headers[columnIndexes.latitude] ?? '';
@@ -106,7 +108,7 @@ export function resolveFacilityColumns(
     );
   }
 
-  const hazardFlags = findHazardFlagColumns(headers, source);
+  const hazardFlags = findHazardFlagColumns(headers, groupHeaders, source);
   // The stem of the flag header 災害種別（洪水） is also an alias of the hazard list column.
   const flagIndexes = [...hazardFlags.values()].flat();
   const otherHeaders = headers.map((header, index) => (flagIndexes.includes(index) ? '' : header));

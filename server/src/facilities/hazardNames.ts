@@ -29,7 +29,9 @@ const HAZARDS_BY_SPELLING = new Map(
 );
 
 /** Under `洪水（浸水想定区域）` a mark says that the site floods: the opposite of a designation. */
-const EXPOSURE_HEADER_PATTERN = /区域|浸水|危険|不可|不適|深|高さ/;
+export function isExposureHeader(header: string): boolean {
+  return /区域|浸水|危険|リスク|ハザード|不可|不適|深|高さ|\(c?m\)/.test(normalizeHeader(header));
+}
 
 export function getHazardLabel(hazard: ListedHazard): string {
   return HAZARD_SPELLINGS[hazard][0];
@@ -37,7 +39,7 @@ export function getHazardLabel(hazard: ListedHazard): string {
 
 /** Reads headers such as `洪水`, `洪水時`, `災害種別_洪水`, `災害種別（洪水）` and `洪水（想定最大規模）`. */
 export function findHazardByHeader(header: string): ListedHazard | undefined {
-  if (EXPOSURE_HEADER_PATTERN.test(header)) return undefined;
+  if (isExposureHeader(header)) return undefined;
   const name = normalizeHeader(header)
     .replace(/^(?:災害種別|対象災害|対応災害)[:(]?(.+?)\)?$/, '$1')
     .replace(/時$/, '');

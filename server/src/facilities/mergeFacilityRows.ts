@@ -25,8 +25,10 @@ function formatNote(label: string, values: string[]): string {
 
 /** `aedHours` holds the first device's hours, so differing hours are shown beside each location. */
 function listAedLocations(rows: SiteRows): string[] {
-  const hasDifferentHours = listDistinctTexts(rows.map((row) => row.aedHours ?? '')).length > 1;
-  return rows.map(({ aedLocation, aedHours }) =>
+  const deviceRows = rows.filter((row) => row.aedLocation || row.aedHours);
+  const hasDifferentHours =
+    new Set(deviceRows.map((row) => normalizeText(row.aedHours ?? ''))).size > 1;
+  return deviceRows.map(({ aedLocation, aedHours }) =>
     hasDifferentHours && aedHours ? `${aedLocation}［${aedHours}］` : aedLocation,
   );
 }

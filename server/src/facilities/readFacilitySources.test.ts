@@ -1,29 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { writeInputFile } from '../../test/fixtures/writeInputFile.js';
+import {
+  createSource,
+  HEADER,
+  importLines,
+  importRow,
+  ROW,
+} from '../../test/fixtures/importFacilityList.js';
 import { facilitySchema } from './facilities.schemas.js';
 import { readFacilitySources } from './readFacilitySources.js';
-
-const HEADER = '名称,緯度,経度';
-const ROW = '第1小学校,34.42,138.03';
-
-async function createSource(lines, options = {}) {
-  return { file: await writeInputFile('list.csv', lines.join('\n')), type: 'shelter', ...options };
-}
-
-async function importLines(lines, options = {}) {
-  return readFacilitySources([await createSource(lines, options)]);
-}
-
-/** Imports one valid row with the additional `cellsByHeader`. */
-async function importRow(cellsByHeader, options = {}) {
-  const quoteCell = (text) => `"${text.replaceAll('"', '""')}"`;
-  const header = [HEADER, ...Object.keys(cellsByHeader)].join(',');
-  const row = [ROW, ...Object.values(cellsByHeader).map(quoteCell)].join(',');
-  const { facilities, warnings } = await importLines([header, row], options);
-  return { ...facilities[0], warnings };
-}
 
 describe('facility fields', () => {
   it.each([
@@ -39,6 +25,12 @@ describe('facility fields', () => {
     [{ 受入対象者: '妊産婦' }, { isRestricted: true, conditions: '受入対象者：妊産婦' }],
     [{ 受入対象者: '制限なし' }, { isRestricted: false, conditions: '' }],
     [{ 避難種別: '福祉避難所' }, { isRestricted: true }],
+    [{ 種別: '二次避難所（福祉 避難所）' }, { isRestricted: true }],
+    [{ 種別: '福祉' }, { isRestricted: true }],
+    [{ 種別: '福祉避難所', 受入対象者: '特になし' }, { isRestricted: true }],
+    [{ 種別: '指定避難所・福祉避難所' }, { isRestricted: false }],
+    [{ 施設種別: '社会福祉施設' }, { isRestricted: false }],
+    [{ 受入対象者: '0' }, { isRestricted: false }],
   ])('reads %j as %j', async (cells, expectedFields) => {
     expect(await importRow(cells)).toMatchObject(expectedFields);
   });
@@ -69,74 +61,6 @@ describe('facility fields', () => {
       }),
       { seed: 7 },
     );
-  });
-});
-
-describe('hazards', () => {
-  it.each([
-    [
-      { 災害種別_洪水: '1', '災害種別_崖崩れ、土石流及び地滑り': '○', 災害種別_地震: '' },
-      ['flood', 'sediment'],
-    ],
-    [{ '災害種別（津波）': '可', 大規模な火事: '不可' }, ['tsunami']],
-    [
-      { 災害区分: '地震　崖崩れ・土石流及び地滑り、内水氾濫' },
-      ['sediment', 'earthquake', 'inland_flood'],
-    ],
-    [{ 災害区分: '洪水（不可）、津波※1、地震' }, ['earthquake']],
-    [{ '洪水（計画規模）': '○', '洪水（想定最大規模）': '×' }, []],
-    [{ 洪水浸水想定区域: '○' }, []],
-    [{ '洪水（浸水想定区域）': '○', '津波（浸水深）': '1' }, []],
-  ])('reads %j as %j', async (cells, expectedHazards) => {
-    expect((await importRow(cells)).hazards).toEqual(expectedHazards);
-  });
-
-  it('names the hazard that a floor condition applies to', async () => {
-    expect(await importRow({ 洪水: '２Ｆ以上', 地震: '可' })).toMatchObject({
-      hazards: ['flood', 'earthquake'],
-      conditions: '洪水：２Ｆ以上',
-    });
-  });
-
-  it('reports a mark without a legend and does not count it', async () => {
-    expect(await importRow({ 洪水: '△' })).toMatchObject({
-      hazards: [],
-      warnings: [
-        'list.csv row 2: 第1小学校: unrecognised value "△" in column "洪水" is not counted as yes',
-      ],
-    });
-  });
-
-  it('reports a flag column that it cannot assign', async () => {
-    expect((await importRow({ 風水害: '○' })).warnings).toEqual([
-      expect.stringContaining('column "風水害" is not read'),
-    ]);
-  });
-
-  it('keeps a storm surge designation in notes', async () => {
-    expect((await importRow({ 高潮: '1' })).notes).toBe('その他の対応災害：高潮');
-  });
-
-  it('adds hazardColumns and hazards to the standard columns', async () => {
-    const options = { hazardColumns: { flood: '風水害' }, hazards: ['tsunami'] };
-    expect((await importRow({ 風水害: '○', 地震: '○' }, options)).hazards).toEqual([
-      'flood',
-      'earthquake',
-      'tsunami',
-    ]);
-  });
-
-  it('labels a conditionColumns value with its header', async () => {
-    const facility = await importRow({ 浸水時: '屋上へ避難' }, { conditionColumns: ['浸水時'] });
-    expect(facility.conditions).toBe('浸水時：屋上へ避難');
-  });
-
-  it.each([
-    { hazardColumns: { flood: '水害' } },
-    { conditionColumns: ['水害'] },
-    { hazardExclusions: { flood: { column: '水害', substrings: ['不可'] } } },
-  ])('fails when the file lacks the column of %j', async (options) => {
-    await expect(importRow({}, options)).rejects.toThrow('names the column "水害"');
   });
 });
 
@@ -217,6 +141,13 @@ describe('merging', () => {
     const lines = [`${HEADER},設置位置,利用可能時間`, `${ROW},職員室,平日`, `${ROW},正門,24時間`];
     expect((await importLines(lines, { type: 'aed' })).facilities[0].notes).toBe(
       '設置場所：職員室［平日］、正門［24時間］',
+    );
+  });
+
+  it('shows which AED location the only stated hours belong to', async () => {
+    const lines = [`${HEADER},設置位置,利用可能時間`, `${ROW},職員室,`, `${ROW},正門,24時間`];
+    expect((await importLines(lines, { type: 'aed' })).facilities[0].notes).toBe(
+      '設置場所：職員室、正門［24時間］',
     );
   });
 

@@ -5,9 +5,11 @@ import { formatAedHours } from './formatAedHours.js';
 import { parseCapacity } from './parseCapacity.js';
 import { parseFlag } from './parseFlag.js';
 
-const UNRESTRICTED_PATTERN =
-  /^((特に|制限|指定|限定)?(なし|無し?)|全員|全住民|どなたでも|誰でも|一般(住民|市民|避難者)?|すべて|全て)$/;
-const WELFARE_CATEGORY_PATTERN = /^(指定|協定)?福祉避難所$/;
+const NOT_STATED_PATTERN = /^(0|(特に|指定)?(なし|無し?))?$/;
+const EVERYONE_PATTERN =
+  /^((制限|限定)(なし|無し?)|全員|全住民|どなたでも|誰でも|一般(住民|市民|避難者)?|すべて|全て)$/;
+const WELFARE_CATEGORY_PATTERN = /福祉避難|^福祉$/;
+const GENERAL_CATEGORY_PATTERN = /一般|兼|併設|指定避難所(?!\()|緊急避難場所/;
 const WELFARE_RESTRICTION = '福祉避難所（高齢者や障害のある方など、配慮が必要な方が対象）';
 
 /** Returns the cell as one line, or an empty string for a dash. */
@@ -24,14 +26,20 @@ export function readAddress(row: TableRow, { single, repeated }: FacilityColumns
   return address.includes(building) ? address : `${address} ${building}`.trim();
 }
 
+/** A site whose category also names a general shelter, as `指定避難所・福祉避難所` does, accepts everyone. */
+function isWelfareOnlyCategory(category: string): boolean {
+  return WELFARE_CATEGORY_PATTERN.test(category) && !GENERAL_CATEGORY_PATTERN.test(category);
+}
+
 /** Returns who may use a shelter that does not accept everyone. */
 export function readRestriction(row: TableRow, { single }: FacilityColumns): string | undefined {
   const acceptedPeople = readLine(row, single.acceptedPeople);
-  if (UNRESTRICTED_PATTERN.test(normalizeText(acceptedPeople))) return undefined;
-  if (acceptedPeople !== '') return `受入対象者：${acceptedPeople}`;
+  if (EVERYONE_PATTERN.test(normalizeText(acceptedPeople))) return undefined;
+  if (!NOT_STATED_PATTERN.test(normalizeText(acceptedPeople)))
+    return `受入対象者：${acceptedPeople}`;
 
   const isWelfareShelter =
-    WELFARE_CATEGORY_PATTERN.test(getCell(row, single.category)) ||
+    isWelfareOnlyCategory(normalizeText(getCell(row, single.category))) ||
     parseFlag(getCell(row, single.welfareFlag)).value === 'yes' ||
     getCell(row, single.name).includes('福祉避難所');
   return isWelfareShelter ? WELFARE_RESTRICTION : undefined;

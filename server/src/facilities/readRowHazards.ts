@@ -19,6 +19,10 @@ interface HazardMark {
   columnIndex: number;
 }
 
+/** Hazard names joined by ・, and a remark that applies to all of them. */
+const LIST_ITEM_PATTERN = /([^\s、,/;(※:\d]+)(?:\s*(\([^)]*\)?|[※:\d][^\s、,]*))?/g;
+const NEGATION_PATTERN = /除|以外|対象外|不可|不適|ない|ません|[×✕✖✗△]|^(except|not?|x)$/i;
+
 function readFlagColumns(row: TableRow, columns: FacilityColumns): HazardMark[] {
   return [...columns.hazardFlags].flatMap(([hazard, columnIndexes]) =>
     columnIndexes.map((columnIndex) => {
@@ -28,18 +32,25 @@ function readFlagColumns(row: TableRow, columns: FacilityColumns): HazardMark[] 
   );
 }
 
-/** Reads a cell that names the hazards in words, such as `地震、洪水（2階以上）`. */
+/** Reads a cell that names the hazards in words, such as `地震、洪水・津波（2階以上）`. */
 function readHazardList(row: TableRow, columnIndex: number | undefined): HazardMark[] {
   if (columnIndex === undefined) return [];
   const listText = getCell(row, columnIndex).normalize('NFKC');
-  return [...listText.matchAll(/([^\s、,・/;(※:\d]+)(?:\s*(\([^)]*\)?|[※:\d][^\s、,]*))?/g)]
-    .filter(([text]) => !isBlankCell(text))
-    .map(([text, name = '', remark]) => ({
-      hazard: findHazardByHeader(name),
-      flag: remark === undefined ? { value: 'yes' } : parseFlag(remark.replace(/^:/, '')),
-      text,
-      columnIndex,
-    }));
+  const marks = [...listText.matchAll(LIST_ITEM_PATTERN)].flatMap(([, names = '', remark]) =>
+    names
+      .split('・')
+      .filter((name) => !isBlankCell(name))
+      .map((name): HazardMark => ({
+        hazard: findHazardByHeader(name),
+        flag: remark === undefined ? { value: 'yes' } : parseFlag(remark.replace(/^:/, '')),
+        text: name + (remark ?? ''),
+        columnIndex,
+      })),
+  );
+  // The scope of a negation is unknown: `洪水、津波以外` also excludes its first hazard.
+  const hasNegation = marks.some(({ hazard, text }) => !hazard && NEGATION_PATTERN.test(text));
+  if (!hasNegation) return marks;
+  return [{ hazard: undefined, flag: { value: 'unknown' }, text: listText, columnIndex }];
 }
 
 function listExcludedHazards(row: TableRow, columns: FacilityColumns): ListedHazard[] {

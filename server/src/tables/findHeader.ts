@@ -4,6 +4,7 @@ export type RequiredColumns<Name extends string> = Record<Name, HeaderAliases>;
 
 export interface HeaderMatch<Name extends string> {
   headers: string[];
+  groupHeaders: string[];
   firstDataRecordIndex: number;
   missingColumnNames: Name[];
 }
@@ -38,6 +39,11 @@ function isSubheader(
   );
 }
 
+/** A merged cell has its text in its first column only. */
+function getMergedCell(record: string[], columnIndex: number): string {
+  return record.slice(0, columnIndex + 1).findLast((cell) => cell !== '') ?? '';
+}
+
 /** Orders matches by fewest missing columns, then by most headers. */
 export function compareHeaderMatches(
   first: HeaderMatch<string>,
@@ -57,6 +63,7 @@ export function findHeader<Name extends string>(
 ): HeaderMatch<Name> {
   const createMatch = (headers: string[], firstDataRecordIndex: number): HeaderMatch<Name> => ({
     headers,
+    groupHeaders: [],
     firstDataRecordIndex,
     missingColumnNames: listMissingColumns(headers, requiredColumns),
   });
@@ -71,7 +78,10 @@ export function findHeader<Name extends string>(
       { length: Math.max(record.length, nextRecord.length) },
       (_, columnIndex) => nextRecord[columnIndex] || (record[columnIndex] ?? ''),
     );
-    return [createMatch(combinedHeaders, index + 2)];
+    const groupHeaders = nextRecord.map((subheader, columnIndex) =>
+      subheader ? getMergedCell(record, columnIndex) : '',
+    );
+    return [{ ...createMatch(combinedHeaders, index + 2), groupHeaders }];
   });
   return matches.sort(compareHeaderMatches)[0] ?? createMatch(records[0] ?? [], 1);
 }

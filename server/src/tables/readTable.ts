@@ -15,6 +15,8 @@ export interface TableRow {
 
 export interface Table<Name extends string> {
   headers: string[];
+  /** In a header of two rows, the merged cell above each column's header. */
+  groupHeaders: string[];
   /** The index of each required column. */
   columnIndexes: Record<Name, number>;
   /** The non-empty rows below the header. */
@@ -73,7 +75,7 @@ export async function parseTable<Name extends string>(
     .sort(compareHeaderMatches);
   if (!sheet) throw new TableError('the file is empty');
 
-  const { headers, missingColumnNames } = sheet;
+  const { headers, groupHeaders, missingColumnNames } = sheet;
   if (missingColumnNames.length > 0) {
     const problems = missingColumnNames.map(
       (name) => `missing ${name} column (a header such as "${requiredColumns[name][0]}")`,
@@ -93,7 +95,8 @@ export async function parseTable<Name extends string>(
     ...otherSheets.map(({ name }) => `sheet "${name}" is not read; only "${sheet.name}" is`),
     ...listFieldCountWarnings(rows, headers),
   ];
-  return { headers, columnIndexes: resolveColumnIndexes(headers, requiredColumns), rows, warnings };
+  const columnIndexes = resolveColumnIndexes(headers, requiredColumns);
+  return { headers, groupHeaders, columnIndexes, rows, warnings };
 }
 
 export async function readTable<Name extends string>(
