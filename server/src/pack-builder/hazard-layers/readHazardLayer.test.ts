@@ -72,6 +72,20 @@ it('refuses a zone source with no features', async () => {
   await expect(readLayer('inundation')).rejects.toThrow('zones.geojson: has no features');
 });
 
+it('refuses a filter that matches only features far from the city', async () => {
+  const file = await writeFiles({
+    'zones.geojson': createCollection(
+      createRectangle(CITY_BOUNDS, { cityCode: 22999 }),
+      createRectangle(DISTANT_BOUNDS, { cityCode: 22998 }),
+    ),
+  });
+  const source = { file, value: '0-0.5', filter: { attribute: 'cityCode', values: ['22998'] } };
+
+  await expect(readHazardLayer('inundation', createLayerConfig(source), BOUNDARY)).rejects.toThrow(
+    /zones\.geojson: no feature near the city matches the filter.*22998/,
+  );
+});
+
 it('leaves out zones far from the city', async () => {
   const { features } = await readLayer(
     'inundation',

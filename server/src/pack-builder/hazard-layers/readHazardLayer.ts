@@ -25,19 +25,24 @@ async function readZones(
 ): Promise<HazardFeature[]> {
   const bounds = expandBounds(coverageBounds, ZONE_MARGIN_M);
   const polygons = await readPolygons(source, bounds);
-  return selectSourceFeatures(source, polygons)
-    .filter((polygon) => touchesBounds(polygon, bounds))
-    .flatMap(({ geometry, properties }): HazardFeature[] => {
-      const twistedRing = geometry.coordinates.find(isTwistedRing);
-      if (twistedRing) {
-        const reason = `the ring at ${JSON.stringify(twistedRing[0])} crosses itself; correct its vertex order`;
-        throw new InputFileError(source.file, reason);
-      }
-      const hazardClass = classifyAttributes(layerId, source, properties);
-      if (hazardClass === null) return [];
-      const { value, level } = hazardClass;
-      return [{ type: 'Feature', geometry, properties: { value, level } }];
-    });
+  const nearbyPolygons = selectSourceFeatures(source, polygons).filter((polygon) =>
+    touchesBounds(polygon, bounds),
+  );
+  if (nearbyPolygons.length === 0) {
+    const reason = `no feature near the city matches the filter ${JSON.stringify(source.filter)}`;
+    throw new InputFileError(source.file, reason);
+  }
+  return nearbyPolygons.flatMap(({ geometry, properties }): HazardFeature[] => {
+    const twistedRing = geometry.coordinates.find(isTwistedRing);
+    if (twistedRing) {
+      const reason = `the ring at ${JSON.stringify(twistedRing[0])} crosses itself; correct its vertex order`;
+      throw new InputFileError(source.file, reason);
+    }
+    const hazardClass = classifyAttributes(layerId, source, properties);
+    if (hazardClass === null) return [];
+    const { value, level } = hazardClass;
+    return [{ type: 'Feature', geometry, properties: { value, level } }];
+  });
 }
 
 function getFaultName(source: HazardSource, { properties }: GisFeature): string | undefined {
