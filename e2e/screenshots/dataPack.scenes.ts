@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
+import { createScrollOptions } from '../support/scrolling';
 import { stallDownloads } from '../support/stallDownloads';
 
 const NEW_RELEASE = {
@@ -15,9 +16,7 @@ async function captureSettingsSection(app: AppDriver, sceneName: string) {
     exact: true,
   });
   await app.openScreen('Tabs', { screen: 'Settings' });
-  await app.captureScene(sceneName, {
-    prepareVariant: () => heading.evaluate((element) => element.scrollIntoView()),
-  });
+  await app.captureScene(sceneName, createScrollOptions(heading));
 }
 
 test('installed pack', async ({ app, page, t }) => {

@@ -1,5 +1,6 @@
 import { DEMO_POINTS, LONGEST_SHELTER_NAME } from '../support/demoCity';
 import { test } from '../support/fixtures';
+import { createScrollOptions } from '../support/scrolling';
 
 /** The depth classes that no demo point has. */
 const OTHER_DEPTH_CLASSES = [
@@ -24,9 +25,7 @@ test('Hazard Check', async ({ app, page, t }) => {
   }
 
   const sourcesHeading = page.getByRole('heading', { name: t('hazards.check.sourcesTitle') });
-  await app.captureScene('check-sources', {
-    prepareVariant: () => sourcesHeading.evaluate((element) => element.scrollIntoView()),
-  });
+  await app.captureScene('check-sources', createScrollOptions(sourcesHeading));
 });
 
 test('depth classes', async ({ app, page }) => {

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** In units of text size, so large text on a tall phone also counts as short. */
-const SHORT_WINDOW_HEIGHT = 660;
+const SHORT_WINDOW_HEIGHT = 700;
 
 export function useIsShortWindow(): boolean {
   const { height, fontScale } = useWindowDimensions();
