@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { pushTokensTable } from '../src/push/push.table.js';
 import {
+  createMeshCodes,
   createPolygon,
   MESH_A,
   MESH_B,
@@ -103,6 +104,22 @@ describe('delivery', () => {
     await publishNotices(server, { meshCodes: [MESH_A, MESH_B] });
 
     expect(await collectPushedIds(server, device)).toEqual(['notice-1']);
+  });
+
+  it('sends each device its own alerts of an upload that covers many meshes', async () => {
+    const meshCodes = createMeshCodes(120);
+    const device = await connectDevice(server, ['53390001', '53390119']);
+    await connectDevice(server, ['53390002']);
+
+    await server.requestAsPublisher('PUT', '/publisher/sediment-risk', {
+      observedAt: '2026-07-01T00:00:00Z',
+      cells: meshCodes.map((meshCode) => ({ meshCode, alertLevel: 3 })),
+    });
+
+    expect(await collectPushedIds(server, device)).toEqual([
+      'sediment-53390001-2026-07-01T00:00:00.000Z',
+      'sediment-53390119-2026-07-01T00:00:00.000Z',
+    ]);
   });
 
   it('does not push again when a publisher retries', async () => {

@@ -12,8 +12,8 @@ const POLL_INTERVAL_MS = 100;
 const BATCH_SIZE = 50;
 
 interface LogListener {
-  /** Called in sequence order. After a rejection, it is called again with the same entry. */
-  onEntry: (entry: LogEntry) => Promise<void>;
+  /** Receives the entries in sequence order. After a rejection, it receives the same ones again. */
+  onEntries: (entries: LogEntry[]) => Promise<void>;
   /** The log no longer holds the reader's position: the database was restored from a backup. */
   onReset: () => void;
 }
@@ -26,7 +26,7 @@ export interface LogReader {
 /** Follows the notice log from its current head, and resumes by itself after an outage. */
 export async function startLogReader(
   { database, events, logger }: ServerContext,
-  { onEntry, onReset }: LogListener,
+  { onEntries, onReset }: LogListener,
 ): Promise<LogReader> {
   let position = await getLogHead(database);
   let isFailing = false;
@@ -50,10 +50,8 @@ export async function startLogReader(
       await resetPosition();
       return { hasMore: false };
     }
-    for (const entry of entries) {
-      await onEntry(entry);
-      position = entry;
-    }
+    await onEntries(entries);
+    position = entries.at(-1) ?? position;
     return { hasMore: entries.length === BATCH_SIZE };
   }
 

@@ -4,18 +4,16 @@ import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
 
 import type { ServerContext } from '../context.js';
-import type { LogEntry } from '../notices/noticeLog.repository.js';
-import { parsePayload } from '../notices/notices.repository.js';
 import { ConnectionRegistry } from './connectionRegistry.js';
+import { deliverEntries } from './deliverEntries.js';
 import { startLogReader } from './logReader.js';
-import { listSubscriberTokenIds } from './pushSubscriptions.repository.js';
 import { createPushTokenAuthenticator } from './pushTokens.service.js';
 import {
   acceptSocket,
   closeForUnknownToken,
   reauthenticateConnections,
 } from './streamAuthentication.js';
-import { CLOSE_CODES, encodeNoticeMessage, type StreamLimits } from './streamProtocol.js';
+import { CLOSE_CODES, type StreamLimits } from './streamProtocol.js';
 
 /** How long a client has to answer the close frame at shutdown. */
 const CLOSE_TIMEOUT_MS = 2000;
@@ -46,18 +44,6 @@ export async function startPushStream(
     maxPayload: limits.maxClientMessageBytes,
   });
 
-  async function deliverEntry({ payload }: LogEntry): Promise<void> {
-    const { meshCodes } = parsePayload(payload);
-    const recipients =
-      meshCodes.length === 0
-        ? registry.listConnections()
-        : registry.findConnections(await listSubscriberTokenIds(context.database, meshCodes));
-    const message = encodeNoticeMessage(payload);
-    for (const connection of recipients) {
-      connection.sendMessage(message);
-    }
-  }
-
   function closeSockets(code: number, reason: string): void {
     server.clients.forEach((socket) => socket.close(code, reason));
   }
@@ -67,7 +53,7 @@ export async function startPushStream(
   }
 
   const logReader = await startLogReader(context, {
-    onEntry: deliverEntry,
+    onEntries: (entries) => deliverEntries(context.database, registry, entries),
     onReset: () => closeSockets(CLOSE_CODES.serviceRestart, 'The notice log was replaced'),
   });
   context.events.on('pushTokenDeleted', closeTokenSockets);

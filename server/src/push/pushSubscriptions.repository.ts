@@ -5,7 +5,7 @@ import type { Database } from '../db/database.js';
 import { pushSubscriptionsTable, pushTokensTable } from './push.table.js';
 
 type Subscription = typeof pushSubscriptionsTable.$inferSelect;
-type SubscriberRow = RowDataPacket & { token_id: number };
+type SubscriptionRow = RowDataPacket & { mesh_code: string; token_id: number };
 
 function matchSubscription({ tokenId, meshCode }: Subscription): SQL | undefined {
   return and(
@@ -57,18 +57,31 @@ export async function deleteSubscription(
   await database.delete(pushSubscriptionsTable).where(matchSubscription(subscription));
 }
 
-export async function listSubscriberTokenIds(
+/** Omits a mesh that has no subscriber. */
+export async function findTokenIdsByMeshCode(
   database: Database,
   meshCodes: string[],
-): Promise<number[]> {
+): Promise<Map<string, number[]>> {
+  const tokenIdsByMeshCode = new Map<string, number[]>();
+  if (meshCodes.length === 0) {
+    return tokenIdsByMeshCode;
+  }
   const { sql, params } = database
-    .selectDistinct({ tokenId: pushSubscriptionsTable.tokenId })
+    .select()
     .from(pushSubscriptionsTable)
     .where(inArray(pushSubscriptionsTable.meshCode, meshCodes))
     .toSQL();
   // Every push waits for this result, so it bypasses Drizzle's per-row type casting and mapping.
-  const [rows] = await database.$client.promise().query<SubscriberRow[]>(sql, params);
-  return rows.map((row) => row.token_id);
+  const [rows] = await database.$client.promise().query<SubscriptionRow[]>(sql, params);
+  for (const row of rows) {
+    const tokenIds = tokenIdsByMeshCode.get(row.mesh_code);
+    if (tokenIds) {
+      tokenIds.push(row.token_id);
+    } else {
+      tokenIdsByMeshCode.set(row.mesh_code, [row.token_id]);
+    }
+  }
+  return tokenIdsByMeshCode;
 }
 
 /** Empty `meshCodes` means city-wide, which every token receives. */
