@@ -26,6 +26,17 @@ describe('POST /push/tokens', () => {
     expect(rows).toHaveLength(1);
     expect(JSON.stringify(rows)).not.toContain(token);
   });
+
+  it.each([
+    [1024, 201],
+    [1025, 413],
+  ])('answers a body of %i bytes with %i', async (sizeBytes, expectedStatus) => {
+    const body = ' '.repeat(sizeBytes);
+
+    const response = await server.request('/push/tokens', { method: 'POST', body });
+
+    expect(response.status).toBe(expectedStatus);
+  });
 });
 
 describe('/push/subscriptions', () => {

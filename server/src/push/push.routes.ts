@@ -5,11 +5,15 @@ import type { ServerContext } from '../context.js';
 import { parseBearerToken } from '../http/bearerTokens.js';
 import { ApiError, describeErrors, describeJson } from '../http/errors.js';
 import { createRouter, type Router } from '../http/router.js';
+import { limitBodySize } from '../middleware/bodyLimit.js';
 import { MAX_WATCHED_MESH_COUNT } from '../notices/notices.schemas.js';
 import { getTopicMeshCode, pushTokenSchema, topicParametersSchema } from './push.schemas.js';
 import { deleteSubscription, insertSubscription } from './pushSubscriptions.repository.js';
 import { deletePushToken } from './pushTokens.repository.js';
 import { createPushToken, createPushTokenAuthenticator } from './pushTokens.service.js';
+
+/** These requests need no body, but some HTTP clients send `{}`. */
+const MAX_BODY_BYTES = 1024;
 
 const tags = ['Push'];
 const security = [{ pushToken: [] }];
@@ -20,7 +24,7 @@ const createTokenRoute = createRoute({
   operationId: 'createPushToken',
   tags,
   summary: 'Create an anonymous push token',
-  responses: { 201: describeJson(pushTokenSchema, 'The token.'), ...describeErrors(429, 503) },
+  responses: { 201: describeJson(pushTokenSchema, 'The token.'), ...describeErrors(413, 429, 503) },
 });
 
 const subscribeRoute = createRoute({
@@ -31,7 +35,7 @@ const subscribeRoute = createRoute({
   summary: 'Subscribe to a mesh',
   security,
   request: { params: topicParametersSchema },
-  responses: { 204: { description: 'Subscribed.' }, ...describeErrors(400, 401, 422, 503) },
+  responses: { 204: { description: 'Subscribed.' }, ...describeErrors(400, 401, 413, 422, 503) },
 });
 
 const unsubscribeRoute = createRoute({
@@ -42,7 +46,7 @@ const unsubscribeRoute = createRoute({
   summary: 'Unsubscribe from a mesh',
   security,
   request: { params: topicParametersSchema },
-  responses: { 204: { description: 'Not subscribed.' }, ...describeErrors(400, 401, 503) },
+  responses: { 204: { description: 'Not subscribed.' }, ...describeErrors(400, 401, 413, 503) },
 });
 
 const deleteTokenRoute = createRoute({
@@ -52,7 +56,7 @@ const deleteTokenRoute = createRoute({
   tags,
   summary: 'Delete every subscription and the token',
   security,
-  responses: { 204: { description: 'Deleted.' }, ...describeErrors(401, 503) },
+  responses: { 204: { description: 'Deleted.' }, ...describeErrors(401, 413, 503) },
 });
 
 const streamRoute = createRoute({
@@ -79,6 +83,8 @@ export function createPushRoutes(context: ServerContext): Router {
     const token = parseBearerToken(c.req.header('Authorization')) ?? rejectToken();
     return (await authenticateToken(token)) ?? rejectToken();
   }
+
+  router.use('/push/*', limitBodySize(MAX_BODY_BYTES));
 
   router.openapi(createTokenRoute, async (c) =>
     c.json({ token: await createPushToken(context) }, 201),
