@@ -61,6 +61,10 @@ describe('POST /publisher/notices', () => {
     expect(body).toEqual(expect.objectContaining(expectedFields));
   });
 
+  it.each(['_1StGXR8Z5jdHi6BmyT', '-1StGXR8Z5jdHi6BmyT'])('accepts the Nano ID %s', async (id) => {
+    expect((await postNotice(server, { id })).status).toBe(201);
+  });
+
   it('converts expiresAt to UTC', async () => {
     const { body } = await postNotice(server, { expiresAt: '2027-07-02T06:00:00+09:00' });
 
@@ -165,7 +169,7 @@ describe('invalid input', () => {
   it.each([
     ['Unrecognized key: "meshCode"', { meshCode: MESH_A }],
     ['id: Invalid input: expected string', { id: undefined }],
-    ['id: must start with a letter or digit', { id: 'two words' }],
+    ['id: must not be empty or contain whitespace', { id: 'two words' }],
     ['title: must not be blank', { title: '　' }],
     ['title: Too big', { title: 'あ'.repeat(201) }],
     ['body: Too big', { body: 'あ'.repeat(10_001) }],
@@ -174,6 +178,7 @@ describe('invalid input', () => {
     ['expiresAt: must be between', { expiresAt: '9999-12-31T23:59:59-09:00' }],
     ['meshCodes[0]: must be the 8-digit code', { meshCodes: ['52389935'] }],
     ['meshCodes: Too big', { meshCodes: createMeshCodes(501) }],
+    ['hazardTypes: Too big', { hazardTypes: Array(21).fill('flood') }],
     ['areaGeo: must have at most 10000 vertices', { areaGeo: createPolygon(10_001) }],
     ['areaGeo: each ring must end', { areaGeo: { type: 'Polygon', coordinates: [ring.slice(1)] } }],
     [

@@ -12,6 +12,7 @@ export const NOTICE_LIMITS = {
   bodyLength: 10_000,
   areaNameLength: 500,
   meshCount: 500,
+  hazardTypeCount: 20,
   vertexCount: 10_000,
   requestSizeBytes: 1024 * 1024,
 } as const;
@@ -20,8 +21,8 @@ const noticeIdSchema = z
   .string()
   .max(NOTICE_LIMITS.idLength)
   .refine(
-    (id) => /^[\p{L}\p{N}][^\s\p{C}]*$/u.test(id),
-    'must start with a letter or digit and contain no whitespace or control characters',
+    (id) => /^[^\s\p{C}]+$/u.test(id),
+    'must not be empty or contain whitespace or control characters',
   );
 
 function createTextSchema(maxLength: number): z.ZodString {
@@ -80,7 +81,7 @@ export const noticeInputSchema = z
       description: "Empty means city-wide. If omitted: the superseded notice's, else city-wide.",
     }),
     alertLevel: alertLevelSchema.nullish(),
-    hazardTypes: z.array(hazardTypeSchema).nullish(),
+    hazardTypes: z.array(hazardTypeSchema).max(NOTICE_LIMITS.hazardTypeCount).nullish(),
     supersededNoticeId: noticeIdSchema.nullish(),
     isCancellation: z.boolean().nullish(),
     isDrill: z.boolean().nullish(),
