@@ -10,6 +10,7 @@ import {
   MESH_B,
   publishNotices,
 } from './support/noticeFactories.js';
+import { runCli } from './support/processes.js';
 import { collectPushedIds, connectDevice } from './support/pushClient.js';
 import { setUpTestServer } from './support/testServer.js';
 
@@ -55,6 +56,26 @@ describe('publish notice', () => {
       ]),
     );
     expect(await server.listNotices([MESH_A])).toEqual([]);
+  });
+
+  it('warns when expiresAt has already passed', async () => {
+    const input = createNoticeInput({ expiresAt: '2020-01-01T09:00:00+09:00' });
+
+    const { stderr } = await publishFile(JSON.stringify(input), '--dry-run');
+
+    expect(stderr).toContain('warning: expiresAt 2020-01-01T00:00:00.000Z has passed');
+  });
+
+  it('resolves a relative path against the directory where npm was run', async () => {
+    const { dataDirectory } = server.context.config;
+    await writeFile(join(dataDirectory, 'notice.json'), JSON.stringify(createNoticeInput()));
+
+    await runCli(['publish', 'notice', 'notice.json'], {
+      ...server.getEnvironment(),
+      INIT_CWD: dataDirectory,
+    });
+
+    expect(await server.listNotices()).toMatchObject([{ id: 'notice-1' }]);
   });
 
   it.each([

@@ -37,6 +37,9 @@ export async function printNotices(
   for (const notice of notices) {
     const subscriberCount = await countSubscribers(context.database, notice.meshCodes);
     console.log(`${formatNotice(notice, subscriberCount)}\n`);
+    if (notice.expiresAt !== null && notice.expiresAt <= notice.issuedAt) {
+      console.warn(`warning: expiresAt ${notice.expiresAt} has passed, so no phone is alerted`);
+    }
   }
   const countText = notices.length === 1 ? '1 notice' : `${notices.length} notices`;
   console.log(isDryRun ? `Dry run: ${countText} would be published.` : `Published ${countText}.`);
