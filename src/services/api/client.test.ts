@@ -1,3 +1,4 @@
+import { createPendingResponse } from '../../../test/backend/responses';
 import { createApiClient } from './client';
 
 function createClient(fetch) {
@@ -38,6 +39,15 @@ it("rejects a captive portal's HTML page", async () => {
 it('aborts a request at its timeout', async () => {
   jest.useFakeTimers();
   const request = createClient(waitForAbort).fetchVersion(5_000);
+
+  jest.advanceTimersByTime(5_000);
+
+  await expect(request).rejects.toThrow('aborted');
+});
+
+it('rejects at its timeout when the transport ignores the abort', async () => {
+  jest.useFakeTimers();
+  const request = createClient(createPendingResponse).fetchVersion(5_000);
 
   jest.advanceTimersByTime(5_000);
 

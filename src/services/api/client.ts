@@ -19,6 +19,16 @@ export interface ApiClient {
   abortAllRequests(): void;
 }
 
+/**
+ * Expo's fetch can stay pending after an abort, for example while Android reads the body. Notice
+ * fetches run one at a time, so one such request would block all later ones.
+ */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('request was aborted or timed out')));
+  });
+}
+
 export function createApiClient(apiBaseUrl: string, network: NetworkService): ApiClient {
   const baseUrl = apiBaseUrl.replace(/\/+$/, '');
   const client = createClient<paths>({ baseUrl, fetch: (request) => network.fetch(request) });
@@ -32,7 +42,10 @@ export function createApiClient(apiBaseUrl: string, network: NetworkService): Ap
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     pendingControllers.add(controller);
     try {
-      const { data, response } = await callback(client, controller.signal);
+      const { data, response } = await Promise.race([
+        callback(client, controller.signal),
+        rejectOnAbort(controller.signal),
+      ]);
       if (!response.ok) throw new HttpError(response.status);
       return data as Data;
     } finally {
