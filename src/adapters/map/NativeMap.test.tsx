@@ -148,6 +148,37 @@ describe('region', () => {
 
     expect(onRegionChange).toHaveBeenCalledWith({ center: CENTER, zoom: 10 });
   });
+
+  it("limits the zoom to 10 through 18, which are 9 through 17 on iOS's scale", () => {
+    renderMap();
+
+    expect(screen.root.props).toMatchObject(
+      Platform.OS === 'ios' ? { minZoom: 9, maxZoom: 17 } : { minZoom: 10, maxZoom: 18 },
+    );
+  });
+});
+
+describe('a map that Android recreates after its screen was covered', () => {
+  it('moves to the region that was requested meanwhile', () => {
+    const updateMap = renderMap();
+    updateMap({ region: { center: CENTER, zoom: 10 } });
+    animateToRegion.mockClear();
+
+    fireNativeEvent('mapReady');
+
+    expect(animateToRegion.mock.lastCall?.[0]).toMatchObject({ longitudeDelta: 0.3515625 });
+  });
+
+  it('keeps the region that the user had panned to', () => {
+    renderMap();
+    fireNativeEvent('regionChangeComplete', {
+      region: { latitude: 34.5, longitude: 138.1, longitudeDelta: 0.01 },
+    });
+
+    fireNativeEvent('mapReady');
+
+    expect(animateToRegion.mock.lastCall?.[0]).toMatchObject({ latitude: 34.5, longitude: 138.1 });
+  });
 });
 
 describe('markers and presses', () => {

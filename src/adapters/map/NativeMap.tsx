@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/constants/mapZoom';
@@ -15,6 +15,9 @@ import { NativeMarker } from './NativeMarker';
 import { NativeOverlays } from './NativeOverlays';
 
 const MOVE_DURATION_MS = 300;
+
+/** On iOS the library measures zoom in tiles of 512 points instead of 256. */
+const NATIVE_ZOOM_OFFSET = Platform.OS === 'ios' ? -1 : 0;
 
 interface NativeMapProps extends MapViewProps {
   getFileUri: (path: string) => string;
@@ -33,14 +36,27 @@ export function NativeMap({
   const mapRef = useRef<MapView>(null);
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [initialRegion] = useState(() => convertToNativeRegion(region, viewWidth));
+  const latestRegionRef = useRef(initialRegion);
   const [isReady, setIsReady] = useState(false);
   const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
 
   // MapView's `region` prop is compared by value, so it could not return to the same region twice.
   useEffect(() => {
     if (!isReady) return;
-    mapRef.current?.animateToRegion(convertToNativeRegion(region, viewWidth), moveDurationMs);
+    latestRegionRef.current = convertToNativeRegion(region, viewWidth);
+    mapRef.current?.animateToRegion(latestRegionRef.current, moveDurationMs);
   }, [isReady, moveDurationMs, region, viewWidth]);
+
+  function handleMapReady(): void {
+    // Android recreates the map of a screen that was covered, without the moves made meanwhile.
+    if (isReady) mapRef.current?.animateToRegion(latestRegionRef.current, 0);
+    setIsReady(true);
+  }
+
+  function handleRegionChange(nativeRegion: Region): void {
+    latestRegionRef.current = nativeRegion;
+    onRegionChange?.(convertFromNativeRegion(nativeRegion, viewWidth));
+  }
 
   return (
     <MapView
@@ -50,15 +66,15 @@ export function NativeMap({
       // iOS has no empty map type; there the base tile layer replaces the vendor's map.
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle="light"
-      minZoomLevel={MIN_MAP_ZOOM}
-      maxZoomLevel={MAX_MAP_ZOOM}
+      minZoomLevel={MIN_MAP_ZOOM + NATIVE_ZOOM_OFFSET}
+      maxZoomLevel={MAX_MAP_ZOOM + NATIVE_ZOOM_OFFSET}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0) setViewWidth(layout.width);
       }}
@@ -69,9 +85,7 @@ export function NativeMap({
       }}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
       onMarkerPress={({ nativeEvent }) => onMarkerPress?.(nativeEvent.id)}
-      onRegionChangeComplete={(nativeRegion) =>
-        onRegionChange?.(convertFromNativeRegion(nativeRegion, viewWidth))
-      }>
+      onRegionChangeComplete={handleRegionChange}>
       <NativeOverlays {...overlayProps} />
       {markers.map((marker) => (
         <NativeMarker key={marker.id} marker={marker} />
