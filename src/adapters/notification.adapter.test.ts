@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -29,12 +30,21 @@ function createResponse(data: object = { noticeId: 'order-1' }) {
   return { notification } as Notifications.NotificationResponse;
 }
 
+/** Oldest first, with the identifiers `notice-0`, `notice-1` and so on. */
+function createPresentedNotifications(count: number) {
+  return Array.from({ length: count }, (_, index) => ({
+    date: index,
+    request: { identifier: `notice-${index}` },
+  })) as Notifications.Notification[];
+}
+
 function emitTap(response = createResponse()) {
   library.addNotificationResponseReceivedListener.mock.lastCall?.[0](response);
 }
 
 beforeEach(() => {
   jest.resetAllMocks();
+  library.dismissNotificationAsync.mockResolvedValue();
   library.getPresentedNotificationsAsync.mockResolvedValue([]);
 });
 
@@ -84,12 +94,20 @@ describe('showing a notification', () => {
     });
   });
 
-  it('does not ring again for a notice that is already presented', async () => {
+  it('does not notify again for a notice that is already presented', async () => {
     library.getPresentedNotificationsAsync.mockResolvedValue([createResponse().notification]);
 
     await createNotificationAdapter().showNotification(NOTIFICATION);
 
     expect(library.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it("dismisses all but the newest 20, to stay below Android's limit", async () => {
+    library.getPresentedNotificationsAsync.mockResolvedValue(createPresentedNotifications(22));
+
+    await createNotificationAdapter().showNotification(NOTIFICATION);
+
+    expect(library.dismissNotificationAsync.mock.calls).toEqual([['notice-1'], ['notice-0']]);
   });
 
   it('shows the notification when the presented ones cannot be read', async () => {

@@ -5,6 +5,8 @@ import { NOTICE_LEVELS } from '@/constants/notices';
 import type { NotificationService } from '@/services/notification.service';
 import type { NoticeLevel } from '@/types/api';
 
+import { ignoreFailure } from './ignoreFailure';
+
 const { AndroidImportance, AndroidNotificationPriority } = Notifications;
 
 interface Urgency {
@@ -31,10 +33,14 @@ const URGENCY_BY_LEVEL: Record<NoticeLevel, Urgency> = {
   emergency: { ...HIGH_URGENCY, importance: AndroidImportance.MAX },
 };
 
-/** On a full disk the app cannot record a notice, so each new process would ring for it again. */
-async function isAlreadyPresented(noticeId: string | null): Promise<boolean> {
-  const notifications = await Notifications.getPresentedNotificationsAsync().catch(() => []);
-  return notifications.some(({ request }) => request.identifier === noticeId);
+/** Android silently drops the new notifications of an app that already shows 50. */
+const MAX_PRESENTED_COUNT = 20;
+
+function dismissOldestNotifications(presentedNotifications: Notifications.Notification[]): void {
+  const newestFirst = [...presentedNotifications].sort((first, second) => second.date - first.date);
+  for (const { request } of newestFirst.slice(MAX_PRESENTED_COUNT)) {
+    ignoreFailure(Notifications.dismissNotificationAsync(request.identifier));
+  }
 }
 
 export function createNotificationAdapter(): NotificationService {
@@ -67,7 +73,11 @@ export function createNotificationAdapter(): NotificationService {
     },
 
     async showNotification({ noticeId, title, body, level }) {
-      if (await isAlreadyPresented(noticeId)) return;
+      const presented = await Notifications.getPresentedNotificationsAsync().catch(() => []);
+      // On a full disk the app cannot record a notice, so each new process would notify again.
+      if (presented.some(({ request }) => request.identifier === noticeId)) return;
+      dismissOldestNotifications(presented);
+
       const { priority, interruptionLevel } = URGENCY_BY_LEVEL[level];
       await Notifications.scheduleNotificationAsync({
         identifier: noticeId ?? undefined,
