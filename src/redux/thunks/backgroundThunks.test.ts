@@ -3,6 +3,7 @@ import { createEvacuationOrder, createPoint, createPositionFix } from '../../../
 import { createSedimentAlert } from '../../../test/factories/noticeChain';
 import { NORTH_MESH_CODE, NORTH_POSITION } from '../../../test/factories/watchArea';
 import { createTestPhone, type TestPhoneOptions } from '../../../test/support/createTestPhone';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { getNotifiedIds } from '../../../test/support/noticeDelivery';
 import { handleBackgroundFix, runBackgroundRefresh } from './backgroundThunks';
 
@@ -20,10 +21,6 @@ async function startWatchingProcess(options?: TestPhoneOptions) {
   const app = startProcess(await createBackgroundPhone(options));
   await app.store.dispatch(handleBackgroundFix(createPositionFix()));
   return app;
-}
-
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 describe('runBackgroundRefresh', () => {
@@ -53,6 +50,18 @@ describe('runBackgroundRefresh', () => {
     await startProcess(app).store.dispatch(runBackgroundRefresh());
 
     expect(app.pushFake.getTopics()).toEqual([]);
+  });
+
+  it('notifies in the next task of a process whose first read of the settings failed', async () => {
+    const phone = await createBackgroundPhone({ backend: { notices: [createEvacuationOrder()] } });
+    const removeFault = phone.fakes.storage.failReads(/^slice:settings/);
+    const { store } = startProcess(phone);
+    await store.dispatch(runBackgroundRefresh());
+    removeFault();
+
+    await store.dispatch(runBackgroundRefresh());
+
+    expect(getNotifiedIds(phone)).toEqual(['order-1']);
   });
 
   it('sends no request before onboarding is complete', async () => {

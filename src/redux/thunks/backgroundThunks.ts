@@ -15,6 +15,8 @@ import { syncSubscriptions } from './subscriptionThunks';
 function runBackgroundTask(task: AppThunk): AppThunk {
   return async (dispatch, getState, { getPersistence }) => {
     await getPersistence().waitForRehydration();
+    // The OS reuses the process, so one failed read would otherwise disable every later task.
+    await getPersistence().retryFailedSlices();
     if (!selectIsDeliveryEnabled(getState())) return;
     await Promise.all([dispatch(refreshDeviceState()), dispatch(loadInstalledPack())]);
     await dispatch(task);
