@@ -1,5 +1,6 @@
 import { createTestStore, startProcess, type TestProcess } from '../../../test/createTestStore';
 import { createEvacuationOrder, createNotice, createPoint } from '../../../test/factories';
+import { createCancellation } from '../../../test/factories/noticeChain';
 import {
   getListedIds,
   getNotifiedIds,
@@ -40,7 +41,7 @@ describe('stored notices', () => {
     const { items } = (await restartProcess(app)).store.getState().notices;
 
     expect(items).toHaveLength(1000);
-    expect(items.at(-1)).toEqual(notices.at(-1));
+    expect(items.find(({ id }) => id === 'notice-999')).toEqual(notices.at(-1));
   });
 
   it('are not rewritten when one is opened and the feed is refreshed', async () => {
@@ -62,6 +63,21 @@ describe('stored notices', () => {
     await restartProcess(app);
 
     expect(await listStorageKeys(app, 'notice:')).toEqual(['notice:order-1']);
+  });
+
+  it('do not revive a lifted order when only the first row of a batch is written', async () => {
+    const app = await createTestStore();
+    const { setItem } = app.fakes.storage;
+    await app.store.persistence.flushWrites();
+    jest
+      .spyOn(app.fakes.storage, 'setItem')
+      .mockImplementationOnce(setItem)
+      .mockRejectedValue(new Error('disk is full'));
+    await app.store.dispatch(receiveNotices([order, createCancellation(order)]));
+
+    const restartedApp = await restartProcess(app);
+
+    expect(getListedIds(restartedApp)).toEqual(['lift-1']);
   });
 
   it('do not notify again when both copies of their slice are unreadable', async () => {

@@ -3,6 +3,7 @@ import type { PublishedNotice } from '@/types/api';
 import type { FeedPosition } from '@/types/notices';
 
 import { selectIsDeliveryEnabled } from '../selectors/deliverySelectors';
+import { selectNotices } from '../selectors/noticeSelectors';
 import {
   addNotices,
   markNoticesRead,
@@ -43,7 +44,8 @@ function saveNotices(position: FeedPosition | undefined): AppThunk {
   return async (dispatch, getState, { getPersistence, noticeStorage }) => {
     await dispatch(pruneNotices());
     if (!selectIsDeliveryEnabled(getState())) return;
-    const areAllWritten = await noticeStorage.writeMissingNotices(getState().notices.items);
+    // Newest first, so that an interrupted write cannot leave an order without its lift.
+    const areAllWritten = await noticeStorage.writeMissingNotices(selectNotices(getState()));
     if (!selectIsDeliveryEnabled(getState())) return;
     if (position && areAllWritten) dispatch(setFeedPosition(position));
     // In the background, Android stops the timer that would write the slice.
