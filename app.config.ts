@@ -27,6 +27,18 @@ const USAGE_TEXTS = {
 const appIdentifier = process.env.APP_IDENTIFIER || 'jp.shirube.app';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
+/** Gradle and Xcode bundle a release with `expo export:embed`. Other commands need no server. */
+function assertReleaseApiUrl(apiUrl = ''): void {
+  const isRelease = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
+  if (isRelease && !apiUrl.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must start with https:// in a release build; received "${apiUrl}"`,
+    );
+  }
+}
+
+assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
 function createUsageDescriptions(language: 'ja' | 'en'): Record<string, string> {
   const texts = USAGE_TEXTS[language];
   return {

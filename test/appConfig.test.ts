@@ -6,16 +6,13 @@ interface ManifestElement {
   $: Record<string, string>;
 }
 
+const CLI_ENVIRONMENT = { ...process.env, ...EXPO_ENVIRONMENT, EXPO_NO_DOTENV: '1' };
+
 // The native settings after every config plugin has run.
 const { android, ios } = JSON.parse(
   execSync('npx expo config --type introspect --json', {
     encoding: 'utf8',
-    env: {
-      ...process.env,
-      ...EXPO_ENVIRONMENT,
-      EXPO_NO_DOTENV: '1',
-      GOOGLE_MAPS_API_KEY: 'test-key',
-    },
+    env: { ...CLI_ENVIRONMENT, GOOGLE_MAPS_API_KEY: 'test-key' },
   }),
 )._internal.modResults;
 const { application, 'uses-permission': permissions } = android.manifest.manifest;
@@ -67,5 +64,24 @@ describe('iOS configuration', () => {
 
   it('does not ask for the microphone', () => {
     expect(ios.infoPlist.NSMicrophoneUsageDescription).toBeUndefined();
+  });
+});
+
+describe('release bundle', () => {
+  it('fails to build with an http:// server URL', () => {
+    const buildBundle = () =>
+      execSync(
+        'npx expo export:embed --platform android --dev false --bundle-output dist/index.bundle',
+        {
+          stdio: 'pipe',
+          env: {
+            ...CLI_ENVIRONMENT,
+            NODE_ENV: 'production',
+            EXPO_PUBLIC_API_URL: 'http://city.test',
+          },
+        },
+      );
+
+    expect(buildBundle).toThrow('EXPO_PUBLIC_API_URL must start with https://');
   });
 });
