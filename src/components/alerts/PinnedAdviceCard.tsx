@@ -30,8 +30,6 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
   const textColor = { color: noticeColors.foreground };
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_CARD;
 
-  // A saved place is always named at the top, or its advice would be read as the user's own.
-  const isHazardInHeader = !isCompact || !place.useCurrent;
   const actions = <AdviceActions advice={advice} isCompact />;
 
   const header = (
@@ -44,9 +42,13 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
         {notice.isDrill && t('notices.drillPrefix')}
         {formatRequiredAction(notice, language) ?? t('alerts.advice.title')}
       </Typography>
-      {isHazardInHeader && (
-        <PlaceHazardText advice={advice} variant="caption" isBold style={textColor} />
+      {/* Without its name at the top, a saved place's advice would be read as the user's own. */}
+      {isCompact && !place.useCurrent && (
+        <Typography variant="caption" isBold style={textColor}>
+          {t('notices.places.around', { placeNames: place.label })}
+        </Typography>
       )}
+      {!isCompact && <PlaceHazardText advice={advice} variant="caption" isBold style={textColor} />}
     </>
   );
 
@@ -62,7 +64,7 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
           <InstructionText key={step} instruction={step} />
         ),
       )}
-      {!isHazardInHeader && <PlaceHazardText advice={advice} color="caution" isBold />}
+      {isCompact && <PlaceHazardText advice={advice} color="caution" isBold />}
       {!destination && actions}
     </LevelCard>
   );

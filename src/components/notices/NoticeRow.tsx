@@ -66,7 +66,6 @@ export const NoticeRow = memo(function NoticeRow({
         ]}>
         <View style={styles.firstLine}>
           <View style={styles.facts}>
-            {' '}
             <Pill label={stateLabel} fixedColors={noticeColors} />
             <Typography variant="caption" color="textSecondary">
               {categoryLabel}
