@@ -79,8 +79,7 @@ export const alerts = {
     nearestFor: 'Nearest place to go ({{hazards}})',
     onlyIfPossible: 'Only if you can still get there',
     noDestination: 'No suitable facility is available',
-    noDestinationMessage:
-      'Each one is closed, full, restricted or not listed for this hazard. Follow the city’s instructions.',
+    noDestinationMessage: 'Follow the city’s instructions.',
     noPack: 'Download the offline data on the Map to see where to go.',
     routes: {
       flood: 'Route avoiding floods',

@@ -79,9 +79,8 @@ export const alerts: JapaneseTranslation<typeof english> = {
     tsunamiNotMapped: '津波はこの地図では確認できません',
     nearestFor: '最寄りの避難先（{{hazards}}に対応）',
     onlyIfPossible: 'まだ移動できる場合の避難先',
-    noDestination: 'ご案内できる避難先がありません',
-    noDestinationMessage:
-      'どの施設も、閉鎖中、満員、対象者限定、またはこの災害の指定がありません。市の指示に従ってください。',
+    noDestination: '利用できる施設がありません',
+    noDestinationMessage: '市の指示に従ってください。',
     noPack: '避難先を表示するには、地図の画面でオフラインデータをダウンロードしてください。',
     routes: {
       flood: '浸水を避けるルート',
