@@ -1,3 +1,4 @@
+import { computeAngleDifference } from '@/domain/geo/angles';
 import { computeDestination } from '@/domain/geo/geodesy';
 
 import { expect, test } from '../support/fixtures';
@@ -49,7 +50,8 @@ test('a resident installs the app, loses the network and reaches a shelter', asy
       const transform = await page
         .getByRole('img', { name: 'Direction arrow' })
         .evaluate(({ style }) => style.transform);
-      return Math.abs(parseFloat(transform.replace('rotate(', '')) - EXPECTED_ARROW_DEG);
+      const rotationDeg = parseFloat(transform.replace('rotate(', ''));
+      return Math.abs(computeAngleDifference(EXPECTED_ARROW_DEG, rotationDeg));
     };
     await expect.poll(readArrowErrorDeg).toBeLessThan(10);
   });

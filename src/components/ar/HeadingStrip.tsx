@@ -37,9 +37,20 @@ export const HeadingStrip = memo(function HeadingStrip({
     const offsetDeg = STRIP_CENTER_DEG - normalizeAngle(headingDeg.get());
     return { transform: [{ translateX: (offsetDeg / SECTOR_DEG) * sectorWidth }] };
   });
-  const label = compassPoint
-    ? t('guidance.ar.facing', { compassPoint: t(`common.compassPoints.${compassPoint}`) })
-    : t('guidance.ar.title');
+
+  if (!compassPoint) {
+    return (
+      <View style={styles.strip}>
+        <Typography role="heading" variant="subheading">
+          {t('guidance.ar.title')}
+        </Typography>
+      </View>
+    );
+  }
+
+  const label = t('guidance.ar.facing', {
+    compassPoint: t(`common.compassPoints.${compassPoint}`),
+  });
   const tick = <View style={[styles.tick, { backgroundColor: colors.textSecondary }]} />;
 
   return (
