@@ -34,7 +34,7 @@ export function createFacilitySites(
   areaScale: number,
 ): FacilitySite[] {
   const random = createRandom(SEED);
-  const getInteger = (max: number): number => Math.floor(random.getNumber(0, max));
+  const getRandomInteger = (max: number): number => Math.floor(random.getNumber(0, max));
   const freeBlocks = new Set(
     blocks.filter((block) => block.isComplete && containsPoint(terrain.city, block.center)),
   );
@@ -49,7 +49,7 @@ export function createFacilitySites(
     point = block.center,
   ): void {
     freeBlocks.delete(block);
-    const lotNumber = [4, 20, 30].map((max) => getInteger(max) + 1).join('-');
+    const lotNumber = [4, 20, 30].map((max) => getRandomInteger(max) + 1).join('-');
     const capacity = kind.typicalCapacity
       ? Math.round((kind.typicalCapacity * random.getNumber(0.7, 1.3)) / 10) * 10
       : null;
@@ -65,7 +65,10 @@ export function createFacilitySites(
   }
 
   function findNearestBlock(kind: FacilityKind, point: Point): Block {
-    return findBest(findSuitableBlocks(kind), (block) => -getPlanarDistance(block.center, point));
+    return findHighestScoringBlock(
+      findSuitableBlocks(kind),
+      (block) => -getPlanarDistance(block.center, point),
+    );
   }
 
   for (const landmark of LANDMARKS) {
@@ -86,10 +89,10 @@ export function createFacilitySites(
       // The most isolated of a few random blocks: sites spread out, yet follow the population.
       const candidates = Array.from(
         { length: CANDIDATE_COUNT },
-        () => suitableBlocks[getInteger(suitableBlocks.length)]!,
+        () => suitableBlocks[getRandomInteger(suitableBlocks.length)]!,
       );
       const similarSites = sites.filter((site) => site.kind.roles[0] === kind.roles[0]);
-      const block = findBest(candidates, ({ center }) =>
+      const block = findHighestScoringBlock(candidates, ({ center }) =>
         Math.min(...similarSites.map((site) => getPlanarDistance(site.point, center))),
       );
       addSite(kind, joinNames(block.district, kind), block);
@@ -110,6 +113,6 @@ function isSuitable(terrain: Terrain, block: Block, kind: FacilityKind): boolean
   return areaM2 >= minAreaM2 && areaM2 <= maxAreaM2;
 }
 
-function findBest(blocks: Block[], getScore: (block: Block) => number): Block {
+function findHighestScoringBlock(blocks: Block[], getScore: (block: Block) => number): Block {
   return blocks.reduce((best, block) => (getScore(block) > getScore(best) ? block : best));
 }

@@ -19,10 +19,8 @@ export interface WalkingGraphSources {
 
 export async function buildWalkingGraph(
   options: WalkingGraphSources & { outputDirectory: string },
-): Promise<{ nodeCount: number; edgeCount: number }> {
-  const graph = createWalkingGraph(options);
-  await writeWalkingGraph(options.outputDirectory, graph);
-  return { nodeCount: graph.nodeX.length, edgeCount: graph.edgeStartNodes.length };
+): Promise<void> {
+  await writeWalkingGraph(options.outputDirectory, createWalkingGraph(options));
 }
 
 export function createWalkingGraph({ ways, hazardLayers }: WalkingGraphSources): WalkingGraph {
