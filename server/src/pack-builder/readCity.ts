@@ -24,7 +24,10 @@ export interface City {
 /** A city hall can stand outside the boundary, as the mainland office of an island village does. */
 const MAX_CITY_HALL_DISTANCE_M = 200_000;
 
-function readBoundary({ boundaryFile, cityHall: { lat, lon } }: CityConfig): Promise<MultiPolygon> {
+export function readBoundary({
+  boundaryFile,
+  cityHall: { lat, lon },
+}: CityConfig): Promise<MultiPolygon> {
   const cityHallBounds = { west: lon, south: lat, east: lon, north: lat };
   return readArea(boundaryFile, expandBounds(cityHallBounds, MAX_CITY_HALL_DISTANCE_M));
 }
