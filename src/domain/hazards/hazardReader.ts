@@ -26,7 +26,10 @@ interface HazardSources {
   readTile: (x: number, y: number) => Promise<Uint8Array | null>;
 }
 
-function listCoveringLayers(manifest: HazardManifest, { lat, lon }: Coordinate): ManifestLayer[] {
+export function listCoveringLayers(
+  manifest: HazardManifest,
+  { lat, lon }: Coordinate,
+): ManifestLayer[] {
   const isInBoundary = booleanPointInPolygon([lon, lat], manifest.boundary);
   return manifest.layers.filter(({ coverage }) =>
     coverage === 'boundary' ? isInBoundary : booleanPointInPolygon([lon, lat], coverage),
