@@ -44,10 +44,10 @@ export function parseObservationTime(text: string): string {
     LOCAL_TIME_PATTERN.exec(timeText)
       ?.slice(1)
       .map((part = '') => part.padStart(2, '0')) ?? [];
-  const timestamp = year
-    ? `${year}-${month}-${day}T${hours}:${minutes}:${seconds}+09:00`
-    : timeText.replace(' ', 'T');
-  if (!timestampSchema.safeParse(timestamp).success) {
+  const { data: timestamp } = timestampSchema.safeParse(
+    year ? `${year}-${month}-${day}T${hours}:${minutes}:${seconds}+09:00` : timeText,
+  );
+  if (timestamp === undefined) {
     throw new TableError(
       `observedAt "${text}" is not a time such as 2026/7/1 18:00 or 2026-07-01T18:00:00+09:00`,
     );
