@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import type { CompassCourse } from '@/domain/guidance/compassCourse';
 import type { RelativeDirection } from '@/domain/guidance/relativeDirection';
-import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDirection, formatSpokenDistance } from '@/i18n/guidanceFormat';
 import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
@@ -27,9 +27,9 @@ export function CompassReadout({
 }: CompassReadoutProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   // The largest numerals would leave no room for the arrow.
-  const isCompact = fontScale > LARGE_FONT_SCALE || (isShortScreen && hasWarning);
+  const isCompact = fontScale > LARGE_FONT_SCALE || (isShortWindow && hasWarning);
   const { mode, bearingDeg, distanceM, nextTurn } = course;
   const directionText = formatDirection(t, direction, bearingDeg);
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { TargetWarning } from '@/components/alerts/TargetWarning';
 import { NoPositionAction } from '@/components/guidance/NoPositionAction';
 import { TargetCard } from '@/components/guidance/TargetCard';
-import { useIsShortScreen } from '@/hooks/guidance/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSampledFix } from '@/hooks/guidance/useSampledFix';
 import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
 import type { Coordinate, Facility } from '@/types/api';
@@ -25,13 +25,13 @@ export function CompassView({
   routePath,
 }: CompassViewProps): ReactElement {
   const { fix, positionStatus } = useSampledFix();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   useScreenWakeLock();
 
   return (
     <CompassLayout
       footer={fix ? <CompassActions facilityId={facility.id} /> : <NoPositionAction />}>
-      <TargetCard facility={facility} isCompact={isShortScreen} />
+      <TargetCard facility={facility} isCompact={isShortWindow} />
       <TargetWarning facility={facility} />
       {fix ? (
         <CompassGuidance

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
-import type { StraightLine } from '@/domain/guidance/straightLine';
 import type { RouteOption, WalkingRouteState } from '@/hooks/guidance/useWalkingRoute';
+import type { HazardSegment } from '@/types/api';
 
 import { RouteExposure } from './RouteExposure';
 import { RouteFailureCallout } from './RouteFailureCallout';
@@ -12,14 +12,16 @@ import { RouteSummary } from './RouteSummary';
 
 interface RouteDetailsProps {
   state: WalkingRouteState;
-  straightLine: StraightLine;
+  hazardSegments: HazardSegment[];
+  hasUncheckedPart: boolean;
   requestedOption: RouteOption;
   onSelectOption: (option: RouteOption) => void;
 }
 
 export function RouteDetails({
   state,
-  straightLine,
+  hazardSegments,
+  hasUncheckedPart,
   requestedOption,
   onSelectOption,
 }: RouteDetailsProps): ReactElement {
@@ -37,12 +39,12 @@ export function RouteDetails({
       ) : (
         <>
           <RouteFailureCallout state={state} />
-          <RouteExposure segments={(route ?? straightLine).hazardSegments} />
+          <RouteExposure segments={hazardSegments} />
+          {hasUncheckedPart && (
+            <Callout tone="neutral" message={t('guidance.route.uncheckedPart')} />
+          )}
           {route?.hazardSegments.length === 0 && (
             <Callout tone="neutral" message={t('guidance.route.actualConditions')} />
-          )}
-          {!route && straightLine.hasUncheckedPart && (
-            <Callout tone="neutral" message={t('guidance.route.uncheckedPart')} />
           )}
         </>
       )}

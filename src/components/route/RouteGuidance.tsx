@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TargetWarning } from '@/components/alerts/TargetWarning';
@@ -7,13 +7,14 @@ import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
 import { Button } from '@/components/ui/Button';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { hasArrivedAt } from '@/domain/guidance/arrival';
+import { hasCoverageGap } from '@/domain/guidance/routeExposure';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useRouteAnnouncement } from '@/hooks/guidance/useRouteAnnouncement';
 import { useStraightLine } from '@/hooks/guidance/useStraightLine';
 import { type RouteOption, useWalkingRoute } from '@/hooks/guidance/useWalkingRoute';
 import type { Facility } from '@/types/api';
+import type { DataPack } from '@/types/dataPack';
 import type { PositionFix } from '@/types/device';
-import type { HazardReader } from '@/types/hazards';
 
 import { RouteArrival } from './RouteArrival';
 import { RouteDetails } from './RouteDetails';
@@ -23,7 +24,7 @@ interface RouteGuidanceProps {
   facility: Facility;
   fix: PositionFix;
   positionStatus: PositionStatus;
-  hazardReader: HazardReader;
+  pack: DataPack;
   initialOption: RouteOption;
 }
 
@@ -31,7 +32,7 @@ export function RouteGuidance({
   facility,
   fix,
   positionStatus,
-  hazardReader,
+  pack: { hazardReader, manifest },
   initialOption,
 }: RouteGuidanceProps): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +41,11 @@ export function RouteGuidance({
   const state = useWalkingRoute(fix, facility, option);
   const { route, failure } = state;
   const straightLine = useStraightLine(fix, facility, hazardReader, !route && failure !== null);
+  const routeHasGap = useMemo(
+    () => route && hasCoverageGap(manifest, route.path),
+    [manifest, route],
+  );
+  const line = route ?? straightLine;
   const hasArrived = hasArrivedAt(facility, fix, positionStatus);
   useRouteAnnouncement(state, hasArrived);
 
@@ -50,7 +56,7 @@ export function RouteGuidance({
   return (
     <RouteLayout
       facility={facility}
-      line={route ?? straightLine}
+      line={line}
       isStraightLine={route === null}
       offRoutePosition={state.isOffRoute ? fix : undefined}
       footer={
@@ -66,7 +72,8 @@ export function RouteGuidance({
       ) : (
         <RouteDetails
           state={state}
-          straightLine={straightLine}
+          hazardSegments={line.hazardSegments}
+          hasUncheckedPart={routeHasGap ?? straightLine.hasUncheckedPart}
           requestedOption={option}
           onSelectOption={setOption}
         />

@@ -1,4 +1,5 @@
-import type { HazardSegment } from '@/types/api';
+import { listCoveringLayers } from '@/domain/hazards/hazardReader';
+import type { Coordinate, DataPackManifest, HazardSegment } from '@/types/api';
 
 /** The layers that the router reports, most dangerous first. */
 export const ROUTE_LAYER_IDS = ['sediment_special', 'sediment_warning', 'inundation'] as const;
@@ -16,4 +17,12 @@ export function sumExposureByLayer(segments: HazardSegment[]): LayerExposure[] {
       .filter((segment) => segment.layerId === layerId)
       .reduce((totalM, segment) => totalM + segment.distanceM, 0),
   })).filter(({ distanceM }) => distanceM > 0);
+}
+
+/** The router reports only known zones, so a path without segments may simply lack data. */
+export function hasCoverageGap(manifest: DataPackManifest, path: Coordinate[]): boolean {
+  return path.some((point) => {
+    const coveringIds = listCoveringLayers(manifest, point).map(({ id }) => id);
+    return ROUTE_LAYER_IDS.some((layerId) => !coveringIds.includes(layerId));
+  });
 }

@@ -15,7 +15,7 @@ export interface GuidanceLine {
 }
 
 export interface StraightLine extends GuidanceLine {
-  /** True when part of the line has no hazard data, is unreadable or is past the checked length. */
+  /** True when part of the line lacks a layer, is unreadable or is past the checked length. */
   hasUncheckedPart: boolean;
 }
 
@@ -54,7 +54,7 @@ export async function traceStraightLine(
     // An unreadable tile counts as no data, so the zones in other tiles are still reported.
     const report = await hazardReader.queryPoint(midpoint).catch(() => []);
     const results = report.filter(({ layerId }) => ROUTE_LAYER_IDS.some((id) => id === layerId));
-    if (results.every(({ status }) => status === 'noData')) hasUncheckedPart = true;
+    hasUncheckedPart ||= results.length === 0 || results.some(({ status }) => status === 'noData');
     for (const { layerId, status } of results) {
       if (status === 'inZone') addExposedStep(layerId, index);
     }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createHazardZone,
   createFacility,
+  createManifestLayer,
   createPoint,
   createSquare,
   createWalkingRoute,
@@ -17,6 +18,7 @@ import { getMapRegion, getPolylines } from '../../../test/support/nativeMap';
 const OFFLINE = { device: { connectionType: 'none' } };
 const ROUTE_SUMMARY = '7 min, 420 m on foot';
 const STRAIGHT_SUMMARY = '300 m, in a straight line';
+const MISSING_DATA_NOTE = 'Some hazard data is missing along the way.';
 const FLOOD_DETOUR = createWalkingRoute({
   distanceM: 900,
   durationS: 900,
@@ -69,6 +71,22 @@ describe('a loaded route', () => {
   it('gives the exposed length in words', async () => {
     await renderRoute({ backend: { routes: { shortest: EXPOSED_ROUTE } } });
     expect(screen.getByText('Passes through 210 m of flood zone')).toBeOnTheScreen();
+  });
+
+  it('has no missing-data note inside the hazard coverage', async () => {
+    await renderRoute();
+    expect(screen.queryByText(MISSING_DATA_NOTE)).toBeNull();
+  });
+
+  it('says when it leaves the hazard coverage', async () => {
+    const path = [TEST_POSITION, createPoint(2_300, 90), createPoint(300)];
+    await renderRoute({ backend: { routes: { shortest: createWalkingRoute({ path }) } } });
+    expect(screen.getByText(MISSING_DATA_NOTE)).toBeOnTheScreen();
+  });
+
+  it('says when the city publishes no sediment layer', async () => {
+    await renderRoute({ pack: { manifest: { layers: [createManifestLayer('inundation')] } } });
+    expect(screen.getByText(MISSING_DATA_NOTE)).toBeOnTheScreen();
   });
 
   it('is replaced when the user chooses to avoid floods', async () => {
@@ -186,7 +204,7 @@ describe('the straight-line fallback', () => {
 
   it('says when part of it has no hazard data', async () => {
     await renderRoute({ device: { connectionType: 'none', position: createPoint(2_300) } });
-    expect(screen.getByText('Hazard zones are not known for part of this line.')).toBeOnTheScreen();
+    expect(screen.getByText(MISSING_DATA_NOTE)).toBeOnTheScreen();
   });
 
   it.each([

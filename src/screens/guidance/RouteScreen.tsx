@@ -20,14 +20,14 @@ export function RouteScreen({ route }: RootScreenProps<'Route'>): ReactElement {
 
   return (
     <FacilityGate facilityId={facilityId} title={t('guidance.route.title')}>
-      {(facility, { hazardReader }) =>
+      {(facility, pack) =>
         fix ? (
           <RouteGuidance
             key={`${facilityId}/${initialOption}`}
             facility={facility}
             fix={fix}
             positionStatus={positionStatus}
-            hazardReader={hazardReader}
+            pack={pack}
             initialOption={initialOption}
           />
         ) : (

@@ -97,7 +97,7 @@ export const guidance = {
       requestFailed: 'Could not get a route',
     },
     straightLineWarning: 'Follow the compass. This straight line may cross rivers or railways.',
-    uncheckedPart: 'Hazard zones are not known for part of this line.',
+    uncheckedPart: 'Some hazard data is missing along the way.',
     previousRoute: 'Still showing the “{{option}}” route.',
     offRoute: 'You have left the route. The compass leads back to it.',
   },

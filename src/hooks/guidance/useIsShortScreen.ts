@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const SHORT_SCREEN_HEIGHT = 700;
-
-/** True on a small phone, and on any phone with large text. */
-export function useIsShortScreen(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < SHORT_SCREEN_HEIGHT;
-}
