@@ -5,6 +5,7 @@ import {
 import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useTheme } from '@/hooks/useTheme';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectUnreadNoticeCount } from '@/redux/selectors/noticeSelectors';
@@ -17,39 +18,47 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const { colors, shadows } = useTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const unreadCount = useStoreSelector(selectUnreadNoticeCount);
-  const bottom = Math.max(insets.bottom, spacing.xs);
+  const hasPack = useDataPack() !== null;
+  const isOverNearbyList = hasPack && state.routes[state.index]?.name === 'Map';
 
+  // The opaque backdrop hides the fragments of rows that would show, and take taps, around the bar.
   return (
     <View
-      role="tablist"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height + bottom)}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
-        styles.bar,
+        styles.backdrop,
         {
-          bottom,
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          boxShadow: shadows.floating,
+          paddingBottom: Math.max(insets.bottom, spacing.xs),
+          backgroundColor: isOverNearbyList ? colors.surface : colors.background,
         },
       ]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          tabName={route.name as keyof TabParamList}
-          isSelected={index === state.index}
-          unreadCount={route.name === 'Notices' ? unreadCount : 0}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            boxShadow: shadows.floating,
+          },
+        ]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            tabName={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            unreadCount={route.name === 'Notices' ? unreadCount : 0}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: SCREEN_INSET },
   bar: {
-    position: 'absolute',
-    left: SCREEN_INSET,
-    right: SCREEN_INSET,
     flexDirection: 'row',
     paddingHorizontal: spacing.xxs,
     borderRadius: radius.tabBar,

@@ -13,7 +13,6 @@ import type { DataPack } from '@/types/dataPack';
 import { MapBannerCard } from './MapBannerCard';
 import { MapControls } from './MapControls';
 import { OfflineBadge } from './OfflineBadge';
-import { TabBarBackdrop } from './TabBarBackdrop';
 
 interface MapListLayoutProps {
   pack: DataPack;
@@ -42,7 +41,6 @@ export function MapListLayout({ pack }: MapListLayoutProps): ReactElement {
           </View>
         </View>
       </NearbyList>
-      <TabBarBackdrop />
       <LayerPicker
         isVisible={isLayerPickerVisible}
         onClose={() => setIsLayerPickerVisible(false)}

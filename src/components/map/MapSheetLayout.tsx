@@ -15,7 +15,6 @@ import { MapBannerCard } from './MapBannerCard';
 import { MAP_CONTROLS_LENGTH, MapControls } from './MapControls';
 import { OfflineBadge } from './OfflineBadge';
 import { StatusBarScrim } from './StatusBarScrim';
-import { TabBarBackdrop } from './TabBarBackdrop';
 
 const OVERLAY_MARGIN = spacing.sm;
 /** The handle and the title row. */
@@ -74,7 +73,6 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
         animatedTop={sheetTop}
         onCollapsedChange={setIsSheetCollapsed}
       />
-      <TabBarBackdrop />
       <LayerPicker
         isVisible={isLayerPickerVisible}
         onClose={() => setIsLayerPickerVisible(false)}
