@@ -4,7 +4,7 @@ import { createNotice } from '../factories';
 import { createPersonalState } from '../factories/safety';
 import { renderApp } from '../renderApp';
 import { completeOnboarding } from '../support/completeOnboarding';
-import { pressControl } from '../support/controls';
+import { pressButton, pressControl } from '../support/controls';
 import { openNoticesTab } from '../support/noticeScreens';
 import { confirmDeleteAllData } from '../support/safetyScreens';
 

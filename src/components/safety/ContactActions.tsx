@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -7,6 +8,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Typography } from '@/components/ui/Typography';
 import { formatPhoneNumber } from '@/domain/safety/phoneNumber';
 import { useContactActions } from '@/hooks/safety/useContactActions';
+import { spacing } from '@/theme';
 import type { FamilyContact } from '@/types/safety';
 
 interface ContactActionsProps {
@@ -31,6 +33,7 @@ export function ContactActions({ contact }: ContactActionsProps): ReactElement {
           variant="secondary"
           icon="call"
           isCompact
+          style={styles.button}
           label={t('safety.family.call')}
           accessibilityLabel={t('safety.family.callContact', { name })}
           onPress={() => checkOnContact('call')}
@@ -39,6 +42,7 @@ export function ContactActions({ contact }: ContactActionsProps): ReactElement {
           variant="secondary"
           icon="chatbubble"
           isCompact
+          style={styles.button}
           label={t('safety.family.sms')}
           accessibilityLabel={t('safety.family.smsContact', { name })}
           onPress={() => checkOnContact('sms')}
@@ -47,6 +51,7 @@ export function ContactActions({ contact }: ContactActionsProps): ReactElement {
           variant="secondary"
           icon="search"
           isCompact
+          style={styles.button}
           label={t('safety.family.board')}
           accessibilityLabel={t('safety.family.boardContact', { name })}
           onPress={openBoardDialog}
@@ -78,3 +83,8 @@ export function ContactActions({ contact }: ContactActionsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the three buttons on one row of a 320-point screen.
+  button: { paddingHorizontal: spacing.xxs },
+});

@@ -10,8 +10,10 @@ import type { CheckResult } from '@/types/safety';
 
 import { RESULT_APPEARANCE } from './resultAppearance';
 
-/** Two options share a row of a 320-point screen; with large text each takes a row. */
-const BASE_WIDTH = 120;
+/** Below this window width, two options share a row only with the icon above the label. */
+const MIN_INLINE_WINDOW_WIDTH = 360;
+/** Multiplied by the font scale, so that with large text each option takes a row. */
+const BASE_WIDTHS = { inline: 140, stacked: 112 };
 
 interface ResultOptionProps {
   result: CheckResult;
@@ -27,7 +29,8 @@ export function ResultOption({
   onPress,
 }: ResultOptionProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const layout = width < MIN_INLINE_WINDOW_WIDTH ? 'stacked' : 'inline';
   const { icon, tone } = RESULT_APPEARANCE[result];
   const { foreground, background } = TONE_COLORS[tone];
 
@@ -39,7 +42,9 @@ export function ResultOption({
       onPress={() => onPress()}
       style={[
         styles.option,
-        { flexBasis: BASE_WIDTH * Math.max(fontScale, 1), borderColor: colors.controlBorder },
+        styles[layout],
+        { flexBasis: BASE_WIDTHS[layout] * Math.max(fontScale, 1) },
+        { backgroundColor: colors.surface, borderColor: colors.controlBorder },
         isSelected && styles.selected,
         isSelected && { backgroundColor: colors[background], borderColor: colors[foreground] },
       ]}>
@@ -56,15 +61,13 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    columnGap: 6,
     padding: spacing.xs + 2,
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  inline: { flexDirection: 'row', gap: 6 },
+  stacked: { justifyContent: 'center' },
   // The thicker border marks the choice without colour, and takes its width from the padding.
   selected: { borderWidth: 3, padding: spacing.xs },
 });

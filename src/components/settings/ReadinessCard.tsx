@@ -75,7 +75,7 @@ export function ReadinessCard(): ReactElement {
         />
       )}
       <ListRow
-        icon="paper-plane-outline"
+        icon="volume-high-outline"
         label={t('settings.testNotification.action')}
         onPress={sendTestNotification}
       />

@@ -18,7 +18,7 @@ export const safety = {
   myStatus: {
     title: 'My status',
     message: 'Message (optional)',
-    messagePlaceholder: 'For example, We are all upstairs at home.',
+    messagePlaceholder: 'For example: We are all upstairs at home.',
     saved: 'Status saved on this phone. Share it to tell others.',
     lastSaved: 'Last saved {{time}}: {{status}}',
   },
@@ -60,7 +60,7 @@ export const safety = {
   messageBoard: {
     open: 'Open message board (web171)',
     openFailed: 'Could not open the browser. Go to {{url}} or dial 171.',
-    voice: 'Leave a voice message (171)',
+    voice: 'Leave a voice message',
     voiceSteps:
       'Dial 171, press 1, then enter your own phone number. The service opens after a major disaster.',
     checkTitle: 'Check on the message board',
@@ -110,7 +110,7 @@ export const safety = {
     record: 'Record the result',
     question: 'What did you find out?',
     note: 'Note (optional)',
-    notePlaceholder: 'For example, At the school gym with a neighbour.',
+    notePlaceholder: 'For example: At the school gym with a neighbour.',
     skip: 'Not now',
     saved: 'Result recorded',
   },

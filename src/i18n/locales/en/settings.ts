@@ -54,7 +54,7 @@ export const settings = {
     summary: 'Your city’s disaster app. Its shelters and hazard maps work even with no signal.',
     disclaimer:
       'Hazard maps are estimates, and a disaster can go beyond them. Follow the city’s instructions and what you see around you.',
-    dataTitle: 'Data credits',
+    dataTitle: 'Map and facility credits',
     city: 'City',
     dataVersion: 'Data version',
     baseMap: 'Map and walking routes',

@@ -21,7 +21,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     statusRequired: 'いまの状況を選んでください。',
     resultRequired: '確認の結果を選んでください。',
     nameRequired: '名前を入力してください。',
-    phoneInvalid: '電話番号は、市外局番から10桁または11桁で入力してください。',
+    phoneInvalid: '市外局番から10桁または11桁で入力してください。',
   },
   myStatus: {
     title: 'わたしの状況',
@@ -38,7 +38,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     choose: '避難先を選ぶ',
     change: '避難先を変更、{{facilityName}}',
     clear: '避難先の選択を解除',
-    hint: '親戚の家などにいる場合は、メッセージにご記入ください。',
+    hint: '親戚の家などは、メッセージにご記入ください。',
   },
   share: {
     heading: '【安否のお知らせ】{{time}}',
@@ -117,7 +117,7 @@ export const safety: JapaneseTranslation<typeof english> = {
   checkLog: {
     title: '確認の記録',
     emptyTitle: '記録はまだありません',
-    emptyMessage: '連絡をとったら、結果を記録しておきましょう。',
+    emptyMessage: '連絡した結果を記録しておきましょう。',
     record: '確認の結果を記録',
     question: '安否は確認できましたか？',
     note: 'メモ（任意）',

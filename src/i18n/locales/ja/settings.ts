@@ -17,7 +17,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     },
     fixes: {
       offlineData: '取得',
-      notifications: 'オンにする',
+      notifications: '有効にする',
       backgroundLocation: '許可',
       pushConnection: '再接続',
       lastContact: '再取得',
@@ -25,12 +25,12 @@ export const settings: JapaneseTranslation<typeof english> = {
     fixLabel: '{{item}}：{{fix}}',
     problems: {
       offlineData: '地図と避難所の表示に必要です。',
-      notifications: '情報が届いても通知されません。',
+      notifications: '通知が許可されていません。',
       evacuationOff: '避難情報の通知がオフです。',
       backgroundLocation: '許可すると、アプリを閉じても移動先の情報が届きます。',
       pushConnection: '市に接続できていません。',
       offline: 'Wi-Fiかモバイル通信に接続してください。',
-      lastContact: '未受信の情報があるかもしれません。',
+      lastContact: '未受信の可能性があります。',
     },
     enabled: 'オン',
     connected: '接続済み',
@@ -56,13 +56,13 @@ export const settings: JapaneseTranslation<typeof english> = {
     summary: '避難所やハザードマップを、電波がなくても確認できる市の防災アプリです。',
     disclaimer:
       'ハザードマップは想定であり、それを超える災害が起こることもあります。市の指示と周囲の状況に従って行動してください。',
-    dataTitle: 'データの提供元',
+    dataTitle: '地図と施設のデータ',
     city: '自治体',
     dataVersion: 'データの版',
     baseMap: '地図・徒歩ルート',
     facilities: '避難所・AED',
     sampleData: 'サンプルデータです。実際の避難には使用しないでください。',
-    noPack: 'オフラインデータをダウンロードすると、提供元が表示されます。',
+    noPack: 'オフラインデータをダウンロードすると、出典が表示されます。',
     fontsTitle: 'フォントとアイコン',
   },
   privacy: {
@@ -121,7 +121,7 @@ export const settings: JapaneseTranslation<typeof english> = {
   },
   deleteAll: {
     action: 'すべてのデータを削除',
-    title: 'すべてのデータを削除しますか？',
+    title: 'すべて削除しますか？',
     message:
       '安否の履歴、家族の連絡先、確認の記録、お気に入り、登録した場所、お知らせ、オフラインデータを削除します。もう一度設定するまで通知は届きません。元に戻すことはできません。',
     progress: 'データを削除しています…',
