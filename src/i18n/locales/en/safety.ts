@@ -18,7 +18,7 @@ export const safety = {
   myStatus: {
     title: 'My status',
     message: 'Message (optional)',
-    messagePlaceholder: 'For example: We are all upstairs at home.',
+    messagePlaceholder: 'For example, Upstairs at home',
     saved: 'Status saved on this phone. Share it to tell others.',
     lastSaved: 'Last saved {{time}}: {{status}}',
   },
@@ -110,7 +110,7 @@ export const safety = {
     record: 'Record the result',
     question: 'What did you find out?',
     note: 'Note (optional)',
-    notePlaceholder: 'For example: At the school gym with a neighbour.',
+    notePlaceholder: 'For example, At the school gym',
     skip: 'Not now',
     saved: 'Result recorded',
   },
