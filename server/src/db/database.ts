@@ -13,13 +13,15 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type QueryExecutor = Database | Transaction;
 export type DatabaseConfig = Pick<Config, 'databaseUrl' | 'databaseTimeoutMs'>;
 
+const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
+
 export function getConnectionOptions(databaseUrl: string): ConnectionOptions {
   return {
     uri: databaseUrl,
     charset: 'utf8mb4',
     // Without TLS, a user's first password login after each start of MySQL 8 needs the server's
-    // RSA key. The key is unverified, so a database across an untrusted network needs `?ssl=`.
-    allowPublicKeyRetrieval: true,
+    // RSA key. Across a network the key could be substituted to read the password.
+    allowPublicKeyRetrieval: LOOPBACK_HOSTNAMES.includes(new URL(databaseUrl).hostname),
   };
 }
 
