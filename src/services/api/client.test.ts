@@ -8,14 +8,6 @@ function createClient(fetch) {
   return { api, fetchVersion };
 }
 
-function waitForAbort({ signal }) {
-  return new Promise((_resolve, reject) => {
-    const rejectRequest = () => reject(new Error('aborted'));
-    if (signal.aborted) rejectRequest();
-    signal.addEventListener('abort', rejectRequest);
-  });
-}
-
 it('ignores a trailing slash in the base URL', async () => {
   const fetch = jest.fn(async (_request) => new Response('{}'));
 
@@ -36,13 +28,15 @@ it("rejects a captive portal's HTML page", async () => {
   await expect(fetchVersion()).rejects.toMatchObject({ name: 'SyntaxError' });
 });
 
-it('aborts a request at its timeout', async () => {
+it("aborts a request's signal at its timeout", async () => {
   jest.useFakeTimers();
-  const request = createClient(waitForAbort).fetchVersion(5_000);
+  const fetch = jest.fn((_request) => createPendingResponse());
+  const request = createClient(fetch).fetchVersion(5_000);
 
   jest.advanceTimersByTime(5_000);
+  await Promise.allSettled([request]);
 
-  await expect(request).rejects.toThrow('aborted');
+  expect(fetch.mock.calls[0][0].signal.aborted).toBe(true);
 });
 
 it('rejects at its timeout when the transport ignores the abort', async () => {
@@ -55,7 +49,7 @@ it('rejects at its timeout when the transport ignores the abort', async () => {
 });
 
 it('aborts a pending request on abortAllRequests', async () => {
-  const { api, fetchVersion } = createClient(waitForAbort);
+  const { api, fetchVersion } = createClient(createPendingResponse);
   const request = fetchVersion();
 
   api.abortAllRequests();
