@@ -1,7 +1,7 @@
 export const watchAreas = {
   title: 'Watch areas',
   footnote:
-    'You get the alerts for the 1 km square that each place is in. Notices for the whole city always arrive.',
+    'You get the alerts for the 1 km square that each place is in. Notices for the whole city arrive wherever you are.',
   currentPosition: 'Where I am',
   addPlace: 'Add a place',
   placeCount: '{{placeCount}} of {{maxCount}}',
