@@ -1,11 +1,19 @@
 import type { MeasuredFacility } from '@/domain/facilities/facilityIndex';
 
-import type { HazardType, PublishedNotice } from './api';
+import type { AreaGeometry, HazardType, PublishedNotice } from './api';
 import type { NoticeState, UserPlace } from './notices';
 
 export type AlertLevel = 1 | 2 | 3 | 4 | 5;
 
 export type EndedNoticeState = Exclude<NoticeState, 'active' | 'cancellation'>;
+
+export interface CoverageInputs {
+  places: UserPlace[];
+  /** Null without a data pack. */
+  cityBoundary: AreaGeometry | null;
+  /** False also for a stale or approximate fix, which cannot place the user outside an area. */
+  isPositionKnown: boolean;
+}
 
 /** An active notice that the Map shows as a banner. */
 export interface LocalAlert {

@@ -70,6 +70,20 @@ it('shows every order with its area without a position', async () => {
   expect(getBannerNames()).toEqual(['Alert level 4, Evacuation Instruction, 本町・栄町']);
 });
 
+it('shows every order with its area when the position is only approximate', async () => {
+  await renderApp({ backend: { notices: [DISTANT_ORDER] }, device: { accuracyM: 2_000 } });
+
+  expect(getBannerNames()).toEqual(['Alert level 4, Evacuation Instruction, 本町・栄町']);
+});
+
+it('shows every order with its area once the position is stale', async () => {
+  await renderApp({ backend: { notices: [DISTANT_ORDER] } });
+
+  await advanceTime(70_000);
+
+  expect(getBannerNames()).toEqual(['Alert level 4, Evacuation Instruction, 本町・栄町']);
+});
+
 it('shows a city-wide order without a data pack', async () => {
   await renderApp({ backend: { notices: [ORDER] }, isPackInstalled: false });
 

@@ -22,9 +22,9 @@ export function UncoveredAdvice({ notice }: UncoveredAdviceProps): ReactElement 
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const { openMapTab } = useMapNavigation();
-  const { places, cityBoundary } = useCoverageInputs();
+  const coverageInputs = useCoverageInputs();
 
-  if (isCoverageKnown(notice, places, cityBoundary)) {
+  if (isCoverageKnown(notice, coverageInputs)) {
     return <Callout tone="neutral" message={t('alerts.advice.notCovered')} />;
   }
 

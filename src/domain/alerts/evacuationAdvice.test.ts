@@ -27,11 +27,11 @@ function getAdvice({
 } = {}) {
   return createEvacuationAdvice({
     place,
-    alerts: findLocalAlerts(
-      [...notices].sort(compareMostUrgentFirst),
-      [place],
-      createSquare(TEST_POSITION, 3000),
-    ),
+    alerts: findLocalAlerts([...notices].sort(compareMostUrgentFirst), {
+      places: [place],
+      cityBoundary: createSquare(TEST_POSITION, 3000),
+      isPositionKnown: true,
+    }),
     facilityIndex: createFacilityIndex([
       createFacility({ id: 'near', ...nearFacility }),
       ...otherFacilities,

@@ -9,6 +9,11 @@ const BOUNDARY = createSquare(TEST_POSITION, 3000);
 const SAVED_PLACE = createWatchPlace();
 const NORTH_ORDER = createEvacuationOrder({ areaGeo: createSquare(NORTH_POSITION) });
 
+function findAlerts(notices, places, cityBoundary = BOUNDARY) {
+  const isPositionKnown = places.includes(CURRENT_PLACE);
+  return findLocalAlerts(notices, { places, cityBoundary, isPositionKnown });
+}
+
 describe('isEvacuationAlert', () => {
   it.each([
     ['an order', true, createEvacuationOrder()],
@@ -32,33 +37,31 @@ describe('isEvacuationAlert', () => {
 
 describe('findLocalAlerts', () => {
   it('names the places that an alert covers', () => {
-    expect(findLocalAlerts([NORTH_ORDER], [CURRENT_PLACE, SAVED_PLACE], BOUNDARY)).toEqual([
+    expect(findAlerts([NORTH_ORDER], [CURRENT_PLACE, SAVED_PLACE])).toEqual([
       { notice: NORTH_ORDER, coveredPlaces: [SAVED_PLACE] },
     ]);
   });
 
   it('leaves out an order for somewhere else', () => {
-    expect(findLocalAlerts([NORTH_ORDER], [CURRENT_PLACE], BOUNDARY)).toEqual([]);
+    expect(findAlerts([NORTH_ORDER], [CURRENT_PLACE])).toEqual([]);
   });
 
   it('keeps every order without a position', () => {
-    expect(findLocalAlerts([NORTH_ORDER], [], BOUNDARY)).toEqual([
-      { notice: NORTH_ORDER, coveredPlaces: [] },
-    ]);
+    expect(findAlerts([NORTH_ORDER], [])).toEqual([{ notice: NORTH_ORDER, coveredPlaces: [] }]);
   });
 
   it('leaves out a sediment alert that covers no place', () => {
-    expect(findLocalAlerts([createSedimentAlert()], [], BOUNDARY)).toEqual([]);
+    expect(findAlerts([createSedimentAlert()], [])).toEqual([]);
   });
 
   it('keeps a city-wide order when the boundary is not known', () => {
-    expect(findLocalAlerts([createEvacuationOrder()], [CURRENT_PLACE], null)).toHaveLength(1);
+    expect(findAlerts([createEvacuationOrder()], [CURRENT_PLACE], null)).toHaveLength(1);
   });
 });
 
 describe('findPinnedPlace', () => {
   function getPinnedPlace(notices, places = [CURRENT_PLACE, SAVED_PLACE]) {
-    return findPinnedPlace(findLocalAlerts(notices, places, BOUNDARY));
+    return findPinnedPlace(findAlerts(notices, places));
   }
 
   it('prefers the position to a saved place under a higher level', () => {

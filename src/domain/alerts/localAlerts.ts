@@ -1,8 +1,16 @@
 import { findCoveredPlaces } from '@/domain/notices/coverage';
 import { isEvacuationOrder } from '@/domain/notices/urgency';
-import type { LocalAlert } from '@/types/alerts';
-import type { AreaGeometry, HazardType, PublishedNotice } from '@/types/api';
+import type { CoverageInputs, LocalAlert } from '@/types/alerts';
+import type { HazardType, PublishedNotice } from '@/types/api';
+import type { PositionFix } from '@/types/device';
 import type { UserPlace } from '@/types/notices';
+
+/** A fix from cell towers, or under the OS's approximate-location setting, is less accurate. */
+const MAX_PRECISE_ACCURACY_M = 500;
+
+export function isFixApproximate(fix: PositionFix | null): boolean {
+  return (fix?.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M;
+}
 
 /** City news that only mentions tsunami, such as a new hazard map, is not an alert. */
 export function isTsunamiAlert({ hazardTypes, category, level }: PublishedNotice): boolean {
@@ -24,29 +32,28 @@ export function listNoticeHazardTypes(notices: PublishedNotice[]): HazardType[] 
   return [...new Set(hazardTypes)];
 }
 
-/** False without a position, and for a city-wide notice without `cityBoundary`. */
+/** False without a known position, and for a city-wide notice without `cityBoundary`. */
 export function isCoverageKnown(
   { areaGeo, meshCodes }: PublishedNotice,
-  places: UserPlace[],
-  cityBoundary: AreaGeometry | null,
+  { cityBoundary, isPositionKnown }: CoverageInputs,
 ): boolean {
   const hasArea = areaGeo !== null || meshCodes.length > 0 || cityBoundary !== null;
-  return hasArea && places.some(({ useCurrent }) => useCurrent);
+  return hasArea && isPositionKnown;
 }
 
 /** The alerts that cover one of `places`, and the orders that might, in the order given. */
 export function findLocalAlerts(
   activeNotices: PublishedNotice[],
-  places: UserPlace[],
-  cityBoundary: AreaGeometry | null,
+  inputs: CoverageInputs,
 ): LocalAlert[] {
+  const { places, cityBoundary } = inputs;
   return activeNotices
     .filter(isEvacuationAlert)
     .map((notice) => ({ notice, coveredPlaces: findCoveredPlaces(notice, places, cityBoundary) }))
     .filter(
       ({ notice, coveredPlaces }) =>
         coveredPlaces.length > 0 ||
-        (notice.category !== 'sediment_alert' && !isCoverageKnown(notice, places, cityBoundary)),
+        (notice.category !== 'sediment_alert' && !isCoverageKnown(notice, inputs)),
     );
 }
 

@@ -29,7 +29,11 @@ export function findUnlistedHazards(
     ),
     { label: name, lat, lon, useCurrent: false },
   ];
-  const alerts = preferRealAlerts(findLocalAlerts(activeNotices, relevantPlaces, cityBoundary));
+  // Any fix is precise enough here, because the facility's own point is also tested.
+  const isPositionKnown = places.some(({ useCurrent }) => useCurrent);
+  const alerts = preferRealAlerts(
+    findLocalAlerts(activeNotices, { places: relevantPlaces, cityBoundary, isPositionKnown }),
+  );
   const notices = alerts.map(({ notice }) => notice);
   const hazardTypes = listNoticeHazardTypes(notices).filter(
     (hazardType) => !hazards.includes(hazardType),

@@ -10,9 +10,6 @@ import { useCoverageInputs } from './useCoverageInputs';
 /** Most urgent first. */
 export function useLocalAlerts(nowMs: number): LocalAlert[] {
   const activeNotices = useStoreSelector((state) => selectActiveNotices(state, nowMs));
-  const { places, cityBoundary } = useCoverageInputs();
-  return useMemo(
-    () => findLocalAlerts(activeNotices, places, cityBoundary),
-    [activeNotices, cityBoundary, places],
-  );
+  const inputs = useCoverageInputs();
+  return useMemo(() => findLocalAlerts(activeNotices, inputs), [activeNotices, inputs]);
 }
