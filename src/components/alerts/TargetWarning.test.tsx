@@ -6,6 +6,7 @@ import {
   createFacilityStatus,
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
+import { advanceTime } from '../../../test/support/advanceTime';
 
 async function renderTarget(screenName, options) {
   const app = await renderApp(options);
@@ -56,4 +57,16 @@ it('keeps the warning when the connection drops', async () => {
   await app.updateDevice({ connectionType: 'none' });
 
   expect(screen.getByText('This facility is full (as of 14:05).')).toBeOnTheScreen();
+});
+
+it('tells a screen reader once when the target fills during the walk', async () => {
+  const app = await renderTarget('FacilityDetail');
+  await app.openScreen('Compass', { facilityId: 'shelter-1' });
+  app.backend.content.facilityStatuses = [createFacilityStatus({ openStatus: 'full' })];
+
+  await advanceTime(60_000);
+
+  expect(app.fakes.feedback.announcements.filter((text) => text.includes('full'))).toEqual([
+    'This facility is full (as of 14:05).',
+  ]);
 });

@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
-import { useServices } from '@/hooks/useServices';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { spacing } from '@/theme';
 
 interface FieldErrorProps {
@@ -11,11 +11,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
-  const { feedback } = useServices();
-
-  useEffect(() => {
-    if (message) feedback.announceToScreenReader(message);
-  }, [feedback, message]);
+  useScreenReaderAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DataPackDownloadActions } from '@/components/dataPack/DataPackDownloadActions';
@@ -8,7 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useDataPackUpdate } from '@/hooks/dataPack/useDataPackUpdate';
 import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
-import { useServices } from '@/hooks/useServices';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { formatFileSize } from '@/i18n/numberFormat';
 
 import { OnboardingLayout } from './OnboardingLayout';
@@ -16,17 +16,13 @@ import { OnboardingLayout } from './OnboardingLayout';
 /** The user may leave at any time: a requested download continues behind the tabs. */
 export function DownloadStep(): ReactElement {
   const { t } = useTranslation();
-  const { feedback } = useServices();
   const pack = useDataPack();
   const { isPending, failure } = useDataPackUpdate();
   const { completeOnboarding } = useOnboarding();
   const outcome = pack
     ? t('onboarding.ready.title')
     : failure && t(`dataPack.failures.${failure}.title`);
-
-  useEffect(() => {
-    if (outcome) feedback.announceToScreenReader(outcome);
-  }, [feedback, outcome]);
+  useScreenReaderAnnouncement(outcome);
 
   if (pack) {
     return (
