@@ -1,6 +1,7 @@
 import { startProcess } from '../../test/createTestStore';
 import { createCheckLog, createContact } from '../../test/factories/safety';
 import { createTestPhone } from '../../test/support/createTestPhone';
+import { flushPromises } from '../../test/support/flushPromises';
 import { updateSettings } from './slices/settingsSlice';
 import { deleteContact, saveCheckLog, saveContact } from './thunks/familyThunks';
 
@@ -78,6 +79,25 @@ describe('a slow read', () => {
     resumeReads();
 
     expect((await pendingStore).getState().family.contacts).toEqual([CONTACT]);
+  });
+
+  it('during a retry does not restore the contacts after their deletion', async () => {
+    const phone = await createPhone();
+    const { storage } = phone.fakes;
+    const storedJson = await storage.getItem('slice:family');
+    storage.failReads(/family/);
+    const store = await openStore(phone);
+    let resolveRead;
+    jest
+      .spyOn(storage, 'getItem')
+      .mockReturnValue(new Promise((resolve) => (resolveRead = resolve)));
+
+    const operations = [store.persistence.retryFailedSlices(), store.persistence.deleteAllSlices()];
+    await flushPromises();
+    resolveRead(storedJson);
+    await Promise.all(operations);
+
+    expect(store.getState().family.contacts).toEqual([]);
   });
 });
 
@@ -182,7 +202,7 @@ describe('a failed write', () => {
     });
   });
 
-  it('takes the place of a row that Android could not read back', async () => {
+  it('is reported for a row that Android could not read back', async () => {
     const phone = await createPhone();
     const store = await openStore(phone);
     const checkLog = createCheckLog({ note: 'あ'.repeat(700_000) });

@@ -78,6 +78,10 @@ export function createPersistence(
     }
   }
 
+  async function retrySlices(): Promise<void> {
+    await Promise.allSettled(STORED_SLICE_NAMES.map(retrySlice));
+  }
+
   async function resetAndRemoveSlices(): Promise<void> {
     const { language } = store.getState().settings;
     store.dispatch(resetUserState());
@@ -93,7 +97,7 @@ export function createPersistence(
     await Promise.all(operations);
   }
 
-  /** Operations run one at a time, so that a rollback never undoes a later save or a deletion. */
+  /** Operations run one at a time, so that no rollback or retry undoes a later save or deletion. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     const result = latestOperation.then(operation);
     latestOperation = Promise.allSettled([result]);
@@ -107,9 +111,7 @@ export function createPersistence(
 
     saveChange: (sliceName, action) => enqueueOperation(() => writeOrRollBack(sliceName, action)),
 
-    async retryFailedSlices() {
-      await Promise.allSettled(STORED_SLICE_NAMES.map(retrySlice));
-    },
+    retryFailedSlices: () => enqueueOperation(retrySlices),
 
     deleteAllSlices: () => enqueueOperation(resetAndRemoveSlices),
   };
