@@ -41,6 +41,17 @@ describe('StorageFaultCallout', () => {
 
     expect(screen.queryByText(/^Your latest changes could not be saved/)).not.toBeOnTheScreen();
   });
+
+  it('leads from onboarding back to the offline Map when the settings can be read again', async () => {
+    const phone = await createTestPhone({ device: { connectionType: 'none' } });
+    const removeFault = phone.fakes.storage.failReads(/settings/);
+    const app = await launchApp(phone);
+    removeFault();
+
+    await pressButton(app, 'Try again');
+
+    expect(await screen.findByText('東小学校')).toBeOnTheScreen();
+  });
 });
 
 describe('the crash screen', () => {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
 import type { IllustrationName } from '@/components/illustrations/Illustration';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { Typography } from '@/components/ui/Typography';
@@ -40,6 +41,8 @@ export function OnboardingLayout({
         <OnboardingHeader step={step} />
       </View>
       <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
+        {/* Unreadable settings also lead here, which would otherwise look like a loss of all data. */}
+        <StorageFaultCallout />
         <OnboardingIllustration name={illustration} />
         <View style={styles.texts}>
           <Typography role="heading" variant={isCompact ? 'heading' : 'title'}>
