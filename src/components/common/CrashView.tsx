@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
@@ -20,6 +21,7 @@ export function CrashView({ resetErrorBoundary }: FallbackProps): ReactElement {
 
   return (
     <ScreenContainer>
+      <View style={{ height: insets.top }} />
       <ScrollContent bottomInset={insets.bottom}>
         <IllustratedMessage
           illustration="error"

@@ -51,6 +51,8 @@ export function TextField({
         accessibilityHint={errorMessage}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        // A multiline field grows instead. While it scrolls itself, iOS leaves it under the keyboard.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

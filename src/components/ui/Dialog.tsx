@@ -37,6 +37,7 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onClose}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: colors.backdrop }}
         contentContainerStyle={styles.backdrop}>
         <Card style={styles.dialog}>
