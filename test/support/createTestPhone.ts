@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { unpackDataPack } from '@/services/dataPack/packInstaller';
 import type { PublishedNotice } from '@/types/api';
 import type { Language } from '@/types/device';
@@ -47,6 +49,8 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
   const backend = createFakeBackend({ pack, ...options.backend });
   const device = createFakeDevice({ position: TEST_POSITION, preferredLanguage: language });
   const fakes = createFakeServices({ device, transport: backend.transport });
+  // The fake's Web Crypto digest completes on another thread, which fake timers do not wait for.
+  fakes.files.computeSha256 = async (bytes) => createHash('sha256').update(bytes).digest('hex');
 
   if (isPackInstalled) await unpackDataPack(fakes.files, pack.archive, pack.manifest.version);
   if (!isFreshInstall) device.updateState({ permissions: ONBOARDED_PERMISSIONS });
