@@ -36,12 +36,26 @@ export function readArchiveEntries(archive: Uint8Array): ArchiveEntries {
   return new Map(entries);
 }
 
+async function hasSameContents(
+  files: FileService,
+  path: string,
+  bytes: Uint8Array,
+): Promise<boolean> {
+  const storedBytes = await files.readBytes(path).catch(() => null);
+  return (
+    storedBytes?.length === bytes.length &&
+    (await files.computeSha256(storedBytes)) === (await files.computeSha256(bytes))
+  );
+}
+
+/** Skips an entry whose file is already correct, because an interrupted write would truncate it. */
 export async function writeEntries(
   files: FileService,
   directoryPath: string,
   entries: ArchiveEntries,
   { signal, onProgress }: WriteOptions,
 ): Promise<void> {
+  const hasExistingFiles = (await files.listDirectory(directoryPath)).length > 0;
   let writtenCount = 0;
   let lastYieldMs = Date.now();
 
@@ -49,7 +63,8 @@ export async function writeEntries(
     const path = `${directoryPath}/${entryPath}`;
     if (signal?.aborted) throw new Error(`unpacking was aborted before ${path}`);
     try {
-      await files.writeBytes(path, bytes);
+      const isUnchanged = hasExistingFiles && (await hasSameContents(files, path, bytes));
+      if (!isUnchanged) await files.writeBytes(path, bytes);
     } catch (error) {
       throw new DataPackError('storage', `cannot write ${bytes.length} bytes to ${path}`, error);
     }

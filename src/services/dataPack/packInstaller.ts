@@ -14,6 +14,7 @@ import {
   INSTALLATION_FILE,
   type InstallationRecord,
 } from './packLayout';
+import { readInstallationRecord } from './packReader';
 import { validatePackEntries } from './packValidation';
 
 /** The archive is deleted before unpacking, but each small tile occupies a whole disk block. */
@@ -58,14 +59,15 @@ export async function unpackDataPack(
 ): Promise<void> {
   const entries = readArchiveEntries(archive);
   validatePackEntries(entries, version);
-  const record: InstallationRecord = {
+  // Reusing the record of an installed version leaves its file unchanged.
+  const record: InstallationRecord = await readInstallationRecord(files, version).catch(() => ({
     sizeBytes: archive.length,
     downloadedAt: new Date().toISOString(),
-  };
+  }));
   entries.set(INSTALLATION_FILE, strToU8(JSON.stringify(record)));
 
   const directoryPath = getPackDirectory(version);
-  // A repair overwrites the pack in use, which must outlive a failed attempt.
+  // A repair writes to the pack in use, which must outlive a failed attempt.
   const isRepair = (await files.listDirectory(directoryPath)).includes(INSTALLATION_FILE);
   try {
     await writeEntries(files, directoryPath, entries, options);

@@ -21,10 +21,17 @@ async function readPackJson<Data>(files: PackFiles, version: string, name: strin
   return JSON.parse(await files.readText(`${getPackDirectory(version)}/${name}`)) as Data;
 }
 
+export function readInstallationRecord(
+  files: PackFiles,
+  version: string,
+): Promise<InstallationRecord> {
+  return readPackJson(files, version, INSTALLATION_FILE);
+}
+
 export async function readDataPack(files: PackFiles, version: string): Promise<DataPack> {
   const directoryPath = getPackDirectory(version);
   const [{ sizeBytes, downloadedAt }, manifest, facilities, faults] = await Promise.all([
-    readPackJson<InstallationRecord>(files, version, INSTALLATION_FILE),
+    readInstallationRecord(files, version),
     readPackJson<DataPackManifest>(files, version, MANIFEST_FILE),
     readPackJson<Facility[]>(files, version, FACILITIES_FILE),
     readPackJson<Fault[]>(files, version, FAULTS_FILE),
@@ -56,7 +63,7 @@ export async function findLatestInstalledVersion(files: FileService): Promise<st
   for (const version of await files.listDirectory(PACKS_DIRECTORY)) {
     const fileNames = await files.listDirectory(getPackDirectory(version));
     if (!fileNames.includes(INSTALLATION_FILE)) continue;
-    const record = await readPackJson<InstallationRecord>(files, version, INSTALLATION_FILE);
+    const record = await readInstallationRecord(files, version);
     if (latest === null || record.downloadedAt > latest.downloadedAt) {
       latest = { version, downloadedAt: record.downloadedAt };
     }
