@@ -27,6 +27,9 @@ describe('searchFacilities', () => {
     ['ＪＡ大井川', 'ja'],
     ['市役所　本館', '市役所本館'],
     ['緑ケ丘公園', '緑ヶ丘'],
+    ['県立中央高等学校', '中央高校'],
+    ['県立中央高等学校', '中央高等'],
+    ['防災センタ－前', 'センター前'],
   ])('finds the name %s by %s', (name, query) => {
     expect(isFound({ name }, query)).toBe(true);
   });
@@ -47,6 +50,10 @@ describe('searchFacilities', () => {
     ['ホンマチ', 'hon-machi'],
     ['ハッチョウ', 'hatcho'],
     ['ヤイヅ', 'yaizu'],
+    ['ヤイヅ', 'やいず'],
+    ['モミジダイ', 'もみぢ'],
+    ['キタコウトウガッコウ', 'きたこうこう'],
+    ['キタコウトウガッコウ', 'kita koko'],
     ['シンエイ', 'shinei'],
     ['シンエイ', 'shin’ei'],
     ['サンノミヤ', 'sannomiya'],

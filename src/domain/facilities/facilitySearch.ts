@@ -3,8 +3,9 @@ import type { Coordinate, Facility } from '@/types/api';
 import { type FacilityIndex, findNearestFacilities, type MeasuredFacility } from './facilityIndex';
 import { convertHiraganaToRomaji } from './romanization';
 import {
+  abbreviateHighSchool,
+  createKanaKey,
   createRomajiKey,
-  enlargeSmallKana,
   normalizeBlockNumbers,
   normalizeSearchText,
 } from './searchText';
@@ -31,13 +32,15 @@ function getSearchFields(facility: Facility): SearchFields {
   const cachedFields = searchFieldCache.get(facility);
   if (cachedFields) return cachedFields;
 
-  const name = normalizeSearchText(facility.name);
-  const reading = normalizeSearchText(facility.nameKana);
-  const address = normalizeSearchText(facility.address);
+  const officialNames = [facility.name, facility.nameKana].map(normalizeSearchText);
   // A term contains no space, so it cannot match across two joined parts.
+  const names = [...new Set([...officialNames, ...officialNames.map(abbreviateHighSchool)])].join(
+    ' ',
+  );
+  const address = normalizeSearchText(facility.address);
   const fields = {
-    name: enlargeSmallKana(`${name} ${reading} ${facility.type === 'aed' ? 'aed' : ''}`),
-    romajiKey: createRomajiKey(convertHiraganaToRomaji(`${name} ${reading}`)),
+    name: createKanaKey(`${names} ${facility.type === 'aed' ? 'aed' : ''}`),
+    romajiKey: createRomajiKey(convertHiraganaToRomaji(names)),
     address: `${address} ${normalizeBlockNumbers(address)}`,
   };
   searchFieldCache.set(facility, fields);
@@ -51,7 +54,7 @@ function parseSearchTerms(query: string): SearchTerm[] {
     .filter((text) => text !== '')
     .map((text) => ({
       text,
-      nameText: enlargeSmallKana(text),
+      nameText: createKanaKey(text),
       romajiKey: createRomajiKey(text),
       addressText: normalizeBlockNumbers(text),
     }));

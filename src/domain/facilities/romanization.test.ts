@@ -9,6 +9,8 @@ describe('romanizeReading', () => {
     ['ファミリーマート　エキマエテン', 'Famirimato Ekimaeten'],
     ['ＪＡオオイガワ', 'JA Oigawa'],
     ['ダイ５ブンダン', 'Dai 5 Bundan'],
+    ['ヴィラ', 'Vira'],
+    ['スポ-ツセンタ－', 'Supotsu Senta'],
     ['', ''],
   ])('spells %j as %j', (nameKana, expectedRomaji) => {
     expect(romanizeReading(nameKana)).toBe(expectedRomaji);

@@ -53,6 +53,10 @@ const ROMAJI_OPTIONS = {
     うぃ: 'wi',
     うぇ: 'we',
     うぉ: 'wo',
+    ゔぁ: 'va',
+    ゔぃ: 'vi',
+    ゔぇ: 've',
+    ゔぉ: 'vo',
   },
 };
 

@@ -19,6 +19,7 @@ export function normalizeSearchText(text: string): string {
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
     )
     .replace(/(\d)[‐‑–—―−ー]/g, '$1-')
+    .replace(/([ぁ-ゔ])[-‐‑–—―−]/g, '$1ー')
     .replace(/[\s・]/g, '');
 }
 
@@ -30,11 +31,20 @@ export function normalizeBlockNumbers(text: string): string {
     .replace(/(\d)(?:丁目|番地|番|号)$/, '$1');
 }
 
-/** Older lists type readings without small kana: しようがつこう for しょうがっこう. */
-export function enlargeSmallKana(hiragana: string): string {
-  return hiragana.replace(/[ぁぃぅぇぉっゃゅょ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) + 1),
-  );
+/**
+ * Gives one form to the spellings of a sound: づ and ず, ぢ and じ, and small and large kana, since
+ * older lists type しようがつこう for しょうがっこう.
+ */
+export function createKanaKey(hiragana: string): string {
+  return hiragana
+    .replace(/[ぁぃぅぇぉっゃゅょ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
+    .replace(/づ/g, 'ず')
+    .replace(/ぢ/g, 'じ');
+}
+
+/** Residents say 高校, which unlike 小 for 小学校 is not a prefix of the official 高等学校. */
+export function abbreviateHighSchool(text: string): string {
+  return text.replace('高等学校', '高校').replace('こうとうがっこう', 'こうこう');
 }
 
 /** Gives the lower-case Hepburn, Kunrei, keyboard and passport spellings of a word one form. */
