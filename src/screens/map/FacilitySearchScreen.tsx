@@ -1,4 +1,5 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { OriginNote } from '@/components/nearby/OriginNote';
 import { Typography } from '@/components/ui/Typography';
+import type { FacilityListItem } from '@/domain/facilities/facilityList';
 import { SEARCH_RESULT_LIMIT, searchFacilities } from '@/domain/facilities/facilitySearch';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useStoreSelector } from '@/redux/hooks';
@@ -29,6 +31,12 @@ export function FacilitySearchScreen(): ReactElement {
     () => (pack && origin ? searchFacilities(pack.facilityIndex, origin, query) : []),
     [origin, pack, query],
   );
+  const listRef = useRef<FlashListRef<FacilityListItem>>(null);
+
+  // The scroll offset of the previous query would hide the nearest results.
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query]);
 
   const resultHeader = (
     <View style={styles.resultHeader}>
@@ -62,6 +70,7 @@ export function FacilitySearchScreen(): ReactElement {
         <FacilitySearchField autoFocus value={typedText} onChangeText={setTypedText} />
       </View>
       <FacilityList
+        ref={listRef}
         items={results}
         bottomInset={insets.bottom}
         ListHeaderComponent={results.length > 0 ? resultHeader : null}
