@@ -1,26 +1,30 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FACILITY_TYPES, listFilterableHazardTypes } from '@/domain/facilities/facilityFilter';
+import { useTheme } from '@/hooks/useTheme';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
 import {
   selectFacilityFilter,
   toggleFacilityType,
   toggleHazardType,
 } from '@/redux/slices/mapSlice';
+import { spacing } from '@/theme';
 import type { Facility, HazardType } from '@/types/api';
 
 interface FilterChipsProps {
   facilities: Facility[];
 }
 
+/** Hazards come first: the nearest facility may not suit the disaster that is happening. */
 export function FilterChips({ facilities }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -41,16 +45,6 @@ export function FilterChips({ facilities }: FilterChipsProps): ReactElement {
 
   return (
     <ChipRow ref={rowRef}>
-      {FACILITY_TYPES.map((type) => (
-        <Chip
-          key={type}
-          role="checkbox"
-          icon={type}
-          label={t(`facility.shortTypes.${type}`)}
-          isSelected={filter.types.includes(type)}
-          onPress={() => dispatch(toggleFacilityType(type))}
-        />
-      ))}
       {hazardTypes.map((hazardType) => (
         <View
           key={hazardType}
@@ -66,6 +60,21 @@ export function FilterChips({ facilities }: FilterChipsProps): ReactElement {
           />
         </View>
       ))}
+      <View style={[styles.separator, { backgroundColor: colors.controlBorder }]} />
+      {FACILITY_TYPES.map((type) => (
+        <Chip
+          key={type}
+          role="checkbox"
+          icon={type}
+          label={t(`facility.shortTypes.${type}`)}
+          isSelected={filter.types.includes(type)}
+          onPress={() => dispatch(toggleFacilityType(type))}
+        />
+      ))}
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  separator: { width: 1, height: spacing.xl },
+});

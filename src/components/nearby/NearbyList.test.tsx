@@ -50,6 +50,12 @@ describe('a Nearby row', () => {
 });
 
 describe('the Nearby chips', () => {
+  it('start with Flood, so that it is visible without scrolling', async () => {
+    await renderApp();
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Flood');
+  });
+
   it.each([
     ['Shelter', ['中央公園', '本町郵便局']],
     ['Flood', ['東小学校']],
