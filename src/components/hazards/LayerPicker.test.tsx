@@ -73,3 +73,11 @@ it('closes on Android’s back button', async () => {
 
   expect(screen.queryByRole('heading', { name: 'Hazard maps' })).toBeNull();
 });
+
+it('does not cover a screen that opens above the Map', async () => {
+  const app = await openLayerPicker();
+
+  await app.openScreen('FacilityDetail', { facilityId: 'shelter-1' });
+
+  expect(screen.queryByText('Hazard maps', { includeHiddenElements: true })).toBeNull();
+});

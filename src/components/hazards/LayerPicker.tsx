@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -25,10 +26,12 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A Modal would otherwise stay above the screen that a tapped notification opens.
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
