@@ -7,6 +7,8 @@ import {
   TARGET_MARKER_SIZE,
 } from '@/constants/markers';
 import type { FacilityGroup } from '@/domain/map/clustering';
+import { getTranslator } from '@/i18n';
+import { formatStatusTime } from '@/i18n/facilityFormat';
 import type { FacilityStatusesById } from '@/redux/selectors/facilityStatusSelectors';
 import {
   CLUSTER_MARKER_ASSETS,
@@ -15,6 +17,7 @@ import {
   SITE_COUNT_MARKER_ASSETS,
 } from '@/theme/markerAssets';
 import type { Coordinate, Facility } from '@/types/api';
+import type { Language } from '@/types/device';
 import type { MapMarker } from '@/types/map';
 
 /** A point lies under the pins, so that it never takes a tap from one. */
@@ -54,8 +57,10 @@ export function createTargetMarker({ lat, lon, type, name }: Facility): MapMarke
 export function createGroupMarkers(
   { kind, coordinate, facilities }: FacilityGroup,
   statuses: FacilityStatusesById,
-  t: TFunction,
+  fetchedAt: string | null,
+  language: Language,
 ): MapMarker[] {
+  const t = getTranslator(language);
   const [{ id, type, name }] = facilities;
   const facilityCount = facilities.length;
   const placement = { coordinate, size: MARKER_SIZE, zIndex: Z_INDEXES.pin };
@@ -66,8 +71,12 @@ export function createGroupMarkers(
     return [{ ...placement, id: `cluster:${id}`, image, accessibilityLabel }];
   }
 
-  const openStatus = statuses.get(id)?.openStatus ?? 'unknown';
-  const statusLabels = openStatus === 'unknown' ? [] : [t(`facility.openStatuses.${openStatus}`)];
+  const status = statuses.get(id);
+  const openStatus = status?.openStatus ?? 'unknown';
+  const statusLabels =
+    status && fetchedAt && openStatus !== 'unknown'
+      ? [t(`facility.openStatuses.${openStatus}`), formatStatusTime(status, fetchedAt, language)]
+      : [];
   const pin = {
     ...placement,
     id: `facility:${id}`,

@@ -1,5 +1,10 @@
-import { createErrorResponse } from '../../../test/backend/responses';
-import { createFacility, createFacilityStatus, createTimestamp } from '../../../test/factories';
+import { createErrorResponse, createPendingResponse } from '../../../test/backend/responses';
+import {
+  createFacility,
+  createFacilityStatus,
+  createNotice,
+  createTimestamp,
+} from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
 import { getFacilityRow } from '../../../test/support/facilityRows';
@@ -22,10 +27,12 @@ describe('open status', () => {
     expect(getFacilityRow('東小学校')).toHaveTextContent(/as of 8 Jul 14:20/);
   });
 
-  it('shows on the pin', async () => {
+  it('shows on the pin with its time', async () => {
     await renderWithStatus({ openStatus: 'full' });
 
-    expect(getMarkers()[1].accessibilityLabel).toBe('東小学校, Evacuation shelter, Full');
+    expect(getMarkers()[1].accessibilityLabel).toBe(
+      '東小学校, Evacuation shelter, Full, as of 14:05',
+    );
   });
 
   it('is refreshed every minute', async () => {
@@ -33,6 +40,24 @@ describe('open status', () => {
     app.backend.content.facilityStatuses = [createFacilityStatus({ openStatus: 'closed' })];
 
     await advanceTime(60_000);
+
+    expect(getFacilityRow('東小学校')).toHaveTextContent(/Closed/);
+  });
+
+  it('is refreshed when a notice arrives', async () => {
+    const app = await renderWithStatus({ openStatus: 'closed' });
+    app.backend.content.facilityStatuses = [createFacilityStatus({ openStatus: 'open' })];
+
+    await app.publishNotice(createNotice());
+
+    expect(getFacilityRow('東小学校')).toHaveTextContent(/Open/);
+  });
+
+  it('stays displayed during the refresh that a notice starts', async () => {
+    const app = await renderWithStatus({ openStatus: 'closed' });
+    app.backend.overrideRoute('GET /facilities/status', createPendingResponse);
+
+    await app.publishNotice(createNotice());
 
     expect(getFacilityRow('東小学校')).toHaveTextContent(/Closed/);
   });
@@ -66,7 +91,7 @@ describe('open status', () => {
   it('stays unknown after reconnecting until the server has answered', async () => {
     const app = await renderWithStatus();
     await app.updateDevice({ connectionType: 'none' });
-    app.backend.overrideRoute('GET /facilities/status', () => new Promise(() => undefined));
+    app.backend.overrideRoute('GET /facilities/status', createPendingResponse);
 
     await app.updateDevice({ connectionType: 'wifi' });
 

@@ -14,6 +14,8 @@ export function useFacilityStatusSync(): void {
     (state) =>
       selectIsForeground(state) && selectIsOnline(state) && state.settings.dataPackVersion !== '',
   );
+  // A notice often announces that shelters have opened, so each one restarts the polling.
+  const latestNoticeId = useStoreSelector((state) => state.notices.receivedIds.at(-1));
 
   useEffect(() => {
     if (!isEnabled) return undefined;
@@ -24,7 +26,10 @@ export function useFacilityStatusSync(): void {
     return () => {
       clearInterval(timer);
       controller.abort();
-      dispatch(invalidateFacilityStatuses());
     };
+  }, [dispatch, isEnabled, latestNoticeId]);
+
+  useEffect(() => {
+    if (!isEnabled) dispatch(invalidateFacilityStatuses());
   }, [dispatch, isEnabled]);
 }

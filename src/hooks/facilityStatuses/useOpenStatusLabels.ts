@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatRecentTime } from '@/i18n/dateFormat';
+import { formatStatusTime } from '@/i18n/facilityFormat';
 import { useStoreSelector } from '@/redux/hooks';
 import type { Facility, OpenStatus } from '@/types/api';
 
@@ -18,18 +18,11 @@ export function useOpenStatusLabels(facility: Facility): OpenStatusLabels | null
   const { t } = useTranslation();
   const language = useLanguage();
   const status = useFacilityStatus(facility.id);
-  // A displayed status was fetched within the last minute, so `fetchedAt` serves as the clock.
-  const time = useStoreSelector(({ facilityStatuses: { fetchedAt } }) =>
-    status && fetchedAt
-      ? formatRecentTime(status.updatedAt, language, Date.parse(fetchedAt))
-      : null,
+  const timeLabel = useStoreSelector(({ facilityStatuses: { fetchedAt } }) =>
+    status && fetchedAt ? formatStatusTime(status, fetchedAt, language) : null,
   );
   if (status === null && facility.type === 'aed') return null;
 
   const openStatus = status?.openStatus ?? 'unknown';
-  return {
-    openStatus,
-    statusLabel: t(`facility.openStatuses.${openStatus}`),
-    timeLabel: time === null ? null : t('facility.statusTime', { time }),
-  };
+  return { openStatus, statusLabel: t(`facility.openStatuses.${openStatus}`), timeLabel };
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createGroupMarkers } from '@/components/map/mapMarkers';
 import { type FacilityFilter, matchesFacilityFilter } from '@/domain/facilities/facilityFilter';
@@ -7,6 +6,7 @@ import { findFacilitiesInBounds } from '@/domain/facilities/facilityIndex';
 import { computeRegionBounds, type ViewSize } from '@/domain/map/camera';
 import { clusterFacilities, type FacilityGroup } from '@/domain/map/clustering';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectCurrentStatuses } from '@/redux/selectors/facilityStatusSelectors';
 import type { MapMarker, MapRegion } from '@/types/map';
@@ -25,9 +25,10 @@ export function useFacilityPins(
   region: MapRegion,
   { width, height }: ViewSize,
 ): FacilityPins {
-  const { t } = useTranslation();
+  const language = useLanguage();
   const pack = useDataPack();
   const statuses = useStoreSelector(selectCurrentStatuses);
+  const fetchedAt = useStoreSelector((state) => state.facilityStatuses.fetchedAt);
 
   const groups = useMemo(() => {
     if (!pack || !filter) return [];
@@ -43,11 +44,11 @@ export function useFacilityPins(
 
   return useMemo(() => {
     const pins = groups.flatMap((group) =>
-      createGroupMarkers(group, statuses, t).map((marker) => ({ marker, group })),
+      createGroupMarkers(group, statuses, fetchedAt, language).map((marker) => ({ marker, group })),
     );
     return {
       markers: pins.map(({ marker }) => marker),
       groupsByMarkerId: new Map(pins.map(({ marker, group }) => [marker.id, group])),
     };
-  }, [groups, statuses, t]);
+  }, [fetchedAt, groups, language, statuses]);
 }
