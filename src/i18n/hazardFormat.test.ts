@@ -65,3 +65,16 @@ it.each([
 
   expect(formatHazardSummary(t, { status: 'ready', report })).toBe(expected);
 });
+
+it.each([
+  [['inundation'], 'Flood: no data'],
+  [['sediment_warning'], 'Landslide: no data'],
+  [['inundation', 'sediment_warning'], 'Flood, Landslide: no data'],
+])('does not call a point outside the zones when %j have no data', (layerIds, expected) => {
+  const report = [
+    ...layerIds.map((layerId) => ({ layerId, status: 'noData' })),
+    { layerId: 'active_fault', status: 'outsideZone' },
+  ];
+
+  expect(formatHazardSummary(t, { status: 'ready', report })).toBe(expected);
+});

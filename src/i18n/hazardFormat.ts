@@ -1,8 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { hasHazardData, listZonesWorstFirst } from '@/domain/hazards/hazardReport';
+import {
+  hasHazardData,
+  listUnmappedHazardTypes,
+  listZonesWorstFirst,
+} from '@/domain/hazards/hazardReport';
 import type { HazardLayerId, LegendEntry } from '@/types/api';
-import type { HazardReportState, HazardZone } from '@/types/hazards';
+import type { HazardReport, HazardReportState, HazardZone } from '@/types/hazards';
+
+import { formatHazardTypes } from './facilityFormat';
 
 /** A class that this version of the app does not know keeps the pack's Japanese label. */
 export function formatHazardClass(
@@ -27,13 +33,19 @@ export function formatHazardZone(t: TFunction, zone: HazardZone): string {
   return t(`hazards.zones.${zone.layerId}`, { value: formatZoneValue(t, zone).toLowerCase() });
 }
 
+function formatReportWithoutZones(t: TFunction, report: HazardReport): string {
+  if (!hasHazardData(report)) return t('hazards.summary.noData');
+  const unmappedTypes = listUnmappedHazardTypes(report);
+  return unmappedTypes.length > 0
+    ? t('hazards.summary.unmapped', { hazards: formatHazardTypes(unmappedTypes, t) })
+    : t('hazards.summary.outsideZones');
+}
+
 /** The names of the zones, worst first, or one phrase that says why there are none. */
 export function listSummaryItems(t: TFunction, state: HazardReportState): string[] {
   if (state.status !== 'ready') return [t(`hazards.summary.${state.status}`)];
-  if (!hasHazardData(state.report)) return [t('hazards.summary.noData')];
-
   const zones = listZonesWorstFirst(state.report);
-  if (zones.length === 0) return [t('hazards.summary.outsideZones')];
+  if (zones.length === 0) return [formatReportWithoutZones(t, state.report)];
   // A special warning area is part of a warning area, so naming both adds nothing.
   const isInSpecialArea = zones.some(({ layerId }) => layerId === 'sediment_special');
   return zones

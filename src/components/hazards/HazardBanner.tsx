@@ -37,7 +37,7 @@ function getAppearance(state: HazardReportState): BannerAppearance {
 
 interface HazardBannerProps {
   point: Coordinate;
-  source: 'currentPosition' | 'markedPoint' | 'cityHall';
+  source: 'currentPosition' | 'stalePosition' | 'markedPoint' | 'cityHall';
 }
 
 /** A row of the Map's status card. It names the zones at `point` and opens Hazard Check. */

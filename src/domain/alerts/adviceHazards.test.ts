@@ -25,6 +25,12 @@ describe('narrowHazardReport', () => {
     expect(narrowHazardReport([FLOOD_ZONE, SEDIMENT_ZONE], ['flood'])).toEqual([FLOOD_ZONE]);
   });
 
+  it('keeps only the missing layer when their hazard has no data', () => {
+    const missingLayer = { layerId: 'sediment_warning', status: 'noData' };
+
+    expect(narrowHazardReport([FLOOD_ZONE, missingLayer], ['sediment'])).toEqual([missingLayer]);
+  });
+
   it('keeps the whole report when no zone belongs to them', () => {
     expect(narrowHazardReport([SEDIMENT_ZONE], ['flood'])).toEqual([SEDIMENT_ZONE]);
   });

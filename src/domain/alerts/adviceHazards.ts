@@ -1,14 +1,20 @@
 import { getAvoidableHazardType } from '@/domain/facilities/facilityFilter';
-import { listHazardTypes } from '@/domain/hazards/hazardReport';
+import { listHazardTypes, listUnmappedHazardTypes } from '@/domain/hazards/hazardReport';
 import type { AvoidableHazardType, HazardType } from '@/types/api';
 import type { HazardReport } from '@/types/hazards';
 
-/** The zones of `report` that belong to `hazardTypes`, or all of `report` when there are none. */
+/**
+ * The first of these that is not empty: the zones of `report` that belong to `hazardTypes`, the
+ * layers of `hazardTypes` that have no data, and all of `report`.
+ */
 export function narrowHazardReport(report: HazardReport, hazardTypes: HazardType[]): HazardReport {
-  const zones = report.filter((result) =>
-    listHazardTypes([result]).some((hazardType) => hazardTypes.includes(hazardType)),
+  const isRelevant = (hazardType: HazardType): boolean => hazardTypes.includes(hazardType);
+  const zones = report.filter((result) => listHazardTypes([result]).some(isRelevant));
+  if (zones.length > 0) return zones;
+  const unmappedLayers = report.filter((result) =>
+    listUnmappedHazardTypes([result]).some(isRelevant),
   );
-  return zones.length > 0 ? zones : report;
+  return unmappedLayers.length > 0 ? unmappedLayers : report;
 }
 
 /**

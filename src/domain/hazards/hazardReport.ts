@@ -18,6 +18,17 @@ export function hasHazardData(report: HazardReport): boolean {
   return report.some(({ status }) => status !== 'noData');
 }
 
+/**
+ * Flood and sediment, where their layer has no data: having no zone there says nothing about them.
+ * A special warning area is part of a warning area, so `sediment_warning` alone decides sediment.
+ */
+export function listUnmappedHazardTypes(report: HazardReport): LayerHazardType[] {
+  return report
+    .filter(({ layerId }) => layerId === 'inundation' || layerId === 'sediment_warning')
+    .filter(({ status }) => status === 'noData')
+    .map(({ layerId }) => LAYER_HAZARD_TYPES[layerId]);
+}
+
 /** Predicted intensity covers the whole city, so a warning for it would be on everywhere. */
 export function isWarningZone({ layerId, level }: HazardZone): boolean {
   if (layerId === 'liquefaction') return level >= HIGH_LIQUEFACTION_LEVEL;
