@@ -3,8 +3,9 @@ import type { EvacuationAdvice } from '@/types/alerts';
 import type { Language } from '@/types/device';
 import type { HazardReportState } from '@/types/hazards';
 
-import { formatHazardTypes, formatRequiredAction } from './alertText';
+import { formatRequiredAction } from './alertText';
 import { formatDateTime } from './dateFormat';
+import { formatHazardTypes } from './facilityFormat';
 import { formatHazardSummary } from './hazardFormat';
 import { getTranslator } from './index';
 import { formatHeadline, formatLevelLabel, getPublishedText } from './noticeText';
@@ -29,7 +30,7 @@ export function formatDestinationCaption(
   const t = getTranslator(language);
   return steps.includes('upperFloorNow')
     ? t('alerts.advice.onlyIfPossible')
-    : t('alerts.advice.nearestFor', { hazards: formatHazardTypes(hazardTypes, language) });
+    : t('alerts.advice.nearestFor', { hazards: formatHazardTypes(hazardTypes, t) });
 }
 
 function listDestinationLines(advice: EvacuationAdvice, language: Language): string[] {

@@ -4,7 +4,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { hasNoticeEnded } from '@/domain/alerts/appearance';
 import { isTsunamiAlert } from '@/domain/alerts/localAlerts';
 import { isEvacuationOrder } from '@/domain/notices/urgency';
-import type { HazardType, PublishedNotice } from '@/types/api';
+import type { PublishedNotice } from '@/types/api';
 import type { Language } from '@/types/device';
 import type { NoticeState } from '@/types/notices';
 
@@ -14,13 +14,6 @@ import { formatLevelAction, formatLevelLabel } from './noticeText';
 
 const ORDER_LEVELS = [3, 4, 5] as const;
 const MINUTES_PER_HOUR = 60;
-
-export function formatHazardTypes(hazardTypes: HazardType[], language: Language): string {
-  const t = getTranslator(language);
-  return hazardTypes
-    .map((type) => t(`facility.hazardTypes.${type}`))
-    .join(t('common.listSeparator'));
-}
 
 /** The official name of an order, or the hazard of another alert. It is shorter than any title. */
 export function formatBannerSubject(notice: PublishedNotice, language: Language): string {

@@ -7,7 +7,7 @@ import { getNoticeArea } from '@/domain/alerts/noticeArea';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useMapNavigation } from '@/hooks/map/useMapNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatHazardTypes } from '@/i18n/alertText';
+import { formatHazardTypes } from '@/i18n/facilityFormat';
 import { formatDateTime } from '@/i18n/dateFormat';
 import { getPublishedText } from '@/i18n/noticeText';
 import type { PublishedNotice } from '@/types/api';
@@ -40,7 +40,7 @@ export function NoticeFactsCard({ notice }: NoticeFactsCardProps): ReactElement 
         <ListRow
           icon="warning-outline"
           label={t('alerts.detail.hazards')}
-          value={formatHazardTypes(hazardTypes, language)}
+          value={formatHazardTypes(hazardTypes, t)}
         />
       )}
       <ListRow

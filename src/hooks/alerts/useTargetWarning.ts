@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findUnlistedHazards } from '@/domain/alerts/targetHazards';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatHazardTypes } from '@/i18n/alertText';
+import { formatHazardTypes } from '@/i18n/facilityFormat';
 import { formatRecentTime } from '@/i18n/dateFormat';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectUnavailableStatuses } from '@/redux/selectors/alertSelectors';
@@ -36,7 +36,7 @@ export function useTargetWarning(facility: Facility): string | null {
   if (unlistedHazards) {
     const prefix = unlistedHazards.isDrill ? t('notices.drillPrefix') : '';
     const reason = facility.hazards.length > 0 ? 'notListed' : 'notStated';
-    const hazards = formatHazardTypes(unlistedHazards.hazardTypes, language);
+    const hazards = formatHazardTypes(unlistedHazards.hazardTypes, t);
     lines.push(prefix + t(`alerts.target.${reason}`, { hazards }));
   }
   return lines.length > 0 ? lines.join('\n') : null;
