@@ -23,7 +23,7 @@ interface ArHintProps {
 function getHint({ content, hasFacilitiesInRange }: ArHintProps): keyof typeof HINT_ICONS {
   if (content === null) return 'holdUpright';
   if (!hasFacilitiesInRange) return 'emptyRange';
-  return content.facilities.length === 0 ? 'emptyDirection' : 'standStill';
+  return content.sites.length === 0 ? 'emptyDirection' : 'standStill';
 }
 
 export function ArHint(props: ArHintProps): ReactElement {

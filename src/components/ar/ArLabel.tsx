@@ -7,28 +7,28 @@ import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import type { ArSite } from '@/domain/guidance/arSites';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDistance } from '@/i18n/numberFormat';
 import { radius, spacing } from '@/theme';
-import type { Facility } from '@/types/api';
 
 interface ArLabelProps {
-  facility: Facility;
-  distanceM: number;
+  site: ArSite;
   isTarget: boolean;
 }
 
 /** Fills its parent. */
-export function ArLabel({ facility, distanceM, isTarget }: ArLabelProps): ReactElement {
+export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const navigation = useNavigation();
-  const { id: facilityId, name, type } = facility;
-  const distance = formatDistance(distanceM);
+  const { id: facilityId, name, type } = site.facility;
+  const distance = formatDistance(site.distanceM);
+  const typeNames = [type, ...site.otherTypes].map((siteType) => t(`facility.types.${siteType}`));
 
   return (
     <Touchable
-      accessibilityLabel={[name, t(`facility.types.${type}`), distance].join(', ')}
+      accessibilityLabel={[name, ...typeNames, distance].join(', ')}
       aria-selected={isTarget}
       onPress={() => navigation.navigate('FacilityDetail', { facilityId })}
       style={[
@@ -57,6 +57,9 @@ export function ArLabel({ facility, distanceM, isTarget }: ArLabelProps): ReactE
             numberOfLines={1}>
             {t(`facility.shortTypes.${type}`)}
           </Typography>
+          {site.otherTypes.map((otherType) => (
+            <FacilityTypeIcon key={otherType} type={otherType} size={18} />
+          ))}
           <Typography
             variant="caption"
             color={isTarget ? 'onPrimary' : 'primary'}
@@ -87,5 +90,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xxs,
   },
-  distance: { flexShrink: 0 },
+  distance: { flexShrink: 0, marginLeft: 'auto' },
 });

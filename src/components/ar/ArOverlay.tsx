@@ -59,7 +59,7 @@ export function ArOverlay({ pack, fix, positionStatus, target }: ArOverlayProps)
       </View>
       <GuidanceWarnings warnings={warnings} fix={fix} />
       <ArLabelField
-        facilities={content?.facilities ?? []}
+        sites={content?.sites ?? []}
         headingDeg={animatedHeadingDeg}
         targetId={target?.id}
       />

@@ -3,11 +3,12 @@ import * as fc from 'fast-check';
 import { createFacility } from '../../../test/factories';
 import { assignLabelRows, computeViewOffset, getViewSide } from './arLabels';
 
-function createFacilitiesAt(distancesM) {
+function createSitesAt(distancesM) {
   return distancesM.map((distanceM) => ({
     facility: createFacility({ id: `${distanceM} m` }),
     distanceM,
     bearingDeg: 0,
+    otherTypes: [],
   }));
 }
 
@@ -35,36 +36,32 @@ describe('computeViewOffset', () => {
 
 describe('assignLabelRows', () => {
   it('labels only the 15 nearest', () => {
-    const facilities = createFacilitiesAt(Array.from({ length: 20 }, (_, index) => index + 1));
-    expect(listDistances(assignLabelRows(facilities, 30))).toEqual([
+    const sites = createSitesAt(Array.from({ length: 20 }, (_, index) => index + 1));
+    expect(listDistances(assignLabelRows(sites, 30))).toEqual([
       1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15,
     ]);
   });
 
   it('leaves out the furthest when the rows run out', () => {
-    expect(listDistances(assignLabelRows(createFacilitiesAt([100, 200, 300]), 2))).toEqual([
-      100, 200,
-    ]);
+    expect(listDistances(assignLabelRows(createSitesAt([100, 200, 300]), 2))).toEqual([100, 200]);
   });
 
   it('keeps the target when the rows run out', () => {
-    expect(listDistances(assignLabelRows(createFacilitiesAt([100, 200, 300]), 2, '300 m'))).toEqual(
-      [100, 300],
-    );
+    expect(listDistances(assignLabelRows(createSitesAt([100, 200, 300]), 2, '300 m'))).toEqual([
+      100, 300,
+    ]);
   });
 
-  it('puts further facilities in higher rows', () => {
-    expect(listRowIndexes(assignLabelRows(createFacilitiesAt([210, 420, 1000]), 10))).toEqual([
-      2, 4, 9,
-    ]);
+  it('puts further sites in higher rows', () => {
+    expect(listRowIndexes(assignLabelRows(createSitesAt([210, 420, 1000]), 10))).toEqual([2, 4, 9]);
   });
 
   it('gives every label a row of its own inside the field', () => {
     const distances = fc.array(fc.integer({ min: 0, max: 1000 }), { maxLength: 30, size: 'max' });
     fc.assert(
       fc.property(distances, fc.integer({ min: 1, max: 20 }), (distancesM, rowCount) => {
-        const facilities = createFacilitiesAt(distancesM.sort((a, b) => a - b));
-        const rowIndexes = listRowIndexes(assignLabelRows(facilities, rowCount));
+        const sites = createSitesAt(distancesM.sort((a, b) => a - b));
+        const rowIndexes = listRowIndexes(assignLabelRows(sites, rowCount));
         const validRowIndexes = new Set(
           rowIndexes.filter((index) => index >= 0 && index < rowCount),
         );

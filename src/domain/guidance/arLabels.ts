@@ -1,5 +1,6 @@
-import type { MeasuredFacility } from '@/domain/facilities/facilityIndex';
 import { computeAngleDifference } from '@/domain/geo/angles';
+
+import type { ArSite } from './arSites';
 
 export const AR_RADIUS_M = 1_000;
 
@@ -8,7 +9,7 @@ const MAX_LABEL_COUNT = 15;
 
 export type ViewSide = 'left' | 'inView' | 'right';
 
-export interface ArLabelLayout extends MeasuredFacility {
+interface ArLabelLayout extends ArSite {
   /** 0 is the bottom row. */
   rowIndex: number;
 }
@@ -25,32 +26,29 @@ export function getViewSide(headingDeg: number, bearingDeg: number): ViewSide {
   return viewOffset < 0 ? 'left' : 'right';
 }
 
-export function listFacilitiesInView(
-  facilities: MeasuredFacility[],
-  headingDeg: number,
-): MeasuredFacility[] {
-  return facilities.filter(({ bearingDeg }) => getViewSide(headingDeg, bearingDeg) === 'inView');
+export function listSitesInView(sites: ArSite[], headingDeg: number): ArSite[] {
+  return sites.filter(({ bearingDeg }) => getViewSide(headingDeg, bearingDeg) === 'inView');
 }
 
 /**
- * Gives each of the nearest facilities a row of its own, so that no label covers another. Further
- * facilities get higher rows. `facilities` must be nearest first. The target is never left out.
+ * Gives each of the nearest sites a row of its own, so that no label covers another. Further
+ * sites get higher rows. `sites` must be nearest first. The target is never left out.
  */
 export function assignLabelRows(
-  facilities: MeasuredFacility[],
+  sites: ArSite[],
   rowCount: number,
   targetId?: string,
 ): ArLabelLayout[] {
-  const labelled = facilities.slice(0, Math.min(rowCount, MAX_LABEL_COUNT));
-  const target = facilities.find(({ facility }) => facility.id === targetId);
+  const labelled = sites.slice(0, Math.min(rowCount, MAX_LABEL_COUNT));
+  const target = sites.find(({ facility }) => facility.id === targetId);
   if (target && !labelled.includes(target)) labelled.splice(-1, 1, target);
 
   let rowIndex = -1;
-  return labelled.map((measuredFacility, index) => {
+  return labelled.map((site, index) => {
     // A row that depends on the distance rarely changes when other labels enter or leave the view.
-    const preferredIndex = Math.floor((measuredFacility.distanceM / AR_RADIUS_M) * rowCount);
+    const preferredIndex = Math.floor((site.distanceM / AR_RADIUS_M) * rowCount);
     const maxIndex = rowCount - (labelled.length - index);
     rowIndex = Math.max(rowIndex + 1, Math.min(preferredIndex, maxIndex));
-    return { ...measuredFacility, rowIndex };
+    return { ...site, rowIndex };
   });
 }

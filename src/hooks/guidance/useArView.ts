@@ -10,9 +10,10 @@ import { type CompassPoint, getCompassPoint } from '@/domain/geo/angles';
 import {
   AR_RADIUS_M,
   getViewSide,
-  listFacilitiesInView,
+  listSitesInView,
   type ViewSide,
 } from '@/domain/guidance/arLabels';
+import { type ArSite, groupFacilitiesBySite } from '@/domain/guidance/arSites';
 import type { SensorWarning } from '@/domain/guidance/warnings';
 import type { Coordinate, Facility } from '@/types/api';
 import type { DataPack } from '@/types/dataPack';
@@ -23,7 +24,7 @@ import { useCameraHeading } from './useCameraHeading';
 export interface ArContent {
   compassPoint: CompassPoint;
   /** Nearest first. */
-  facilities: MeasuredFacility[];
+  sites: ArSite[];
   target: (MeasuredFacility & { side: ViewSide }) | null;
 }
 
@@ -40,30 +41,33 @@ export function useArView(
   position: Coordinate,
   targetFacility?: Facility,
 ): ArView {
-  const facilitiesInRange = useMemo(
-    () => findNearestFacilities(facilityIndex, position, { maxDistanceM: AR_RADIUS_M }),
-    [facilityIndex, position],
-  );
+  const targetId = targetFacility?.id;
+  const sitesInRange = useMemo(() => {
+    const facilities = findNearestFacilities(facilityIndex, position, {
+      maxDistanceM: AR_RADIUS_M,
+    });
+    return groupFacilitiesBySite(facilities, targetId);
+  }, [facilityIndex, position, targetId]);
   const target = targetFacility && measureFacility(position, targetFacility);
 
   function computeContent(headingDeg: number): ArContent {
     return {
       compassPoint: getCompassPoint(headingDeg),
-      facilities: listFacilitiesInView(facilitiesInRange, headingDeg),
+      sites: listSitesInView(sitesInRange, headingDeg),
       target: target ? { ...target, side: getViewSide(headingDeg, target.bearingDeg) } : null,
     };
   }
 
   function getContentKey(headingDeg: number): string {
     const content = computeContent(headingDeg);
-    const facilityIds = content.facilities.map(({ facility }) => facility.id);
+    const facilityIds = content.sites.map(({ facility }) => facility.id);
     return [content.compassPoint, content.target?.side, ...facilityIds].join();
   }
 
   const camera = useCameraHeading(manifest.magneticDeclinationDeg, getContentKey);
   return {
     content: camera.headingDeg === null ? null : computeContent(camera.headingDeg),
-    hasFacilitiesInRange: facilitiesInRange.length > 0,
+    hasFacilitiesInRange: sitesInRange.length > 0,
     animatedHeadingDeg: camera.animatedHeadingDeg,
     sensorWarning: camera.sensorWarning,
   };
