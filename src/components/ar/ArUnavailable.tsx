@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IllustratedMessage } from '@/components/common/IllustratedMessage';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Button } from '@/components/ui/Button';
+import { usePreviousScreenName } from '@/hooks/guidance/usePreviousScreenName';
 import { useMapNavigation } from '@/hooks/map/useMapNavigation';
 
 interface ArUnavailableProps {
@@ -19,13 +20,18 @@ export function ArUnavailable({ reason, targetId, action }: ArUnavailableProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openMapTab } = useMapNavigation();
+  const previousScreenName = usePreviousScreenName();
+
+  function openCompass(facilityId: string): void {
+    // The Compass underneath may follow a route, where a new one would point in a straight line.
+    if (previousScreenName === 'Compass') navigation.goBack();
+    else navigation.navigate('Compass', { facilityId });
+  }
+
   const alternative =
     targetId === undefined
       ? { label: t('guidance.openMap'), onPress: openMapTab }
-      : {
-          label: t('guidance.openCompass'),
-          onPress: () => navigation.navigate('Compass', { facilityId: targetId }),
-        };
+      : { label: t('guidance.openCompass'), onPress: () => openCompass(targetId) };
 
   return (
     <StackScreenLayout

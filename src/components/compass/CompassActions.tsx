@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { getAvoidableHazardType } from '@/domain/facilities/facilityFilter';
+import { usePreviousScreenName } from '@/hooks/guidance/usePreviousScreenName';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectFacilityFilter } from '@/redux/slices/mapSlice';
 
@@ -15,11 +16,12 @@ interface CompassActionsProps {
 export function CompassActions({ facilityId }: CompassActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const previousScreenName = usePreviousScreenName();
   const avoidHazardType = getAvoidableHazardType(useStoreSelector(selectFacilityFilter).hazardType);
 
   function openRoute(): void {
     // The Route screen underneath holds a loaded route, which a new one could not fetch offline.
-    if (navigation.getState()?.routes.at(-2)?.name === 'Route') navigation.goBack();
+    if (previousScreenName === 'Route') navigation.goBack();
     else navigation.navigate('Route', { facilityId, avoidHazardType });
   }
 

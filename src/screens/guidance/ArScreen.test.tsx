@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFacility, createPoint } from '../../../test/factories';
+import { createFacility, createPoint, createWalkingRoute } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
 import { renderGuidanceScreen, updateDeviceAndRefresh } from '../../../test/support/guidance';
@@ -30,6 +30,16 @@ describe('AR labels', () => {
   ])('for a facility %d m away at %d° number %d', async (distanceM, bearingDeg, expectedCount) => {
     await renderAr({ pack: { facilities: [createFacility(createPoint(distanceM, bearingDeg))] } });
     expect(queryLabels()).toHaveLength(expectedCount);
+  });
+
+  it('name every type of a school in one label', async () => {
+    const facilities = ['aed', 'emergency_shelter', 'shelter'].map((type) =>
+      createFacility({ id: type, type }),
+    );
+    await renderAr({ pack: { facilities } }, NO_TARGET);
+    expect(screen.getByRole('button', { name: /^東小学校/ })).toHaveAccessibleName(
+      '東小学校, Evacuation shelter, Emergency evacuation site, AED, 300 m',
+    );
   });
 
   it('use the true heading', async () => {
@@ -107,6 +117,19 @@ describe('AR states', () => {
   ])('with %j show "%s"', async (device, expected) => {
     await renderAr({ device });
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('without the camera lead back to a Compass that follows a route', async () => {
+    const app = await renderGuidanceScreen(
+      'Compass',
+      { device: { permissions: { camera: 'denied' } } },
+      { routePath: createWalkingRoute().path },
+    );
+    await app.user.press(screen.getByRole('button', { name: 'AR' }));
+    await advanceTime(1_000);
+    await app.user.press(screen.getByRole('button', { name: 'Guide by compass' }));
+    await advanceTime(1_000);
+    expect(screen.getByText(/^Along the route/)).toBeOnTheScreen();
   });
 });
 
