@@ -7,7 +7,7 @@ describe('formatNoticeAge', () => {
     [0, 'たった今'],
     [-59, '59分前'],
     [-60, '13:20'],
-    [-900, '昨日'],
+    [-900, '昨日 23:20'],
     [-2880, '7月7日'],
     [10, '14:30'],
   ])('formats an offset of %i minutes as %s', (offsetMinutes, expected) => {
@@ -22,6 +22,12 @@ describe('formatBannerSubject', () => {
     [5, '緊急安全確保'],
   ])('names a level %i order %s', (alertLevel, expected) => {
     expect(formatBannerSubject(createEvacuationOrder({ alertLevel }), 'ja')).toBe(expected);
+  });
+
+  it('names the hazard of a tsunami order', () => {
+    const order = createEvacuationOrder({ hazardTypes: ['tsunami'] });
+
+    expect(formatBannerSubject(order, 'ja')).toBe('津波：避難指示');
   });
 });
 

@@ -19,9 +19,12 @@ const MINUTES_PER_HOUR = 60;
 export function formatBannerSubject(notice: PublishedNotice, language: Language): string {
   const t = getTranslator(language);
   const orderLevel = ORDER_LEVELS.find((level) => level === notice.alertLevel);
-  if (orderLevel && isEvacuationOrder(notice))
-    return t(`alerts.banner.subjects.level${orderLevel}`);
-  return t(`alerts.banner.subjects.${isTsunamiAlert(notice) ? 'tsunami' : 'sediment'}`);
+  if (!orderLevel || !isEvacuationOrder(notice))
+    return t(`alerts.banner.subjects.${isTsunamiAlert(notice) ? 'tsunami' : 'sediment'}`);
+
+  const orderName = t(`alerts.banner.subjects.level${orderLevel}`);
+  // The hazard banner below shows the flood depth, so a tsunami order would pass for a flood order.
+  return isTsunamiAlert(notice) ? t('alerts.banner.tsunamiOrder', { orderName }) : orderName;
 }
 
 /** What an active notice asks of people. In a tsunami nobody waits for a higher level. */
@@ -51,6 +54,9 @@ export function formatNoticeAge(issuedAt: string, language: Language, nowMs: num
     return t('alerts.list.minutesAgo', { minuteCount });
 
   const dayCount = differenceInCalendarDays(nowMs, issuedAt);
-  if (dayCount === 0) return formatTime(issuedAt);
-  return dayCount === 1 ? t('alerts.list.yesterday') : formatShortDate(issuedAt, language);
+  const time = formatTime(issuedAt);
+  if (dayCount === 0) return time;
+  return dayCount === 1
+    ? t('alerts.list.yesterday', { time })
+    : formatShortDate(issuedAt, language);
 }

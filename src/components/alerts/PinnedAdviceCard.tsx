@@ -40,14 +40,10 @@ export function PinnedAdviceCard({ advice }: PinnedAdviceCardProps): ReactElemen
         isBold
         style={textColor}>
         {notice.isDrill && t('notices.drillPrefix')}
+        {/* Without its name at the top, a saved place's advice would be read as the user's own. */}
+        {!place.useCurrent && t('alerts.advice.placePrefix', { placeName: place.label })}
         {formatRequiredAction(notice, language) ?? t('alerts.advice.title')}
       </Typography>
-      {/* Without its name at the top, a saved place's advice would be read as the user's own. */}
-      {isCompact && !place.useCurrent && (
-        <Typography variant="caption" isBold style={textColor}>
-          {t('notices.places.around', { placeNames: place.label })}
-        </Typography>
-      )}
       {!isCompact && <PlaceHazardText advice={advice} variant="caption" isBold style={textColor} />}
     </>
   );

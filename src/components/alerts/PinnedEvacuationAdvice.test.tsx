@@ -9,6 +9,7 @@ import {
   createSquare,
   createTimestamp,
 } from '../../../test/factories';
+import { createWatchPlace } from '../../../test/factories/watchArea';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
 
@@ -99,6 +100,16 @@ it('labels a drill in its heading', async () => {
   await renderWithOrder({ isDrill: true });
 
   expect(screen.getByRole('heading', { name: /^\[Drill\] Everyone/ })).toBeOnTheScreen();
+});
+
+it('names a saved place in its heading', async () => {
+  await renderApp({
+    backend: { notices: [createEvacuationOrder()] },
+    device: { permissions: { location: 'denied' } },
+    storedState: { watchAreas: { places: [createWatchPlace({ label: 'Home' })] } },
+  });
+
+  expect(screen.getByRole('heading', { name: /^Home: Everyone/ })).toBeOnTheScreen();
 });
 
 it('moves to the next facility when the nearest fills', async () => {

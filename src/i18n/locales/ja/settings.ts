@@ -9,7 +9,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     lastContactAt: '市との最終通信 {{time}}',
     noContact: '市とまだ通信していません',
     items: {
-      offlineData: '地図データ',
+      offlineData: 'オフラインデータ',
       notifications: '通知',
       backgroundLocation: '位置情報の常時利用',
       pushConnection: '速報の受信',
