@@ -15,3 +15,5 @@ export const NOTICE_LEVELS = [
   'warning',
   'emergency',
 ] as const satisfies NoticeLevel[];
+
+export const ALERT_LEVELS = [1, 2, 3, 4, 5] as const;

@@ -1,3 +1,4 @@
+import { ALERT_LEVELS } from '@/constants/notices';
 import { isEvacuationOrder } from '@/domain/notices/urgency';
 import type { LocalNotification } from '@/services/notification.service';
 import type { PublishedNotice } from '@/types/api';
@@ -6,8 +7,6 @@ import type { UserPlace } from '@/types/notices';
 
 import { composeEnglishHeadline } from './englishHeadline';
 import { getTranslator } from './index';
-
-const ALERT_LEVELS = [1, 2, 3, 4, 5] as const;
 
 export interface PublishedText {
   title: string;

@@ -1,8 +1,7 @@
+import { ALERT_LEVELS } from '@/constants/notices';
 import type { AlertLevel, EndedNoticeState } from '@/types/alerts';
 import type { NoticeLevel, PublishedNotice } from '@/types/api';
 import type { NoticeState } from '@/types/notices';
-
-const ALERT_LEVELS: AlertLevel[] = [1, 2, 3, 4, 5];
 
 /** JMA colours a warning that has no alert level, such as one for wind, by its name. */
 const WEATHER_COLOR_LEVELS: Partial<Record<NoticeLevel, AlertLevel>> = {
