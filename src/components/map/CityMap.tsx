@@ -1,9 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FacilityFilter } from '@/domain/facilities/facilityFilter';
-import type { MapCamera, MapInsets } from '@/domain/map/camera';
+import { computeCameraInsets, type MapCamera, type MapInsets } from '@/domain/map/camera';
 import type { FacilityGroup } from '@/domain/map/clustering';
 import { useBaseTileLayer } from '@/hooks/dataPack/useBaseTileLayer';
 import { useHazardTileLayers } from '@/hooks/hazards/useHazardTileLayers';
@@ -62,11 +62,12 @@ export function CityMap({
   const { MapView } = useServices();
   const isScreenReaderEnabled = useStoreSelector((state) => state.device.isScreenReaderEnabled);
   const [size, handleLayout] = useViewSize();
+  const [captionHeight, setCaptionHeight] = useState(0);
   const { requestedRegion, visibleRegion, handleRegionChange } = useMapRegion(
     camera,
     cameraKey,
     size,
-    insets,
+    computeCameraInsets(camera, insets, captionHeight),
   );
   const pins = useFacilityPins(facilityFilter, visibleRegion, size);
   const position = usePositionOverlay();
@@ -106,7 +107,11 @@ export function CityMap({
           onRegionChange={handleRegionChange}
         />
       </View>
-      <MapCaptions center={visibleRegion.center} insets={insets} />
+      <MapCaptions
+        center={visibleRegion.center}
+        insets={insets}
+        onHeightChange={setCaptionHeight}
+      />
     </View>
   );
 }

@@ -13,10 +13,16 @@ import type { Coordinate } from '@/types/api';
 interface MapCaptionsProps {
   center: Coordinate;
   insets: MapInsets;
+  /** Receives the height that the labels cover above `insets.bottom`. */
+  onHeightChange: (height: number) => void;
 }
 
 /** What every map says about its own data: the source, sample data and missing tiles. */
-export function MapCaptions({ center, insets }: MapCaptionsProps): ReactElement | null {
+export function MapCaptions({
+  center,
+  insets,
+  onHeightChange,
+}: MapCaptionsProps): ReactElement | null {
   const { t } = useTranslation();
   const manifest = useDataPack()?.manifest;
   if (!manifest) return null;
@@ -24,7 +30,9 @@ export function MapCaptions({ center, insets }: MapCaptionsProps): ReactElement 
   return (
     <View style={[styles.uncoveredArea, insets]}>
       <MissingTilesNotice point={center} />
-      <View style={styles.labels}>
+      <View
+        style={styles.labels}
+        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
         {manifest.isSampleData && (
           <Typography variant="label" isBold style={styles.label}>
             {t('map.sampleData')}

@@ -64,6 +64,16 @@ function fitBounds({ west, south, east, north }: BoundingBox, size: ViewSize): M
   return { center: unprojectPoint(middle, 0), zoom: Math.max(zoom, MIN_MAP_ZOOM) };
 }
 
+/** Only fitted bounds reach the captions, which lie beside the control row in a bottom corner. */
+export function computeCameraInsets(
+  camera: MapCamera,
+  { top, bottom, controlRowHeight = 0 }: MapInsets,
+  captionHeight: number,
+): MapInsets {
+  const coveredHeight = Math.max(controlRowHeight, 'bounds' in camera ? captionHeight : 0);
+  return { top, bottom: bottom + coveredHeight };
+}
+
 /** The region of the whole view that centres `camera` between the `insets`. */
 export function computeRegion(camera: MapCamera, size: ViewSize, insets: MapInsets): MapRegion {
   const uncoveredSize = { width: size.width, height: size.height - insets.top - insets.bottom };

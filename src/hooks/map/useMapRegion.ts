@@ -26,8 +26,7 @@ export function useMapRegion(
   size: ViewSize,
   insets: MapInsets,
 ): MapRegionControl {
-  const { top } = insets;
-  const bottom = insets.bottom + (insets.controlRowHeight ?? 0);
+  const { top, bottom } = insets;
   const [lastPan, setLastPan] = useState<(RegionState & { cameraKey: unknown }) | null>(null);
   const cameraRegion = useMemo(
     () => computeRegion(camera, size, { top, bottom }),

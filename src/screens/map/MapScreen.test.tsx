@@ -182,6 +182,17 @@ describe('a highlighted notice area', () => {
     expect(getMapRegion().center.lon).toBeCloseTo(138.02, 6);
   });
 
+  it('is fitted above the attribution', async () => {
+    await renderWithArea();
+    const latitudeWithoutCaptions = getMapRegion().center.lat;
+
+    fireEvent(screen.getByText(/OpenStreetMap/), 'layout', {
+      nativeEvent: { layout: { height: 80 } },
+    });
+
+    expect(getMapRegion().center.lat).toBeLessThan(latitudeWithoutCaptions);
+  });
+
   it('can be hidden', async () => {
     const app = await renderWithArea();
 
