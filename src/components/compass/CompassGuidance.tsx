@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArrivalConditions } from '@/components/guidance/ArrivalConditions';
-import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
 import { Callout } from '@/components/ui/Callout';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { computeCompassCourse } from '@/domain/guidance/compassCourse';
@@ -17,6 +16,7 @@ import type { PositionFix } from '@/types/device';
 
 import { CompassDial } from './CompassDial';
 import { CompassReadout } from './CompassReadout';
+import { CompassWarnings } from './CompassWarnings';
 
 interface CompassGuidanceProps {
   facility: Facility;
@@ -37,7 +37,7 @@ export function CompassGuidance({
   const language = useLanguage();
   const targetWarning = useTargetWarning(facility);
   const course = computeCompassCourse({
-    position: fix,
+    fix,
     positionStatus,
     target: facility,
     routePath,
@@ -55,8 +55,7 @@ export function CompassGuidance({
   );
 
   return (
-    <>
-      <GuidanceWarnings warnings={warnings} fix={fix} />
+    <CompassWarnings warnings={warnings} fix={fix}>
       {isOffRoute && <Callout tone="caution" message={t('guidance.compass.offRoute')} />}
       <CompassDial
         headingDeg={animatedHeadingDeg}
@@ -70,6 +69,6 @@ export function CompassGuidance({
         hasWarning={hasWarning}
       />
       {hasArrived && <ArrivalConditions facility={facility} />}
-    </>
+    </CompassWarnings>
   );
 }

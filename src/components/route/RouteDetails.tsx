@@ -14,6 +14,7 @@ interface RouteDetailsProps {
   state: WalkingRouteState;
   hazardSegments: HazardSegment[];
   hasUncheckedPart: boolean;
+  isCheckingZones: boolean;
   requestedOption: RouteOption;
   onSelectOption: (option: RouteOption) => void;
 }
@@ -22,6 +23,7 @@ export function RouteDetails({
   state,
   hazardSegments,
   hasUncheckedPart,
+  isCheckingZones,
   requestedOption,
   onSelectOption,
 }: RouteDetailsProps): ReactElement {
@@ -40,10 +42,13 @@ export function RouteDetails({
         <>
           <RouteFailureCallout state={state} />
           <RouteExposure segments={hazardSegments} />
+          {isCheckingZones && (
+            <Callout tone="info" icon="search" message={t('guidance.route.checkingZones')} />
+          )}
           {hasUncheckedPart && (
             <Callout tone="neutral" message={t('guidance.route.uncheckedPart')} />
           )}
-          {route?.hazardSegments.length === 0 && (
+          {route && hazardSegments.length === 0 && (
             <Callout tone="neutral" message={t('guidance.route.actualConditions')} />
           )}
         </>

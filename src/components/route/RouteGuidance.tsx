@@ -8,10 +8,12 @@ import { Button } from '@/components/ui/Button';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { hasArrivedAt } from '@/domain/guidance/arrival';
 import { hasCoverageGap } from '@/domain/guidance/routeExposure';
+import { listSegmentsAhead } from '@/domain/guidance/routeProgress';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useRouteAnnouncement } from '@/hooks/guidance/useRouteAnnouncement';
 import { useStraightLine } from '@/hooks/guidance/useStraightLine';
 import { type RouteOption, useWalkingRoute } from '@/hooks/guidance/useWalkingRoute';
+import { useMapNavigation } from '@/hooks/map/useMapNavigation';
 import type { Facility } from '@/types/api';
 import type { DataPack } from '@/types/dataPack';
 import type { PositionFix } from '@/types/device';
@@ -37,6 +39,7 @@ export function RouteGuidance({
 }: RouteGuidanceProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openMapTab } = useMapNavigation();
   const [option, setOption] = useState(initialOption);
   const state = useWalkingRoute(fix, facility, option);
   const { route, failure } = state;
@@ -45,7 +48,8 @@ export function RouteGuidance({
     () => route && hasCoverageGap(manifest, route.path),
     [manifest, route],
   );
-  const line = route ?? straightLine;
+  // The Compass keeps the path that it is given, which must not be the one just deselected.
+  const isChangingOption = state.isLoading && route !== null && route.option !== option;
   const hasArrived = hasArrivedAt(facility, fix, positionStatus);
   useRouteAnnouncement(state, hasArrived);
 
@@ -56,14 +60,19 @@ export function RouteGuidance({
   return (
     <RouteLayout
       facility={facility}
-      line={line}
+      line={route ?? straightLine}
       isStraightLine={route === null}
       offRoutePosition={state.isOffRoute ? fix : undefined}
       footer={
         hasArrived ? (
-          <Button label={t('guidance.route.finish')} onPress={() => navigation.goBack()} />
+          <Button label={t('guidance.route.finish')} onPress={openMapTab} />
         ) : (
-          <Button icon="compass-outline" label={t('guidance.openCompass')} onPress={openCompass} />
+          <Button
+            icon="compass-outline"
+            label={t('guidance.openCompass')}
+            isDisabled={isChangingOption}
+            onPress={openCompass}
+          />
         )
       }>
       <TargetWarning facility={facility} />
@@ -72,8 +81,9 @@ export function RouteGuidance({
       ) : (
         <RouteDetails
           state={state}
-          hazardSegments={line.hazardSegments}
+          hazardSegments={route ? listSegmentsAhead(route, fix) : straightLine.hazardSegments}
           hasUncheckedPart={routeHasGap ?? straightLine.hasUncheckedPart}
+          isCheckingZones={route === null && !straightLine.isTraced}
           requestedOption={option}
           onSelectOption={setOption}
         />

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { computeDestination } from '@/domain/geo/geodesy';
 
-import { TEST_POSITION } from '../../../test/factories';
+import { createPositionFix, TEST_POSITION } from '../../../test/factories';
 import { computeCompassCourse } from './compassCourse';
 
 const STEP_M = 2;
@@ -22,7 +22,7 @@ function followArrow(routePath) {
   let position = TEST_POSITION;
   for (let index = 0; index < MAX_STEP_COUNT && !modes.has('arrived'); index += 1) {
     const course = computeCompassCourse({
-      position,
+      fix: createPositionFix(position),
       positionStatus: 'current',
       target: routePath.at(-1),
       routePath,

@@ -1,6 +1,7 @@
 import { computeBearingDeg, computeDistanceM } from '@/domain/geo/geodesy';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import type { Coordinate } from '@/types/api';
+import type { PositionFix } from '@/types/device';
 
 import { hasArrivedAt } from './arrival';
 import { computeRouteProgress, type RouteTurn } from './routeProgress';
@@ -14,32 +15,32 @@ export interface CompassCourse {
 }
 
 interface CourseInput {
-  position: Coordinate;
+  fix: PositionFix;
   positionStatus: PositionStatus;
   target: Coordinate;
   routePath?: Coordinate[];
 }
 
 export function computeCompassCourse({
-  position,
+  fix,
   positionStatus,
   target,
   routePath,
 }: CourseInput): CompassCourse {
-  const hasArrived = hasArrivedAt(target, position, positionStatus);
+  const hasArrived = hasArrivedAt(target, fix, positionStatus);
   if (hasArrived || !routePath) {
     return {
       mode: hasArrived ? 'arrived' : 'straight',
-      bearingDeg: computeBearingDeg(position, target),
-      distanceM: computeDistanceM(position, target),
+      bearingDeg: computeBearingDeg(fix, target),
+      distanceM: computeDistanceM(fix, target),
       nextTurn: null,
     };
   }
 
-  const { isOffRoute, waypoint, remainingM, nextTurn } = computeRouteProgress(routePath, position);
+  const { isOffRoute, waypoint, remainingM, nextTurn } = computeRouteProgress(routePath, fix);
   return {
     mode: isOffRoute ? 'offRoute' : 'onRoute',
-    bearingDeg: computeBearingDeg(position, waypoint),
+    bearingDeg: computeBearingDeg(fix, waypoint),
     distanceM: remainingM,
     nextTurn,
   };

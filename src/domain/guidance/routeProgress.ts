@@ -1,7 +1,8 @@
 import CheapRuler from 'cheap-ruler';
 
 import { computeAngleDifference } from '@/domain/geo/angles';
-import type { Coordinate, WalkingRoute } from '@/types/api';
+import type { Coordinate, HazardSegment, WalkingRoute } from '@/types/api';
+import type { PositionFix } from '@/types/device';
 
 export const OFF_ROUTE_DISTANCE_M = 50;
 
@@ -24,10 +25,32 @@ export interface RouteTurn {
 export interface RouteProgress {
   /** To the nearest point of the path, then along the path to its end. */
   remainingM: number;
+  /** True beyond 50 m from the path, unless the position error can explain the distance. */
   isOffRoute: boolean;
   /** The point of the path to walk toward. */
   waypoint: Coordinate;
   nextTurn: RouteTurn | null;
+}
+
+interface PathProjection {
+  ruler: CheapRuler;
+  /** The index in the path of the first vertex of the nearest edge. */
+  edgeIndex: number;
+  offsetM: number;
+  /** The nearest point of the path, then the vertices after `edgeIndex`. */
+  remainingLine: LonLat[];
+}
+
+function projectOntoPath(path: Coordinate[], position: Coordinate): PathProjection {
+  const ruler = new CheapRuler(position.lat, 'meters');
+  const line = path.map(({ lat, lon }): LonLat => [lon, lat]);
+  const { point, index, dist } = ruler.pointOnLine(line, [position.lon, position.lat]);
+  return {
+    ruler,
+    edgeIndex: index,
+    offsetM: dist,
+    remainingLine: [point, ...line.slice(index + 1)],
+  };
 }
 
 function findNextTurn(ruler: CheapRuler, line: LonLat[]): RouteTurn | null {
@@ -53,23 +76,35 @@ function findNextTurn(ruler: CheapRuler, line: LonLat[]): RouteTurn | null {
 }
 
 /** `path` must not be empty. */
-export function computeRouteProgress(path: Coordinate[], position: Coordinate): RouteProgress {
-  const ruler = new CheapRuler(position.lat, 'meters');
-  const line = path.map(({ lat, lon }): LonLat => [lon, lat]);
-  const nearest = ruler.pointOnLine(line, [position.lon, position.lat]);
-  const remainingLine = [nearest.point, ...line.slice(nearest.index + 1)];
+export function computeRouteProgress(path: Coordinate[], fix: PositionFix): RouteProgress {
+  const { ruler, offsetM, remainingLine } = projectOntoPath(path, fix);
   const nextTurn = findNextTurn(ruler, remainingLine);
   // A waypoint past the turn would lead through whatever stands on the corner.
   const waypointDistanceM = Math.min(LOOKAHEAD_M, nextTurn?.distanceM ?? Infinity);
   const [lon, lat] = ruler.along(remainingLine, waypointDistanceM);
-  const isOffRoute = nearest.dist > OFF_ROUTE_DISTANCE_M;
+  const isOffRoute = offsetM > Math.max(OFF_ROUTE_DISTANCE_M, fix.accuracyM ?? 0);
 
   return {
-    remainingM: nearest.dist + ruler.lineDistance(remainingLine),
+    remainingM: offsetM + ruler.lineDistance(remainingLine),
     isOffRoute,
     waypoint: { lat, lon },
     nextTurn: isOffRoute ? null : nextTurn,
   };
+}
+
+/** The segments that end after `position`. `distanceM` excludes what has been walked. */
+export function listSegmentsAhead(
+  { path, hazardSegments }: WalkingRoute,
+  position: Coordinate,
+): HazardSegment[] {
+  const { ruler, edgeIndex, remainingLine } = projectOntoPath(path, position);
+  return hazardSegments
+    .filter(({ endIndex }) => endIndex > edgeIndex)
+    .map((segment) => {
+      if (segment.startIndex > edgeIndex) return segment;
+      const vertexCount = segment.endIndex - edgeIndex + 1;
+      return { ...segment, distanceM: ruler.lineDistance(remainingLine.slice(0, vertexCount)) };
+    });
 }
 
 /** At the pace that the router assumed. */

@@ -7,13 +7,18 @@ import type { HazardReader } from '@/types/hazards';
 
 const RETRACE_DISTANCE_M = 25;
 
+interface StraightLineState extends StraightLine {
+  /** False until the first trace ends. `hazardSegments` is empty until then. */
+  isTraced: boolean;
+}
+
 /** The straight line to `target`. Its hazard zones are traced only while `isEnabled`. */
 export function useStraightLine(
   position: Coordinate,
   target: Coordinate,
   hazardReader: HazardReader,
   isEnabled: boolean,
-): StraightLine {
+): StraightLineState {
   const [origin, setOrigin] = useState(position);
   const [tracedLine, setTracedLine] = useState<StraightLine | null>(null);
   if (computeDistanceM(origin, position) >= RETRACE_DISTANCE_M) setOrigin(position);
@@ -28,7 +33,10 @@ export function useStraightLine(
   }, [hazardReader, isEnabled, origin, target]);
 
   return useMemo(
-    () => tracedLine ?? { path: [origin, target], hazardSegments: [], hasUncheckedPart: false },
+    () =>
+      tracedLine
+        ? { ...tracedLine, isTraced: true }
+        : { path: [origin, target], hazardSegments: [], hasUncheckedPart: false, isTraced: false },
     [origin, target, tracedLine],
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { computeDistanceM } from '@/domain/geo/geodesy';
-import { hasLowAccuracy } from '@/domain/guidance/arrival';
 import { computeRouteProgress, OFF_ROUTE_DISTANCE_M } from '@/domain/guidance/routeProgress';
 import { useServices } from '@/hooks/useServices';
 import { useStoreSelector } from '@/redux/hooks';
@@ -52,7 +51,7 @@ export function useWalkingRoute(
   if (lastAttempt && (!isOnline || lastAttempt.option !== option)) setLastAttempt(null);
 
   const progress = route && computeRouteProgress(route.path, fix);
-  const isOffRoute = progress !== null && progress.isOffRoute && !hasLowAccuracy(fix);
+  const isOffRoute = progress?.isOffRoute ?? false;
   const needsRoute = route?.option !== option || isOffRoute;
   const wasAttemptedHere =
     lastAttempt !== null && computeDistanceM(lastAttempt.from, fix) <= OFF_ROUTE_DISTANCE_M;

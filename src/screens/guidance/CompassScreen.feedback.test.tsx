@@ -26,7 +26,7 @@ describe('spoken guidance', () => {
     await app.user.press(screen.getByRole('switch', { name: 'Spoken guidance' }));
     await advanceTime(1_000);
     expect(getLastUtterance(app)).toMatch(
-      /^Pointing in a straight line to Higashi.+\. Straight ahead, 300 metres\.$/,
+      /^Pointing in a straight line to Higashi.+\. Straight ahead, 300 metres to go\.$/,
     );
   });
 
@@ -94,9 +94,9 @@ describe('screen-reader announcements', () => {
       });
     }
     expect(app.fakes.feedback.announcements).toEqual([
-      expect.stringMatching(/Straight ahead, 60 metres\.$/),
-      expect.stringMatching(/^Straight ahead, 4\d metres\.$/),
-      expect.stringMatching(/^Straight ahead, 3\d metres\.$/),
+      expect.stringMatching(/Straight ahead, 60 metres to go\.$/),
+      expect.stringMatching(/^Straight ahead, 4\d metres to go\.$/),
+      expect.stringMatching(/^Straight ahead, 3\d metres to go\.$/),
       expect.stringMatching(/^You have arrived at Higashi/),
     ]);
   });

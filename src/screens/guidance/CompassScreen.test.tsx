@@ -100,6 +100,14 @@ describe('the Compass opened from a route', () => {
     await renderCompass({ device: { position: createPoint(60, 225) } }, ALONG_ROUTE);
     expect(screen.getByText(/^You have left the route/)).toBeOnTheScreen();
   });
+
+  it('does not take a position error for leaving the route', async () => {
+    await renderCompass(
+      { device: { position: createPoint(60, 225), accuracyM: 120 } },
+      ALONG_ROUTE,
+    );
+    expect(screen.queryByText(/^You have left the route/)).toBeNull();
+  });
 });
 
 describe('the Compass with a degraded position or sensor', () => {

@@ -61,7 +61,7 @@ export const guidance = {
   },
   speech: {
     sentence: '{{text}}.',
-    instruction: '{{direction}}, {{distance}}',
+    instruction: '{{direction}}, {{distance}} to go',
     m_one: '{{count}} metre',
     m_other: '{{count}} metres',
     km_one: '{{count}} kilometre',
@@ -97,6 +97,7 @@ export const guidance = {
       requestFailed: 'Could not get a route',
     },
     straightLineWarning: 'Follow the compass. This straight line may cross rivers or railways.',
+    checkingZones: 'Checking for hazard zones…',
     uncheckedPart: 'Some hazard data is missing along the way.',
     previousRoute: 'Still showing the “{{option}}” route.',
     offRoute: 'You have left the route. The compass leads back to it.',

@@ -99,6 +99,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     },
     straightLineWarning:
       'コンパスを見て進んでください。この直線は、川や線路を横切ることがあります。',
+    checkingZones: '危険な区域を通るか確認しています…',
     uncheckedPart: '浸水や土砂災害の情報を確認できない区間があります。',
     previousRoute: '「{{option}}」のルートを表示しています。',
     offRoute: 'ルートから外れています。コンパスで戻る方向を確認できます。',
