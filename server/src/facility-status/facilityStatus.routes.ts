@@ -48,9 +48,12 @@ export function createFacilityStatusRoutes(context: ServerContext): Router {
   const router = createRouter();
   const cache = createFacilityStatusCache(context.database);
 
-  router.openapi(listStatusesRoute, async () =>
-    createSerializedJsonResponse<{ statuses: FacilityStatus[] }>(await cache.getResponseBody()),
-  );
+  // Every phone polls this route, and a synchronous answer takes the Node adapter's fast path.
+  router.openapi(listStatusesRoute, () => {
+    const createResponse = createSerializedJsonResponse<{ statuses: FacilityStatus[] }>;
+    const body = cache.getResponseBody();
+    return body instanceof Promise ? body.then(createResponse) : createResponse(body);
+  });
 
   router.openapi(publishStatusRoute, async (c) => {
     const change = { facilityId: c.req.valid('param').id, ...c.req.valid('json') };

@@ -5,8 +5,16 @@ import { listFacilityStatuses } from './facilityStatus.repository.js';
 /** Bounds how late a replica shows another process's write, or a database outage. */
 const MAX_AGE_MS = 250;
 
+type ResponseBody = Buffer<ArrayBuffer>;
+
+interface CacheEntry {
+  body: ResponseBody | Promise<ResponseBody>;
+  expiresAtMs: number;
+}
+
 export interface FacilityStatusCache {
-  getResponseBody: () => Promise<Buffer<ArrayBuffer>>;
+  /** Returns a promise only while the body is loading, or after its query has failed. */
+  getResponseBody: () => ResponseBody | Promise<ResponseBody>;
   invalidate: () => void;
 }
 
@@ -15,13 +23,24 @@ export function createFacilityStatusCache(database: Database): FacilityStatusCac
   const loadResponseBody = coalesceQuery(async () =>
     Buffer.from(JSON.stringify({ statuses: await listFacilityStatuses(database) })),
   );
-  let entry: { body: Promise<Buffer<ArrayBuffer>>; expiresAtMs: number } | undefined;
+  let entry: CacheEntry | undefined;
+
+  function createEntry(expiresAtMs: number): CacheEntry {
+    const newEntry: CacheEntry = {
+      expiresAtMs,
+      body: loadResponseBody().then((body) => {
+        newEntry.body = body;
+        return body;
+      }),
+    };
+    return newEntry;
+  }
 
   return {
     getResponseBody: () => {
       const nowMs = performance.now();
       if (!entry || nowMs >= entry.expiresAtMs) {
-        entry = { body: loadResponseBody(), expiresAtMs: nowMs + MAX_AGE_MS };
+        entry = createEntry(nowMs + MAX_AGE_MS);
       }
       return entry.body;
     },
