@@ -75,6 +75,19 @@ describe('/push/subscriptions', () => {
     expect((await subscribeToMesh(server, token, MESH_A)).status).toBe(204);
   });
 
+  it('stores new subscriptions that arrive together with a renewal', async () => {
+    const token = await createTokenWithSubscriptions([MESH_A]);
+    const otherToken = await requestPushToken(server);
+
+    await Promise.all([
+      subscribeToMesh(server, token, MESH_A),
+      subscribeToMesh(server, token, MESH_B),
+      subscribeToMesh(server, otherToken, MESH_A),
+    ]);
+
+    expect(await server.context.database.$count(pushSubscriptionsTable)).toBe(3);
+  });
+
   it('deletes the token together with its subscriptions', async () => {
     const { database } = server.context;
     const token = await createTokenWithSubscriptions([MESH_A, MESH_B]);

@@ -2,13 +2,19 @@ import { createRoute } from '@hono/zod-openapi';
 import type { Context } from 'hono';
 
 import type { ServerContext } from '../context.js';
+import { createBatchLoader } from '../db/batches.js';
 import { parseBearerToken } from '../http/bearerTokens.js';
 import { ApiError, describeErrors, describeJson } from '../http/errors.js';
 import { createRouter, type Router } from '../http/router.js';
 import { limitBodySize } from '../middleware/bodyLimit.js';
 import { MAX_WATCHED_MESH_COUNT } from '../notices/notices.schemas.js';
 import { getTopicMeshCode, pushTokenSchema, topicParametersSchema } from './push.schemas.js';
-import { deleteSubscription, insertSubscription } from './pushSubscriptions.repository.js';
+import {
+  checkSubscriptionsExist,
+  deleteSubscription,
+  insertSubscription,
+  type Subscription,
+} from './pushSubscriptions.repository.js';
 import { deletePushToken } from './pushTokens.repository.js';
 import { createPushToken, createPushTokenAuthenticator } from './pushTokens.service.js';
 
@@ -78,6 +84,9 @@ export function createPushRoutes(context: ServerContext): Router {
   const router = createRouter();
   const { residentDatabase } = context;
   const authenticateToken = createPushTokenAuthenticator(context);
+  const isSubscribed = createBatchLoader((subscriptions: readonly Subscription[]) =>
+    checkSubscriptionsExist(residentDatabase, subscriptions),
+  );
 
   async function requireTokenId(c: Context): Promise<number> {
     const token = parseBearerToken(c.req.header('Authorization')) ?? rejectToken();
@@ -93,6 +102,10 @@ export function createPushRoutes(context: ServerContext): Router {
   router.openapi(subscribeRoute, async (c) => {
     const tokenId = await requireTokenId(c);
     const meshCode = getTopicMeshCode(c.req.valid('param').topic);
+    // Every launch renews its subscriptions. Concurrent renewals share one query and take no lock.
+    if (await isSubscribed({ tokenId, meshCode })) {
+      return c.body(null, 204);
+    }
     const result = await insertSubscription(
       residentDatabase,
       { tokenId, meshCode },

@@ -1,10 +1,10 @@
-import { and, countDistinct, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 import type { RowDataPacket } from 'mysql2';
 
 import type { Database } from '../db/database.js';
 import { pushSubscriptionsTable, pushTokensTable } from './push.table.js';
 
-type Subscription = typeof pushSubscriptionsTable.$inferSelect;
+export type Subscription = typeof pushSubscriptionsTable.$inferSelect;
 type SubscriptionRow = RowDataPacket & { mesh_code: string; token_id: number };
 
 function matchSubscription({ tokenId, meshCode }: Subscription): SQL | undefined {
@@ -14,17 +14,26 @@ function matchSubscription({ tokenId, meshCode }: Subscription): SQL | undefined
   );
 }
 
-/** Idempotent. A repeated subscription, the common case, costs one query and no lock. */
+/** For each of `subscriptions`, whether it is stored. */
+export async function checkSubscriptionsExist(
+  database: Database,
+  subscriptions: readonly Subscription[],
+): Promise<boolean[]> {
+  const formatKey = ({ tokenId, meshCode }: Subscription): string => `${tokenId} ${meshCode}`;
+  const rows = await database
+    .select()
+    .from(pushSubscriptionsTable)
+    .where(or(...subscriptions.map(matchSubscription)));
+  const storedKeys = new Set(rows.map(formatKey));
+  return subscriptions.map((subscription) => storedKeys.has(formatKey(subscription)));
+}
+
+/** Idempotent. */
 export async function insertSubscription(
   database: Database,
   { tokenId, meshCode }: Subscription,
   maxCountPerToken: number,
 ): Promise<'subscribed' | 'unknown_token' | 'limit_exceeded'> {
-  if (
-    (await database.$count(pushSubscriptionsTable, matchSubscription({ tokenId, meshCode }))) > 0
-  ) {
-    return 'subscribed';
-  }
   return database.transaction(async (transaction) => {
     // The token's row lock keeps concurrent requests from exceeding the limit together.
     const [token] = await transaction
