@@ -76,6 +76,14 @@ describe('GET /weather', () => {
     expect((await getWeather(query)).status).toBe(expectedStatus);
   });
 
+  it("shows another process's change after 5 seconds", async () => {
+    await putForecasts();
+    await getHours();
+    await server.context.database.delete(forecastsTable);
+    server.setNow('2099-07-01T09:30:05+09:00');
+    expect((await getWeather()).status).toBe(404);
+  });
+
   it('answers 404 once the forecast has expired', async () => {
     await putForecasts({ expires: '2099-07-01T09:40:00+09:00' });
     server.setNow('2099-07-01T09:40:00+09:00');
@@ -88,6 +96,13 @@ describe('PUT /publisher/forecasts', () => {
     await putForecasts();
     await putForecasts({ points: [createPoint({ lat: 36 })] });
     expect((await getWeather()).status).toBe(404);
+  });
+
+  it('replaces a forecast that has been served', async () => {
+    await putForecasts();
+    await getHours();
+    await putForecasts({ points: [createPoint({ hours: [createHour({ symbol: 'fog' })] })] });
+    expect(await getHours()).toMatchObject([{ symbol: 'fog' }]);
   });
 
   it('records the publisher token', async () => {

@@ -3,13 +3,16 @@ import { createRoute } from '@hono/zod-openapi';
 import type { ServerContext } from '../context.js';
 import { describeErrors, describeJson } from '../http/errors.js';
 import { createRouter, PUBLISHER_ERRORS, PUBLISHER_SECURITY, type Router } from '../http/router.js';
+import { createSerializedJsonResponse } from '../http/serializedJson.js';
+import { createForecastCache } from './forecastCache.js';
 import {
   forecastQuerySchema,
   forecastSchema,
   forecastUploadResultSchema,
   forecastUploadSchema,
+  type Forecast,
 } from './weather.schemas.js';
-import { getForecast, publishForecasts } from './weather.service.js';
+import { publishForecasts } from './weather.service.js';
 
 const getForecastRoute = createRoute({
   method: 'get',
@@ -42,14 +45,17 @@ const publishForecastsRoute = createRoute({
 
 export function createWeatherRoutes(context: ServerContext): Router {
   const router = createRouter();
+  const cache = createForecastCache(context);
 
   router.openapi(getForecastRoute, async (c) =>
-    c.json(await getForecast(context, c.req.valid('query')), 200),
+    createSerializedJsonResponse<Forecast>(await cache.getResponseBody(c.req.valid('query'))),
   );
 
   router.openapi(publishForecastsRoute, async (c) => {
     const options = { publisher: c.get('publisher') };
-    return c.json(await publishForecasts(context, c.req.valid('json'), options), 200);
+    const result = await publishForecasts(context, c.req.valid('json'), options);
+    cache.invalidate();
+    return c.json(result, 200);
   });
 
   return router;
