@@ -97,6 +97,19 @@ describe('paging', () => {
     expect(getIds(await server.listNotices())).toEqual(ids);
   });
 
+  it('returns a full page from a cursor after serving an earlier one', async () => {
+    await appendNotices('first', 1);
+    const { cursor: earlierCursor } = await server.getNoticePage();
+    await appendNotices('second', 98);
+    const { cursor: laterCursor } = await server.getNoticePage();
+    const ids = await appendNotices('third', 201);
+    await server.getNoticePage({ since: earlierCursor });
+
+    const page = await server.getNoticePage({ since: laterCursor });
+
+    expect([getIds(page.notices), page.hasMore]).toEqual([ids.slice(0, 200), true]);
+  });
+
   it('keeps the order of several meshes across the pages', async () => {
     const ids = [
       ...(await appendNotices('a', 250, { meshCodes: [MESH_A] })),

@@ -20,6 +20,8 @@ import { CITY_WIDE_MESH_CODE } from './notices.table.js';
 const MEBIBYTE = 1024 * 1024;
 /** The approximate heap size of one feed entry or mesh code. */
 const ELEMENT_SIZE_BYTES = 80;
+/** Phones last fetched at different times. The cursors in one block of sequences share queries. */
+const CURSOR_BLOCK_SIZE = 100;
 
 async function resolveCursor(database: Database, since: string): Promise<NoticeCursor> {
   const cursor = parseCursor(since);
@@ -41,20 +43,22 @@ function createEntryReader(
     ({ length }) => length * ELEMENT_SIZE_BYTES,
   );
 
-  return async (range, meshCodes) => {
-    const rangeKey = `${formatCursor(range.cursor)} ${formatPosition(range.head)}`;
+  return async ({ cursor, head, now }, meshCodes) => {
+    const blockStart = cursor.sequence - (cursor.sequence % CURSOR_BLOCK_SIZE);
+    const range = { cursor: { ...cursor, sequence: blockStart }, head, now };
+    const rangeKey = `${blockStart} ${cursor.isInitialFetch} ${formatPosition(head)}`;
     const codesInRange = await getMeshCodes(rangeKey, () => findMeshCodesInRange(database, range));
     // The clock only decides which old notices an initial fetch omits.
-    const minuteIndex = Math.floor(range.now.getTime() / MINUTE_MS);
-    return Promise.all(
-      meshCodes
-        .filter((meshCode) => codesInRange.has(meshCode))
-        .map((meshCode) =>
-          getEntries(`${rangeKey} ${minuteIndex} ${meshCode}`, () =>
-            listMeshEntries(database, range, meshCode, MAX_PAGE_NOTICE_COUNT + 1),
-          ),
-        ),
-    );
+    const minuteIndex = Math.floor(now.getTime() / MINUTE_MS);
+
+    async function readMeshEntries(meshCode: string): Promise<FeedEntry[]> {
+      const entries = await getEntries(`${rangeKey} ${minuteIndex} ${meshCode}`, () =>
+        listMeshEntries(database, range, meshCode, CURSOR_BLOCK_SIZE + MAX_PAGE_NOTICE_COUNT + 1),
+      );
+      return entries.filter(({ sequence }) => sequence > cursor.sequence);
+    }
+
+    return Promise.all(meshCodes.filter((code) => codesInRange.has(code)).map(readMeshEntries));
   };
 }
 
