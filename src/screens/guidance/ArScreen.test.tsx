@@ -1,4 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { ArLabel } from '@/components/ar/ArLabel';
 
 import { createFacility, createPoint, createWalkingRoute } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
@@ -49,6 +52,18 @@ describe('AR labels', () => {
     });
     expect(screen.getByRole('button', { name: SHELTER_LABEL })).toBeOnTheScreen();
   });
+
+  it.each([
+    [345, 1],
+    [15, -1],
+  ])(
+    'at a heading of %d° have a horizontal offset of sign %d',
+    async (magneticHeadingDeg, expected) => {
+      await renderAr({ device: { magneticHeadingDeg } });
+      const { transform } = StyleSheet.flatten(screen.UNSAFE_getByType(ArLabel).parent.props.style);
+      expect(Math.sign(transform[0].translateX)).toBe(expected);
+    },
+  );
 
   it('change as the camera turns', async () => {
     const app = await renderAr();

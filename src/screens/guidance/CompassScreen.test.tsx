@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { CompassDial } from '@/components/compass/CompassDial';
 
@@ -152,6 +153,22 @@ describe('the Compass with a degraded position or sensor', () => {
     const app = await renderCompass({ device: { permissions: { location: 'undetermined' } } });
     await app.user.press(screen.getByRole('button', { name: 'Allow location' }));
     expect(await screen.findByLabelText('300 metres')).toBeOnTheScreen();
+  });
+});
+
+describe('the Compass at 200% text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  it('puts only the title of a warning before the direction', async () => {
+    await renderCompass({ device: { accuracyM: 80 } });
+    const texts = screen.getAllByText(/^(Low accuracy|Straight ahead|Check the signs)/);
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      'Low accuracy',
+      'Straight ahead',
+      'Check the signs and streets around you too.',
+    ]);
   });
 });
 
