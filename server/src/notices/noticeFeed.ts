@@ -4,7 +4,7 @@ import { coalesceQuery } from '../db/coalesceQuery.js';
 import type { Database } from '../db/database.js';
 import { createQueryCache } from '../db/queryCache.js';
 import { MINUTE_MS } from '../time.js';
-import { formatCursor, formatPosition, parseCursor, type NoticeCursor } from './noticeCursor.js';
+import { formatPosition, parseCursor, type NoticeCursor } from './noticeCursor.js';
 import {
   findMeshCodesInRange,
   listMeshEntries,
