@@ -59,7 +59,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
       onRoute: 'ルートに沿って案内中',
       offRoute: 'ルートへ戻る方向',
     },
-    accuracy: '位置の誤差 ±{{distance}}',
+    accuracy: '誤差 ±{{distance}}',
     offRoute: 'ルートから外れています。矢印の方向へ進むと戻れます。',
   },
   speech: {
@@ -109,7 +109,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     facing: '{{compassPoint}}を向いています',
     targetSides: { left: '左の方向', inView: 'この方向', right: '右の方向' },
     hints: {
-      standStill: '立ち止まって、まわりを確かめてください',
+      standStill: '立ち止まって周囲をご確認ください',
       holdUpright: '端末を立てて、前に向けてください',
       emptyDirection: 'この方向に施設はありません。ゆっくり向きを変えてください。',
       emptyRange: '1 km 以内に施設はありません',
