@@ -37,6 +37,9 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const sheetTop = useSharedValue(halfSheetTop);
 
   const overlayHeight = halfSheetTop - bannerTop - 2 * OVERLAY_MARGIN;
+  // The banners and the map share the height that a collapsed sheet frees.
+  const freedHeight = isSheetCollapsed ? halfHeight - collapsedHeight : 0;
+  const maxBannerHeight = overlayHeight - MIN_TOUCH_SIZE + freedHeight / 2;
   const doesColumnFit = bannerHeight + MAP_CONTROLS_LENGTH <= overlayHeight;
   const mapInsets = {
     top: bannerTop + bannerHeight,
@@ -56,7 +59,7 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
       <View
         style={[styles.banners, { top: bannerTop }, isLayerPickerVisible && styles.hidden]}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-        <MapBannerCard maxHeight={overlayHeight - MIN_TOUCH_SIZE} />
+        <MapBannerCard maxHeight={maxBannerHeight} />
         <OfflineBadge />
       </View>
       <Animated.View style={[styles.controls, controlsOffset]}>
