@@ -20,8 +20,6 @@ async function applyDisplay(
   { colorScheme, viewport, fontScale }: Display,
 ): Promise<void> {
   await page.emulateMedia({ colorScheme });
-  // Chromium drops the change event if a render, such as the resize below, reads the query first.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize(viewport);
   await page.evaluate((scale) => window.shirubePreview.setFontScale(scale), fontScale);
   await page.evaluate(waitForStableLayout);

@@ -6,6 +6,7 @@ import type { Language } from '@/types/device';
 import { type AppDriver, createAppDriver } from './appDriver';
 import { discardChangedPack } from './browserState';
 import { PREVIEW_URL } from './environment';
+import { preserveMediaQueryEvents } from './preserveMediaQueryEvents';
 import { DEFAULT_DISPLAY } from './variants';
 import { watchConsole } from './watchConsole';
 
@@ -31,6 +32,7 @@ async function createPhoneContext(browser: Browser): Promise<BrowserContext> {
   });
   // Unconnected, Metro's sockets cannot reload the page when a file is saved during a run.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  await context.addInitScript(preserveMediaQueryEvents);
   return context;
 }
 
