@@ -17,6 +17,6 @@ test('AR leads to the system settings, and starts once the camera is allowed', a
     .getByRole('button', { name: 'Done' })
     .click();
 
-  const name = `${NEAREST_SHELTER_NAME}, Evacuation shelter, 430 m`;
+  const name = `${NEAREST_SHELTER_NAME}, Evacuation shelter, Emergency evacuation site, 430 m`;
   await expect(page.getByRole('button', { name, exact: true })).toBeVisible();
 });
