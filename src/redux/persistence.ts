@@ -1,4 +1,5 @@
 import type { Store, UnknownAction } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 import { type Persistor, persistStore, REHYDRATE } from 'redux-persist';
 
 import type { SliceStorage } from '@/services/sliceStorage.service';
@@ -40,7 +41,7 @@ export function createPersistence(
 ): Persistence {
   const persistor = persistStore(store);
   const rehydration = waitForBootstrap(persistor);
-  let latestOperation: Promise<unknown> = rehydration;
+  const mutex = new Mutex();
 
   function getStoredFields(sliceName: StoredSliceName): object {
     return pickStoredFields(sliceName, store.getState()[sliceName]);
@@ -99,9 +100,7 @@ export function createPersistence(
 
   /** Operations run one at a time, so that no rollback or retry undoes a later save or deletion. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = latestOperation.then(operation);
-    latestOperation = Promise.allSettled([result]);
-    return result;
+    return mutex.runExclusive(() => rehydration.then(operation));
   }
 
   return {

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { DataPackVersion } from '@/types/api';
 import type { DataPack, InstallProgress } from '@/types/dataPack';
 
@@ -34,17 +36,15 @@ export interface DataPackService {
 
 export function createDataPackService(services: InstallerServices): DataPackService {
   const { files } = services;
+  const mutex = new Mutex();
   let loadedPack: DataPack | null = null;
   let downloadController = new AbortController();
-  let latestOperation: Promise<unknown> = Promise.resolve();
 
   function enqueueOperation<Result>(
     operation: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
     const { signal } = downloadController;
-    const result = latestOperation.then(() => operation(signal));
-    latestOperation = Promise.allSettled([result]);
-    return result;
+    return mutex.runExclusive(() => operation(signal));
   }
 
   function abortDownloads(): void {
