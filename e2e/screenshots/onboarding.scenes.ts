@@ -18,7 +18,7 @@ test('steps', async ({ app, page, t }) => {
   await app.captureScene('download-waiting');
 
   await app.updateDevice({ connectionType: 'wifi' });
-  await expect(page.getByRole('button', { name: t('onboarding.openMap') })).toBeVisible({
+  await expect(page.getByRole('button', { name: t('common.openMap') })).toBeVisible({
     timeout: 120_000,
   });
   await app.captureScene('ready');

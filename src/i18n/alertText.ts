@@ -23,7 +23,7 @@ export function formatBannerSubject(notice: PublishedNotice, language: Language)
     return t(`alerts.banner.subjects.${isTsunamiAlert(notice) ? 'tsunami' : 'sediment'}`);
 
   const orderName = t(`alerts.banner.subjects.level${orderLevel}`);
-  // The hazard banner below shows the flood depth, so a tsunami order would pass for a flood order.
+  // The hazard banner below shows the flood depth, so a tsunami order could be read as a flood order.
   return isTsunamiAlert(notice) ? t('alerts.banner.tsunamiOrder', { orderName }) : orderName;
 }
 

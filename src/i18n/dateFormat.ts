@@ -28,7 +28,7 @@ export function formatDateTime(timestamp: Timestamp, language: Language): string
   return `${formatFullDate(timestamp, language)} ${formatTime(timestamp)}`;
 }
 
-/** The time alone on the day of `nowMs`; on other days with its date, so it cannot pass for today. */
+/** The time alone on the day of `nowMs`; on other days with its date, so it is not read as today. */
 export function formatRecentTime(timestamp: Timestamp, language: Language, nowMs: number): string {
   const isToday = formatFullDate(timestamp, language) === formatFullDate(nowMs, language);
   const time = formatTime(timestamp);

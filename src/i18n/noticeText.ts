@@ -54,7 +54,7 @@ export function formatLevelAction(notice: PublishedNotice, language: Language): 
 }
 
 /** For use inside a sentence: the English name of the current position is in lower case. */
-export function formatPlaceName(place: UserPlace, language: Language): string {
+function formatPlaceName(place: UserPlace, language: Language): string {
   return place.useCurrent ? getTranslator(language)('notices.places.currentPosition') : place.label;
 }
 
@@ -96,7 +96,7 @@ export function composeNotification(
     noticeId: notice.id,
     title: formatHeadline(notice, language),
     body: [summary, ...untranslatedLines, text.body].filter(Boolean).join('\n'),
-    // A lift must not sound like the emergency that it ends.
+    // A lift must not use the notification channel of the emergency that it ends.
     level: notice.isCancellation ? 'info' : notice.level,
   };
 }

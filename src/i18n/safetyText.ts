@@ -23,7 +23,7 @@ function joinLines(lines: (string | null | undefined)[]): string {
   return lines.filter(Boolean).join('\n');
 }
 
-/** The text carries the record's own time, so that a late delivery cannot pass for a new report. */
+/** The text carries the record's own time, so that a late delivery is not read as a new report. */
 export function composeStatusText(
   record: SafetyStatus,
   language: Language,

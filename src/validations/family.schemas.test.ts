@@ -35,19 +35,19 @@ describe('contactFormSchema', () => {
     '0901234567#',
   ])('rejects the phone number %j', (phone) => {
     expect(parseContact({ phone }).error?.issues).toMatchObject([
-      { message: 'safety.errors.phoneInvalid' },
+      { message: 'common.formErrors.phoneInvalid' },
     ]);
   });
 
   it('rejects a name of only spaces', () => {
     expect(parseContact({ name: ' \u3000' }).error?.issues).toMatchObject([
-      { message: 'safety.errors.nameRequired' },
+      { message: 'common.formErrors.nameRequired' },
     ]);
   });
 
   it('rejects a name of 41 characters', () => {
     expect(parseContact({ name: '花'.repeat(41) }).error?.issues).toMatchObject([
-      { message: 'safety.errors.tooLong' },
+      { message: 'common.formErrors.tooLong' },
     ]);
   });
 });

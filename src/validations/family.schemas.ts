@@ -34,16 +34,16 @@ export const storedFamilySchema = z.object({
 });
 
 export const contactFormSchema = z.object({
-  name: createTextSchema(MAX_NAME_LENGTH).min(1, 'safety.errors.nameRequired'),
+  name: createTextSchema(MAX_NAME_LENGTH).min(1, 'common.formErrors.nameRequired'),
   relation: createTextSchema(MAX_RELATION_LENGTH),
   phone: z
     .string()
     .overwrite(normalizePhoneNumber)
-    .refine(isValidPhoneNumber, 'safety.errors.phoneInvalid'),
+    .refine(isValidPhoneNumber, 'common.formErrors.phoneInvalid'),
 });
 
 export const checkLogFormSchema = z.object({
-  result: createChoiceSchema(CHECK_RESULTS, 'safety.errors.resultRequired'),
+  result: createChoiceSchema(CHECK_RESULTS, 'common.formErrors.resultRequired'),
   note: createTextSchema(MAX_NOTE_LENGTH),
 });
 

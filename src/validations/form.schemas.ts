@@ -3,15 +3,15 @@ import { z } from 'zod';
 
 import { countCodePoints } from '@/domain/text/codePoints';
 
-/** The message of every issue that the Safety forms raise. */
-export type FormErrorKey = Extract<ParseKeys, `safety.errors.${string}`>;
+/** The message of every issue that a form schema raises. */
+export type FormErrorKey = Extract<ParseKeys, `common.formErrors.${string}`>;
 export type ChoiceErrorKey = Extract<FormErrorKey, `${string}Required`>;
 
 /** The length is checked before trimming, so that the error agrees with the field's counter. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .refine((text) => countCodePoints(text) <= maxLength, 'safety.errors.tooLong')
+    .refine((text) => countCodePoints(text) <= maxLength, 'common.formErrors.tooLong')
     .trim();
 }
 

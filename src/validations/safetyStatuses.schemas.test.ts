@@ -14,7 +14,7 @@ describe('statusFormSchema', () => {
 
   it('requires a status', () => {
     expect(parseStatus({ status: null }).error?.issues).toMatchObject([
-      { message: 'safety.errors.statusRequired' },
+      { message: 'common.formErrors.statusRequired' },
     ]);
   });
 

@@ -23,7 +23,7 @@ export const storedSafetyStatusesSchema = z.object({
 
 export const statusFormSchema = z
   .object({
-    status: createChoiceSchema(SAFETY_STATUS_KINDS, 'safety.errors.statusRequired'),
+    status: createChoiceSchema(SAFETY_STATUS_KINDS, 'common.formErrors.statusRequired'),
     facility: z.object({ id: z.string(), name: z.string() }).nullable(),
     message: createTextSchema(MAX_MESSAGE_LENGTH),
   })

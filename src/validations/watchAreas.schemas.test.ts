@@ -17,8 +17,8 @@ describe('watchPlaceFormSchema', () => {
   });
 
   it.each([
-    ['labelRequired', { label: '　' }],
-    ['labelTooLong', { label: 'あ'.repeat(21) }],
+    ['nameRequired', { label: '　' }],
+    ['tooLong', { label: 'あ'.repeat(21) }],
     ['pointRequired', { point: null }],
     ['pointOutsideJapan', { point: { lat: 51.5, lon: -0.12 } }],
   ])('reports %s', (expectedKey, overrides) => {
@@ -29,7 +29,7 @@ describe('watchPlaceFormSchema', () => {
     });
 
     expect(error?.issues.map(({ message }) => message)).toEqual([
-      `watchAreas.form.errors.${expectedKey}`,
+      `common.formErrors.${expectedKey}`,
     ]);
   });
 });

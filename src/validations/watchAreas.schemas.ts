@@ -1,9 +1,8 @@
-import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import { findMeshCode } from '@/domain/geo/mesh';
-import { countCodePoints } from '@/domain/text/codePoints';
 
+import { createTextSchema } from './form.schemas';
 import { createRecordListSchema } from './storage.schemas';
 
 export const MAX_PLACE_LABEL_LENGTH = 20;
@@ -22,25 +21,13 @@ export const storedWatchAreasSchema = z.object({
   places: createRecordListSchema(watchAreaSchema),
 });
 
-export type WatchPlaceErrorKey = Extract<ParseKeys, `watchAreas.form.errors.${string}`>;
-
-/** Each message is a `WatchPlaceErrorKey`. */
 export const watchPlaceFormSchema = z.object({
-  label: z
-    .string()
-    .trim()
-    .min(1, 'watchAreas.form.errors.labelRequired')
-    .refine(
-      (label) => countCodePoints(label) <= MAX_PLACE_LABEL_LENGTH,
-      'watchAreas.form.errors.labelTooLong',
-    ),
+  label: createTextSchema(MAX_PLACE_LABEL_LENGTH).min(1, 'common.formErrors.nameRequired'),
   point: coordinateSchema.nullable().transform((point, context) => {
     const meshCode = point && findMeshCode(point);
     if (point !== null && meshCode !== null) return { ...point, meshCode };
     context.addIssue(
-      point === null
-        ? 'watchAreas.form.errors.pointRequired'
-        : 'watchAreas.form.errors.pointOutsideJapan',
+      point === null ? 'common.formErrors.pointRequired' : 'common.formErrors.pointOutsideJapan',
     );
     return z.NEVER;
   }),

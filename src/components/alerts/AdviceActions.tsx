@@ -42,7 +42,7 @@ export function AdviceActions({ advice, isCompact = false }: AdviceActionsProps)
   function shareAdvice(): void {
     share
       .shareText(composeAdviceMessage(advice, language))
-      .catch(() => showToast('error', t('alerts.advice.shareFailed')));
+      .catch(() => showToast('error', t('common.shareFailed')));
   }
 
   return (

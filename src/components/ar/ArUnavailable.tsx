@@ -11,7 +11,7 @@ import { useMapNavigation } from '@/hooks/map/useMapNavigation';
 interface ArUnavailableProps {
   reason: 'cameraDenied' | 'cameraFailed' | 'noSensor';
   targetId?: string;
-  /** What can make AR available. */
+  /** The button that removes the cause, such as a permission request. */
   action?: { label: string; onPress: () => void };
 }
 
@@ -30,7 +30,7 @@ export function ArUnavailable({ reason, targetId, action }: ArUnavailableProps):
 
   const alternative =
     targetId === undefined
-      ? { label: t('guidance.openMap'), onPress: openMapTab }
+      ? { label: t('common.openMap'), onPress: openMapTab }
       : { label: t('guidance.openCompass'), onPress: () => openCompass(targetId) };
 
   return (

@@ -5,7 +5,7 @@ import { useDeviceSync } from '@/hooks/useDeviceSync';
 import { usePositionSync } from '@/hooks/usePositionSync';
 import { useWeatherSync } from '@/hooks/weather/useWeatherSync';
 
-/** Keeps the store in step with the device and the city. It is a leaf, so it re-renders no screen. */
+/** Synchronises the store with the device and the server. As a leaf, it re-renders no screen. */
 export function AppSync(): null {
   useDeviceSync();
   usePositionSync();

@@ -7,7 +7,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNoPositionReason } from '@/hooks/guidance/useNoPositionReason';
 import { formatSentence } from '@/i18n/guidanceFormat';
 
-/** Also announces the message, because to a listener silence means "carry on". */
+/** Also announces the message: without an announcement, a listener would keep walking. */
 export function CompassNoPosition(): ReactElement {
   const { t } = useTranslation();
   const reason = useNoPositionReason();

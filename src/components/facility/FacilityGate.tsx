@@ -33,7 +33,7 @@ export function FacilityGate({ facilityId, title, children }: FacilityGateProps)
           illustration="noFacilities"
           title={t('facility.unlisted.title')}
           message={t('facility.unlisted.message')}>
-          <Button label={t('facility.unlisted.openMap')} icon="map-outline" onPress={openMapTab} />
+          <Button label={t('common.openMap')} icon="map-outline" onPress={openMapTab} />
         </IllustratedMessage>
       ) : (
         <MissingPackView />

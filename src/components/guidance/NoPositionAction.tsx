@@ -26,7 +26,7 @@ export function NoPositionAction(): ReactElement {
   return canPrompt ? (
     <Button
       icon="navigate"
-      label={t('guidance.location.allow')}
+      label={t('common.allowLocation')}
       onPress={() => void dispatch(requestPermission('location'))}
     />
   ) : (

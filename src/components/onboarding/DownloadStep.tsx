@@ -31,9 +31,7 @@ export function DownloadStep(): ReactElement {
         illustration="location"
         title={t('onboarding.ready.title')}
         message={t('onboarding.ready.message')}
-        actions={
-          <Button icon="map" label={t('onboarding.openMap')} onPress={completeOnboarding} />
-        }>
+        actions={<Button icon="map" label={t('common.openMap')} onPress={completeOnboarding} />}>
         <Callout
           tone="success"
           message={t('onboarding.ready.note', { size: formatFileSize(pack.sizeBytes) })}

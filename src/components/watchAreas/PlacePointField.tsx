@@ -14,7 +14,7 @@ import { useAppStore } from '@/redux/hooks';
 import { selectCoarsePosition, selectPositionFix } from '@/redux/slices/locationSlice';
 import { spacing } from '@/theme';
 import type { Coordinate } from '@/types/api';
-import type { WatchPlaceErrorKey } from '@/validations/watchAreas.schemas';
+import type { FormErrorKey } from '@/validations/form.schemas';
 
 import { ChosenPointCard } from './ChosenPointCard';
 import { PlaceMap } from './PlaceMap';
@@ -32,7 +32,7 @@ export function PlacePointField({ control }: PlacePointFieldProps): ReactElement
   const hasCurrentPosition = usePositionStatus() === 'current';
   const { field, fieldState } = useController({ control, name: 'point' });
   const { value: point, onChange: setPoint } = field;
-  const errorKey = fieldState.error?.message as WatchPlaceErrorKey | undefined;
+  const errorKey = fieldState.error?.message as FormErrorKey | undefined;
   // A tap on the map moves only the pin; the other two ways also move the map.
   const [mapCenter, setMapCenter] = useState(() => point ?? selectCoarsePosition(getState()));
 

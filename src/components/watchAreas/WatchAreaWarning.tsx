@@ -21,7 +21,7 @@ export function WatchAreaWarning(): ReactElement | null {
         title={t('watchAreas.location.label')}
         message={t(hasPlaces ? 'watchAreas.location.reason' : 'watchAreas.nothingWatched')}
         action={{
-          label: t('watchAreas.location.action'),
+          label: t('common.allowLocation'),
           onPress: () => void dispatch(enablePermission('location')),
         }}
       />

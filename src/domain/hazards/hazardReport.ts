@@ -35,7 +35,7 @@ export function isWarningZone({ layerId, level }: HazardZone): boolean {
   return LAYER_HAZARD_TYPES[layerId] !== 'earthquake';
 }
 
-/** Levels of different layers are not one scale: a flood or landslide kills, liquefaction rarely. */
+/** `level` is not comparable across layers, so layers are ranked by their risk to life first. */
 function getZonePriority(zone: HazardZone): number {
   if (!isWarningZone(zone)) return 0;
   return zone.layerId === 'liquefaction' ? 1 : 2;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 
-/** True until the OS says otherwise, so that the usual phone shows no error while it is asked. */
+/** True until the availability check resolves, so that no error shows while it is pending. */
 export function useHasMagnetometer(): boolean {
   const { sensors } = useServices();
   const [hasMagnetometer, setHasMagnetometer] = useState(true);

@@ -59,7 +59,7 @@ export function useOriginNote(): OriginNoteContent | null {
         message: t('map.origin.denied'),
         action: {
           label: t('map.origin.allow'),
-          accessibilityLabel: t('map.origin.allowLocation'),
+          accessibilityLabel: t('common.allowLocation'),
           onPress: () => void dispatch(enablePermission('location')),
         },
       };

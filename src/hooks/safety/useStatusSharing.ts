@@ -24,7 +24,7 @@ export function useStatusSharing(): (record: SafetyStatus) => Promise<void> {
       if (isShared)
         await applyChange(saveStatus({ ...record, sharedAt: new Date().toISOString() }));
     } catch {
-      showToast('error', t('safety.share.failed'));
+      showToast('error', t('common.shareFailed'));
     }
   };
 }

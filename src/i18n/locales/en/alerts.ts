@@ -88,7 +88,6 @@ export const alerts = {
       sediment: 'Route avoiding landslides',
       shortest: 'Shortest route',
     },
-    shareFailed: 'Could not open sharing. Please try again.',
     moreUrgent: 'Another notice takes priority here',
     notCovered: 'Your location and saved places are outside the area of this notice.',
     coverageUnknown:

@@ -12,9 +12,12 @@ export const common = {
   loading: 'Loading…',
   offline: 'Offline',
   openSettings: 'Open settings',
+  openMap: 'Open the map',
+  allowLocation: 'Allow location',
   call119: 'Call 119',
   callFailed: 'This device cannot make calls. Dial {{phoneNumber}} from a phone.',
   saveFailed: 'Could not save. Check the free space on your phone and try again.',
+  shareFailed: 'Could not open sharing. Please try again.',
   listSeparator: ', ',
   factSeparator: ' · ',
   compassPoints: {
@@ -28,6 +31,15 @@ export const common = {
     nw: 'Northwest',
   },
   shortCompassPoints: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
+  formErrors: {
+    tooLong: 'Use {{maxLength}} characters or fewer.',
+    statusRequired: 'Choose your status.',
+    resultRequired: 'Choose a result.',
+    nameRequired: 'Enter a name.',
+    phoneInvalid: 'Enter a phone number of 10 or 11 digits, with its area code.',
+    pointRequired: 'Choose the location.',
+    pointOutsideJapan: 'Choose a location in Japan.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

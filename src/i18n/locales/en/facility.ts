@@ -25,7 +25,6 @@ export const facility = {
   hazardsNotStated: 'Hazards not stated',
   suitedHazards: 'Suits: {{hazards}}',
   unlisted: {
-    openMap: 'Open the map',
     title: 'No longer listed',
     message: 'This facility is not in the city’s latest data. Choose another on the map.',
   },

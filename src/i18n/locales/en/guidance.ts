@@ -1,9 +1,7 @@
 export const guidance = {
   arrived: 'Arrived',
   openCompass: 'Guide by compass',
-  openMap: 'Open the map',
   location: {
-    allow: 'Allow location',
     denied: {
       title: 'Your location is needed',
       message: 'Allow Shirube to use your location, so that it can guide you from where you are.',

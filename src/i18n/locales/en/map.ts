@@ -38,7 +38,6 @@ export const map = {
     clear: 'Clear',
     clearMarkedPoint: 'Clear the marked point',
     allow: 'Allow',
-    allowLocation: 'Allow location',
     settings: 'Settings',
   },
   favourites: {

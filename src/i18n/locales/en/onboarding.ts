@@ -3,7 +3,6 @@ export const onboarding = {
   otherLanguage: '日本語',
   skip: 'Skip',
   later: 'Later',
-  openMap: 'Open the map',
   continueToApp: 'Continue',
   location: {
     title: 'Find the nearest place to evacuate',

@@ -8,13 +8,6 @@ export const safety = {
     unknown: 'Not known',
     unreachable: 'No answer',
   },
-  errors: {
-    tooLong: 'Use {{maxLength}} characters or fewer.',
-    statusRequired: 'Choose your status.',
-    resultRequired: 'Choose a result.',
-    nameRequired: 'Enter a name.',
-    phoneInvalid: 'Enter a phone number of 10 or 11 digits, with its area code.',
-  },
   myStatus: {
     title: 'My status',
     message: 'Message (optional)',
@@ -39,7 +32,6 @@ export const safety = {
     },
     evacuatedTo: 'I have evacuated to {{facilityName}}.',
     address: 'Address: {{address}}',
-    failed: 'Could not open sharing. Please try again.',
   },
   history: {
     open: 'History',

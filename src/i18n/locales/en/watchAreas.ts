@@ -16,7 +16,6 @@ export const watchAreas = {
   location: {
     label: 'Location is not allowed',
     reason: 'Only your saved places are watched.',
-    action: 'Allow location',
   },
   backgroundLocation: {
     label: 'Location in background',
@@ -64,11 +63,5 @@ export const watchAreas = {
     delete: 'Delete this place',
     deleteTitle: 'Delete “{{label}}”?',
     deleteMessage: 'You will no longer get the alerts for this place.',
-    errors: {
-      labelRequired: 'Enter a name.',
-      labelTooLong: 'Use {{maxLength}} characters or fewer.',
-      pointRequired: 'Choose the location.',
-      pointOutsideJapan: 'Choose a location in Japan.',
-    },
   },
 } as const;

@@ -89,7 +89,6 @@ export const alerts: JapaneseTranslation<typeof english> = {
       sediment: '土砂を避けるルート',
       shortest: '最短ルート',
     },
-    shareFailed: '共有の画面を開けませんでした。もう一度お試しください。',
     moreUrgent: 'この場所には、優先すべき情報が出ています',
     notCovered: '現在地と登録した場所は、この情報の対象地域に含まれていません。',
     coverageUnknown:

@@ -24,7 +24,6 @@ export const facility: JapaneseTranslation<typeof english> = {
   hazardsNotStated: '対応する災害の記載なし',
   suitedHazards: '{{hazards}}に対応',
   unlisted: {
-    openMap: '地図を開く',
     title: '掲載が終了しました',
     message: 'この施設は、市の最新のデータに載っていません。地図からほかの施設をお選びください。',
   },

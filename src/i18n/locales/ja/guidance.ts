@@ -4,9 +4,7 @@ import type { guidance as english } from '../en/guidance';
 export const guidance: JapaneseTranslation<typeof english> = {
   arrived: '到着しました',
   openCompass: 'コンパスで案内',
-  openMap: '地図を開く',
   location: {
-    allow: '位置情報を許可する',
     denied: {
       title: '位置情報の許可が必要です',
       message: 'いまいる場所からご案内するために、位置情報の利用を許可してください。',

@@ -40,7 +40,6 @@ export const map: JapaneseTranslation<typeof english> = {
     clear: '解除',
     clearMarkedPoint: '選んだ地点を解除',
     allow: '許可する',
-    allowLocation: '位置情報を許可する',
     settings: '設定',
   },
   favourites: {

@@ -6,7 +6,6 @@ export const onboarding: JapaneseTranslation<typeof english> = {
   otherLanguage: 'English',
   skip: 'スキップ',
   later: 'あとで',
-  openMap: '地図を開く',
   continueToApp: '先に進む',
   location: {
     title: 'いちばん近い避難先へ\nご案内します',

@@ -16,13 +16,6 @@ export const safety: JapaneseTranslation<typeof english> = {
     unknown: '不明',
     unreachable: '応答なし',
   },
-  errors: {
-    tooLong: '{{maxLength}}文字以内で入力してください。',
-    statusRequired: 'いまの状況を選んでください。',
-    resultRequired: '確認の結果を選んでください。',
-    nameRequired: '名前を入力してください。',
-    phoneInvalid: '市外局番から10桁または11桁で入力してください。',
-  },
   myStatus: {
     title: 'わたしの状況',
     message: 'メッセージ（任意）',
@@ -50,7 +43,6 @@ export const safety: JapaneseTranslation<typeof english> = {
     },
     evacuatedTo: '{{facilityName}}に避難しました。',
     address: '所在地：{{address}}',
-    failed: '共有を開始できませんでした。もう一度お試しください。',
   },
   history: {
     open: '履歴',

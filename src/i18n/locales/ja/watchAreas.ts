@@ -19,7 +19,6 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   location: {
     label: '位置情報が許可されていません',
     reason: '登録した場所の情報だけが届きます。',
-    action: '位置情報を許可する',
   },
   backgroundLocation: {
     label: 'アプリを閉じても現在地を使う',
@@ -66,11 +65,5 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     delete: 'この場所を削除',
     deleteTitle: '「{{label}}」を削除しますか？',
     deleteMessage: 'この場所の情報は届かなくなります。',
-    errors: {
-      labelRequired: '名前を入力してください。',
-      labelTooLong: '{{maxLength}}文字以内で入力してください。',
-      pointRequired: '位置を選んでください。',
-      pointOutsideJapan: '日本国内の位置を選んでください。',
-    },
   },
 };
