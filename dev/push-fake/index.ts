@@ -81,13 +81,13 @@ export function createFakePushService(): FakePushService {
       tokenNumber += 1;
     },
 
-    connect() {
+    openStream() {
       if (isStreamRequested) return;
       isStreamRequested = true;
       if (isAvailable) streamEvents.emit('ready');
     },
 
-    disconnect() {
+    closeStream() {
       isStreamRequested = false;
     },
 

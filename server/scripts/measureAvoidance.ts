@@ -49,15 +49,15 @@ const { boundary } = JSON.parse(strFromU8(entries['manifest.json']!)) as Manifes
 const facilities = JSON.parse(strFromU8(entries['facilities.json']!)) as Facility[];
 const graph = await readWalkingGraph(pack.directory);
 const router = createWalkingRouter(graph);
-const { project, unproject } = createLocalProjection(graph.origin);
+const { projectCoordinate, unprojectPoint } = createLocalProjection(graph.origin);
 
 function listStartPoints(): Coordinate[] {
   const { west, south, east, north } = getBounds([boundary]);
-  const min = project({ lat: south, lon: west });
-  const max = project({ lat: north, lon: east });
+  const min = projectCoordinate({ lat: south, lon: west });
+  const max = projectCoordinate({ lat: north, lon: east });
   const points: Coordinate[] = [];
   for (let y = min.y; y <= max.y; y += GRID_SPACING_M) {
-    for (let x = min.x; x <= max.x; x += GRID_SPACING_M) points.push(unproject({ x, y }));
+    for (let x = min.x; x <= max.x; x += GRID_SPACING_M) points.push(unprojectPoint({ x, y }));
   }
   return points.filter(({ lat, lon }) => booleanPointInPolygon([lon, lat], boundary));
 }
@@ -67,7 +67,7 @@ function findNearestFacility(
   hazardType: AvoidableHazardType,
 ): Facility | undefined {
   const getDistance = (facility: Facility): number =>
-    getPlanarDistance(project(from), project(facility));
+    getPlanarDistance(projectCoordinate(from), projectCoordinate(facility));
   return facilities
     .filter((facility) => facility.hazards.includes(hazardType) && !facility.isRestricted)
     .sort((first, second) => getDistance(first) - getDistance(second))[0];

@@ -20,7 +20,7 @@ async function connectService() {
   // The longest delay of each backoff step.
   jest.spyOn(Math, 'random').mockReturnValue(0.999999);
   const push = createService(phone);
-  push.connect();
+  push.openStream();
   await jest.advanceTimersByTimeAsync(0);
   const events: PushStreamEvent[] = [];
   push.onStreamEvent((event) => events.push(event));
@@ -121,29 +121,29 @@ describe('stream', () => {
     expect(events.filter((event) => event === 'connecting')).toHaveLength(3);
   });
 
-  it('is left alone by connect() while it is alive', async () => {
+  it('is left alone by openStream() while it is alive', async () => {
     const { push, events } = await connectService();
 
-    push.connect();
+    push.openStream();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(events).toEqual([]);
   });
 
-  it('is reopened by connect() when it fell silent while timers were stalled', async () => {
+  it('is reopened by openStream() when it fell silent while timers were stalled', async () => {
     const { push, events } = await connectService();
     jest.setSystemTime(Date.now() + 61_000);
 
-    push.connect();
+    push.openStream();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(events).toEqual(['connecting', 'ready']);
   });
 
-  it('stays closed after disconnect()', async () => {
+  it('stays closed after closeStream()', async () => {
     const { push, server } = await connectService();
 
-    push.disconnect();
+    push.closeStream();
     await jest.advanceTimersByTimeAsync(120_000);
 
     expect(server.getSockets()).toEqual([]);

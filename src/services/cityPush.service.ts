@@ -48,15 +48,15 @@ export function createCityPushService({
   return {
     getToken: tokenStore.getToken,
     retryPendingUnsubscribes: tokenStore.deleteRetiredTokens,
-    connect: stream.connect,
-    disconnect: stream.disconnect,
+    openStream: stream.openStream,
+    closeStream: stream.closeStream,
 
     subscribe: (topic) => sendWithToken((token) => pushApi.createSubscription(token, topic)),
 
     unsubscribe: (topic) => sendWithToken((token) => pushApi.deleteSubscription(token, topic)),
 
     unsubscribeAll() {
-      stream.disconnect();
+      stream.closeStream();
       return tokenStore.retireToken();
     },
 

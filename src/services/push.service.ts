@@ -19,9 +19,9 @@ export interface PushService {
   unsubscribeAll(): Promise<void>;
   /** Never rejects. */
   retryPendingUnsubscribes(): Promise<void>;
-  /** Opens the stream now unless it is alive, and keeps reopening it until `disconnect`. */
-  connect(): void;
+  /** Opens the stream now unless it is alive, and keeps reopening it until `closeStream`. */
+  openStream(): void;
   /** Emits no stream event. */
-  disconnect(): void;
+  closeStream(): void;
   onStreamEvent(handler: (event: PushStreamEvent) => void): Unsubscribe;
 }

@@ -63,7 +63,7 @@ export function formatFacilityLists(
 }
 
 function getCommonColumns(site: FacilitySite): Row {
-  const { lat, lon } = DEMO_PROJECTION.unproject(site.point);
+  const { lat, lon } = DEMO_PROJECTION.unprojectPoint(site.point);
   return {
     名称: site.name,
     名称_カナ: site.nameKana,

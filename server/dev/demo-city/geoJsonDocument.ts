@@ -33,6 +33,6 @@ export function formatGeoJsonDocument(features: Feature[]): string {
 }
 
 function getPosition(point: Point): Position {
-  const { lat, lon } = DEMO_PROJECTION.unproject(point);
+  const { lat, lon } = DEMO_PROJECTION.unprojectPoint(point);
   return [lon, lat];
 }

@@ -85,7 +85,7 @@ export function formatOsmDocument({ nodes, ways, areas }: MapFeatures): string {
 }
 
 function formatPosition(point: Point): string {
-  const { lat, lon } = DEMO_PROJECTION.unproject(point);
+  const { lat, lon } = DEMO_PROJECTION.unprojectPoint(point);
   return `lat="${lat}" lon="${lon}"`;
 }
 

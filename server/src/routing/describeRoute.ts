@@ -18,7 +18,7 @@ export function describeRoute(
   return {
     distanceM: Math.round(distanceM),
     durationS: Math.round(distanceM / WALKING_SPEED_M_PER_S),
-    path: [from, ...steps.slice(0, -1).map((step) => projection.unproject(step.end)), to],
+    path: [from, ...steps.slice(0, -1).map((step) => projection.unprojectPoint(step.end)), to],
     hazardSegments: findHazardSegments(steps),
   };
 }

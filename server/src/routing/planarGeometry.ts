@@ -11,23 +11,23 @@ export interface Point {
 }
 
 export interface LocalProjection {
-  project: (coordinate: Coordinate) => Point;
+  projectCoordinate: (coordinate: Coordinate) => Point;
   projectPosition: (position: Position) => Point;
   /** The result is rounded to 7 decimals (1 cm), the precision of OpenStreetMap. */
-  unproject: (point: Point) => Coordinate;
+  unprojectPoint: (point: Point) => Coordinate;
 }
 
 /** An equirectangular projection. In Japan its scale error is under 0.4% within 25 km of `origin`. */
 export function createLocalProjection(origin: Coordinate): LocalProjection {
   const metersPerLongitude = METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  const project = ({ lat, lon }: Coordinate): Point => ({
+  const projectCoordinate = ({ lat, lon }: Coordinate): Point => ({
     x: (lon - origin.lon) * metersPerLongitude,
     y: (lat - origin.lat) * METERS_PER_DEGREE,
   });
   return {
-    project,
-    projectPosition: (position) => project({ lon: position[0]!, lat: position[1]! }),
-    unproject: ({ x, y }) => ({
+    projectCoordinate,
+    projectPosition: (position) => projectCoordinate({ lon: position[0]!, lat: position[1]! }),
+    unprojectPoint: ({ x, y }) => ({
       lat: Math.round((origin.lat + y / METERS_PER_DEGREE) * 1e7) / 1e7,
       lon: Math.round((origin.lon + x / metersPerLongitude) * 1e7) / 1e7,
     }),

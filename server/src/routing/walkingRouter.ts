@@ -59,8 +59,8 @@ export function createWalkingRouter(graph: WalkingGraph): WalkingRouter {
   }
 
   function findSteps({ from, to, avoidHazardType }: RouteQuery): RouteStep[] | null {
-    const fromPoint = projection.project(from);
-    const toPoint = projection.project(to);
+    const fromPoint = projection.projectCoordinate(from);
+    const toPoint = projection.projectCoordinate(to);
     const start = snapToEdge(fromPoint);
     const goal = snapToEdge(toPoint);
     if (Math.max(start.distanceM, goal.distanceM) > MAX_CONNECTOR_LENGTH_M) return null;

@@ -19,7 +19,7 @@ export interface ReadinessInputs {
   nowMs: number;
 }
 
-function getState(isReady: boolean, isPending = false): ReadinessState {
+function getReadinessState(isReady: boolean, isPending = false): ReadinessState {
   if (isReady) return 'ready';
   return isPending ? 'pending' : 'needsFix';
 }
@@ -31,12 +31,14 @@ export function assessReadiness(inputs: ReadinessInputs): Readiness {
     lastContactAt !== null && nowMs - Date.parse(lastContactAt) <= MAX_CONTACT_AGE_MS;
 
   return {
-    offlineData: getState(inputs.isPackLoaded, inputs.isPackPending),
-    notifications: getState(inputs.areNotificationsAllowed && inputs.isEvacuationCategoryEnabled),
-    backgroundLocation: getState(inputs.isWatchingInBackground),
+    offlineData: getReadinessState(inputs.isPackLoaded, inputs.isPackPending),
+    notifications: getReadinessState(
+      inputs.areNotificationsAllowed && inputs.isEvacuationCategoryEnabled,
+    ),
+    backgroundLocation: getReadinessState(inputs.isWatchingInBackground),
     // A socket can stay open for some time after the network has gone.
-    pushConnection: getState(isOnline && pushStatus === 'connected', isConnecting),
-    lastContact: getState(hasRecentContact, isConnecting),
+    pushConnection: getReadinessState(isOnline && pushStatus === 'connected', isConnecting),
+    lastContact: getReadinessState(hasRecentContact, isConnecting),
   };
 }
 

@@ -38,7 +38,7 @@ function handleStreamEvent(event: PushStreamEvent, previousEvent: PushStreamEven
         // A network that blocks WebSockets is polled instead, once per failed attempt.
         if (previousEvent === 'connecting') void dispatch(fetchNotices());
         // The reconnect timer can stall in the background, so a stable stream is reopened at once.
-        if (previousEvent === 'heartbeat' && !system.isForeground()) push.connect();
+        if (previousEvent === 'heartbeat' && !system.isForeground()) push.openStream();
         break;
     }
   };
@@ -63,7 +63,7 @@ function addDeliveryListeners(): AppThunk<void> {
       network.watchConnectionType((connectionType) => {
         if (connectionType === 'none') return;
         // A socket on the previous network can stay open without delivering anything.
-        push.disconnect();
+        push.closeStream();
         resumeDelivery();
       }),
       system.watchForeground((isForeground) => {
@@ -78,14 +78,14 @@ export function startLiveDelivery(): AppThunk<void> {
   return (dispatch, getState, { noticeSync, push }) => {
     if (!selectIsDeliveryEnabled(getState())) return;
     if (noticeSync.listenerSubscriptions.length === 0) dispatch(addDeliveryListeners());
-    push.connect();
+    push.openStream();
   };
 }
 
 export function stopLiveDelivery(): AppThunk<void> {
   return (dispatch, _getState, { noticeSync, push }) => {
     noticeSync.listenerSubscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
-    push.disconnect();
+    push.closeStream();
     dispatch(setConnectionState('disconnected'));
   };
 }

@@ -18,8 +18,8 @@ interface PushStreamOptions {
 }
 
 export interface PushStream {
-  connect(): void;
-  disconnect(): void;
+  openStream(): void;
+  closeStream(): void;
   /** Closes an open socket and reconnects after the backoff delay. */
   dropConnection(): void;
 }
@@ -37,7 +37,7 @@ export function createPushStream(options: PushStreamOptions): PushStream {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function disconnect(): void {
+  function closeStream(): void {
     const socket = currentConnection?.socket;
     currentConnection = null;
     clearTimeout(timer);
@@ -46,8 +46,8 @@ export function createPushStream(options: PushStreamOptions): PushStream {
 
   function dropConnection(): void {
     if (currentConnection === null) return;
-    disconnect();
-    timer = setTimeout(connect, computeReconnectDelayMs(failureCount, Math.random()));
+    closeStream();
+    timer = setTimeout(openStream, computeReconnectDelayMs(failureCount, Math.random()));
     failureCount += 1;
     onEvent('closed');
   }
@@ -90,10 +90,10 @@ export function createPushStream(options: PushStreamOptions): PushStream {
     };
   }
 
-  function connect(): void {
+  function openStream(): void {
     // Timers stall while the app is suspended, so the clock decides whether the socket is alive.
     if (currentConnection !== null && Date.now() < currentConnection.deadlineMs) return;
-    disconnect();
+    closeStream();
     const connection: Connection = { socket: null, deadlineMs: 0 };
     currentConnection = connection;
     setDeadline(connection, HANDSHAKE_TIMEOUT_MS);
@@ -103,5 +103,5 @@ export function createPushStream(options: PushStreamOptions): PushStream {
     });
   }
 
-  return { connect, disconnect, dropConnection };
+  return { openStream, closeStream, dropConnection };
 }
