@@ -1,4 +1,4 @@
-export { type ColorToken, facilityColors, type ThemeColors } from './colors';
+export { type ColorToken, facilityColors } from './colors';
 export {
   DISABLED_OPACITY,
   MIN_TOUCH_SIZE,

@@ -54,6 +54,5 @@ export const faultSchema = z
   .openapi('Fault');
 
 export type LegendEntry = z.infer<typeof legendEntrySchema>;
-export type ManifestLayer = z.infer<typeof manifestLayerSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 export type Fault = z.infer<typeof faultSchema>;

@@ -17,11 +17,11 @@ export const boundingBoxSchema = z
   .openapi('BoundingBox');
 
 /** A GeoJSON position: `[longitude, latitude]`. */
-export const positionSchema = z.array(z.number()).min(2).max(3);
+const positionSchema = z.array(z.number()).min(2).max(3);
 
 const ringsSchema = z.array(z.array(positionSchema).min(4)).min(1);
 
-export const polygonSchema = z
+const polygonSchema = z
   .object({ type: z.literal('Polygon'), coordinates: ringsSchema })
   .openapi('Polygon');
 

@@ -85,7 +85,6 @@ const cityConfigSchema = z.strictObject({
     .default({}),
 });
 
-export type CityConfigInput = z.input<typeof cityConfigSchema>;
 export type CityConfig = z.output<typeof cityConfigSchema>;
 export type HazardLayerConfig = z.output<typeof hazardLayerSchema>;
 export type HazardSource = z.output<typeof hazardSourceSchema>;

@@ -3,8 +3,8 @@ import { z } from '@hono/zod-openapi';
 import { latitudeSchema, longitudeSchema } from '../geo/geo.schemas.js';
 import { timestampSchema } from '../http/timestamp.schemas.js';
 
-export const MAX_FORECAST_POINT_COUNT = 2000;
-export const MAX_FORECAST_HOUR_COUNT = 72;
+const MAX_FORECAST_POINT_COUNT = 2000;
+const MAX_FORECAST_HOUR_COUNT = 72;
 
 export const weatherSymbolSchema = z
   .enum([

@@ -107,5 +107,3 @@ export function setUpTestServer({
     runCli: (args: string[]) => runCli(args, getEnvironment()),
   };
 }
-
-export type TestServer = ReturnType<typeof setUpTestServer>;

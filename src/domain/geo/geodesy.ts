@@ -2,7 +2,7 @@ import type { Coordinate } from '@/types/api';
 
 import { convertToDegrees, convertToRadians, normalizeAngle } from './angles';
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 
 /** The haversine distance. */
 export function computeDistanceM(from: Coordinate, to: Coordinate): number {

@@ -9,7 +9,7 @@ export type FacilityStatusesById = ReadonlyMap<string, FacilityStatus>;
 const NO_STATUSES: FacilityStatusesById = new Map();
 
 /** The result of the last successful fetch, however old it is. */
-export const selectLastFetchedStatuses = createSelector(
+const selectLastFetchedStatuses = createSelector(
   (state: RootState) => state.facilityStatuses.statuses,
   (statuses): FacilityStatusesById =>
     new Map(statuses.map((status) => [status.facilityId, status])),

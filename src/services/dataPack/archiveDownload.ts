@@ -3,7 +3,7 @@ import { DataPackError } from './errors';
 import { DOWNLOADS_DIRECTORY } from './packLayout';
 
 /** A slow download may take any time, but one that receives nothing for this long is aborted. */
-export const STALL_TIMEOUT_MS = 30_000;
+const STALL_TIMEOUT_MS = 30_000;
 
 const FULL_DISK_FREE_BYTES = 1_000_000;
 const ARCHIVE_PATH = `${DOWNLOADS_DIRECTORY}/archive.zip`;
