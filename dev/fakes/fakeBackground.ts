@@ -1,21 +1,19 @@
-import type { BackgroundService, ForegroundServiceText } from '@/services/background.service';
+import type { BackgroundService } from '@/services/background.service';
 
 import type { FakeDevice } from './fakeDevice';
 
 export interface FakeBackground extends BackgroundService {
   isPeriodicRefreshRunning(): boolean;
   areLocationUpdatesRunning(): boolean;
-  getForegroundServiceText(): ForegroundServiceText | null;
 }
 
 export function createFakeBackground(device: FakeDevice): FakeBackground {
   let isPeriodicRefreshRunning = false;
-  let serviceText: ForegroundServiceText | null = null;
+  let areLocationUpdatesRunning = false;
 
   return {
     isPeriodicRefreshRunning: () => isPeriodicRefreshRunning,
-    areLocationUpdatesRunning: () => serviceText !== null,
-    getForegroundServiceText: () => serviceText,
+    areLocationUpdatesRunning: () => areLocationUpdatesRunning,
 
     async startPeriodicRefresh() {
       isPeriodicRefreshRunning = true;
@@ -25,16 +23,16 @@ export function createFakeBackground(device: FakeDevice): FakeBackground {
       isPeriodicRefreshRunning = false;
     },
 
-    async startLocationUpdates(text) {
+    async startLocationUpdates() {
       const { permissions, isForeground } = device.getState();
       if (permissions.backgroundLocation !== 'granted' || !isForeground) {
         throw new Error('startLocationUpdates needs background permission and the foreground');
       }
-      serviceText = text;
+      areLocationUpdatesRunning = true;
     },
 
     async stopLocationUpdates() {
-      serviceText = null;
+      areLocationUpdatesRunning = false;
     },
   };
 }

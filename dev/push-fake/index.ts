@@ -24,8 +24,6 @@ export interface FakePushService extends PushService {
   publish(topic: string, notice: NoticeInput): void;
   /** Sorted. */
   getTopics(): string[];
-  /** While unavailable, the stream is closed and every request except `unsubscribeAll` rejects. */
-  setAvailable(isAvailable: boolean): void;
 }
 
 function completeNotice(topic: string, notice: NoticeInput): PublishedNotice {
@@ -47,12 +45,7 @@ export function createFakePushService(): FakePushService {
   const streamEvents = createEmitter<PushStreamEvent>();
   const topics = new Set<string>();
   let tokenNumber = 1;
-  let isAvailable = true;
   let isStreamRequested = false;
-
-  function assertAvailable(): void {
-    if (!isAvailable) throw new Error('fake push service is unavailable');
-  }
 
   return {
     onMessage: messages.subscribe,
@@ -61,17 +54,14 @@ export function createFakePushService(): FakePushService {
     retryPendingUnsubscribes: () => Promise.resolve(),
 
     async getToken() {
-      assertAvailable();
       return `fake-push-token-${tokenNumber}`;
     },
 
     async subscribe(topic) {
-      assertAvailable();
       topics.add(topic);
     },
 
     async unsubscribe(topic) {
-      assertAvailable();
       topics.delete(topic);
     },
 
@@ -84,21 +74,16 @@ export function createFakePushService(): FakePushService {
     openStream() {
       if (isStreamRequested) return;
       isStreamRequested = true;
-      if (isAvailable) streamEvents.emit('ready');
+      streamEvents.emit('ready');
     },
 
     closeStream() {
       isStreamRequested = false;
     },
 
-    setAvailable(isNowAvailable) {
-      isAvailable = isNowAvailable;
-      if (isStreamRequested) streamEvents.emit(isAvailable ? 'ready' : 'closed');
-    },
-
     publish(topic, notice) {
       const isSubscribed = topic === CITY_WIDE_TOPIC || topics.has(topic);
-      if (isAvailable && isSubscribed) messages.emit(completeNotice(topic, notice));
+      if (isSubscribed) messages.emit(completeNotice(topic, notice));
     },
   };
 }

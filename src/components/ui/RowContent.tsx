@@ -14,7 +14,6 @@ export interface RowContentProps {
   description?: string;
   value?: string;
   trailing?: ReactNode;
-  isDestructive?: boolean;
 }
 
 /** The layout that ListRow and SwitchRow share. */
@@ -25,15 +24,14 @@ export function RowContent({
   description,
   value,
   trailing,
-  isDestructive = false,
 }: RowContentProps): ReactElement {
   return (
     <View style={styles.row}>
       {leading}
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />}
+      {icon && <Icon name={icon} size={22} color="primary" />}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
-          <Typography color={isDestructive ? 'danger' : 'text'}>{label}</Typography>
+          <Typography>{label}</Typography>
           {value ? <Typography isBold>{value}</Typography> : null}
         </View>
         {description ? (
