@@ -6,7 +6,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Pill } from '@/components/ui/Pill';
 import { assignLabelRows } from '@/domain/guidance/arLabels';
 import type { ArSite } from '@/domain/guidance/arSites';
-import { useViewSize } from '@/hooks/map/useViewSize';
+import { useViewSize } from '@/hooks/useViewSize';
 import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
 
 import { ArLabel } from './ArLabel';

@@ -10,7 +10,7 @@ import { useHazardTileLayers } from '@/hooks/hazards/useHazardTileLayers';
 import { useFacilityPins } from '@/hooks/map/useFacilityPins';
 import { useMapRegion } from '@/hooks/map/useMapRegion';
 import { usePositionOverlay } from '@/hooks/map/usePositionOverlay';
-import { useViewSize } from '@/hooks/map/useViewSize';
+import { useViewSize } from '@/hooks/useViewSize';
 import { useServices } from '@/hooks/useServices';
 import { useStoreSelector } from '@/redux/hooks';
 import type { Coordinate, Facility } from '@/types/api';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LayerPicker } from '@/components/hazards/LayerPicker';
 import { NearbySheet } from '@/components/nearby/NearbySheet';
-import { useViewSize } from '@/hooks/map/useViewSize';
+import { useViewSize } from '@/hooks/useViewSize';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { DataPack } from '@/types/dataPack';
 
