@@ -1,10 +1,10 @@
 import { createSquare } from '../../test/factories/geo';
+import { pressButton } from '../support/controls';
 import { DEMO_POINTS, NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { showOpenStatuses } from '../support/facilityStatuses';
 import { expect, test } from '../support/fixtures';
 
 test('map', async ({ app, page, t }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   const pressChip = (name: string) => page.getByRole('checkbox', { name, exact: true }).click();
   await app.launchApp({ responses: { '/notices': { notices: [], cursor: '0', hasMore: false } } });
   await showOpenStatuses(app, [
@@ -17,7 +17,7 @@ test('map', async ({ app, page, t }) => {
   await expect(page.getByText(t('facility.openStatuses.closed')).first()).toBeAttached();
   await app.captureScene('nearby');
 
-  await pressButton(t('map.sheet.expand'));
+  await pressButton(page, t('map.sheet.expand'));
   await app.captureScene('expanded');
 
   await pressChip(t('facility.hazardTypes.flood'));
@@ -27,8 +27,8 @@ test('map', async ({ app, page, t }) => {
   await pressChip(t('facility.shortTypes.emergency_shelter'));
   await app.captureScene('no-match');
 
-  await pressButton(t('map.nearby.resetFilter'));
-  await pressButton(t('map.favourites.title'));
+  await pressButton(page, t('map.nearby.resetFilter'));
+  await pressButton(page, t('map.favourites.title'));
   await app.captureScene('no-favourites');
 });
 

@@ -8,14 +8,11 @@ import {
 import { fillField, pressButton } from '../support/controls';
 import { NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { test } from '../support/fixtures';
+import { getRelativeTimestamp } from '../support/sceneNotices';
 import { createScrollOptions } from '../support/scrolling';
 
 const LONG_MESSAGE =
   '家族3人と犬1匹で体育館の2階にいます。水と食料は3日分あります。祖母の薬が明日でなくなるので、届けられる人がいたら連絡してください。';
-
-function createRecentTimestamp(ageMinutes: number): string {
-  return new Date(Date.now() - ageMinutes * 60_000).toISOString();
-}
 
 const STORED_STATE: StoredState = {
   family: {
@@ -29,17 +26,17 @@ const STORED_STATE: StoredState = {
       createContact({ id: 'contact-3', name: 'Ken Yamada', relation: '', phone: '0541234567' }),
     ],
     checkLogs: [
-      createCheckLog({ checkedAt: createRecentTimestamp(40), note: '近所の方と体育館にいる。' }),
+      createCheckLog({ checkedAt: getRelativeTimestamp(-40), note: '近所の方と体育館にいる。' }),
       createCheckLog({
         id: 'check-2',
         contactId: 'contact-2',
         result: 'need_help',
-        checkedAt: createRecentTimestamp(50),
+        checkedAt: getRelativeTimestamp(-50),
       }),
       createCheckLog({
         id: 'check-3',
         result: 'unreachable',
-        checkedAt: createRecentTimestamp(95),
+        checkedAt: getRelativeTimestamp(-95),
       }),
     ],
   },
@@ -50,16 +47,16 @@ const STORED_STATE: StoredState = {
         facilityId: 'shelter-1',
         facilityName: 'みなも市立総合福祉会館ふれあい交流センター多目的ホール',
         message: LONG_MESSAGE,
-        createdAt: createRecentTimestamp(20),
-        sharedAt: createRecentTimestamp(19),
+        createdAt: getRelativeTimestamp(-20),
+        sharedAt: getRelativeTimestamp(-19),
       }),
       createSafetyStatus({
         id: 'status-2',
         status: 'injured',
         message: '',
-        createdAt: createRecentTimestamp(80),
+        createdAt: getRelativeTimestamp(-80),
       }),
-      createSafetyStatus({ id: 'status-3', createdAt: createRecentTimestamp(1500) }),
+      createSafetyStatus({ id: 'status-3', createdAt: getRelativeTimestamp(-1500) }),
     ],
   },
 };

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
+import { writeInputFile } from './fixtures/writeInputFile.js';
 import {
   createNoticeInput,
   EVACUATION_FIELDS,
@@ -17,8 +18,7 @@ import { setUpTestServer } from './support/testServer.js';
 const server = setUpTestServer();
 
 async function publishFile(content: string | Buffer, ...options: string[]) {
-  const filePath = join(server.context.config.dataDirectory, 'notice.json');
-  await writeFile(filePath, content);
+  const filePath = await writeInputFile('notice.json', content);
   return server.runCli(['publish', 'notice', filePath, ...options]);
 }
 

@@ -25,7 +25,7 @@ export async function fillField({ user }: RenderedApp, label: string, text: stri
 }
 
 export async function renderTab(
-  name: 'Safety' | 'Settings',
+  name: string | RegExp,
   options?: TestPhoneOptions,
 ): Promise<RenderedApp> {
   const app = await renderApp(options);

@@ -1,19 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { renderApp, type RenderedApp } from '../renderApp';
-import { advanceTime } from './advanceTime';
+import type { RenderedApp } from '../renderApp';
+import { pressControl, renderTab } from './controls';
 import type { TestPhoneOptions } from './createTestPhone';
 
-export async function openNoticesTab({ user }: RenderedApp): Promise<void> {
-  await user.press(screen.getByRole('tab', { name: /^Notices/ }));
-  await advanceTime();
+export function openNoticesTab(app: RenderedApp): Promise<void> {
+  return pressControl(app, 'tab', /^Notices/);
 }
 
-export async function renderNoticesTab(options?: TestPhoneOptions): Promise<RenderedApp> {
-  const app = await renderApp(options);
-  await openNoticesTab(app);
-  return app;
+export function renderNoticesTab(options?: TestPhoneOptions): Promise<RenderedApp> {
+  return renderTab(/^Notices/, options);
 }
 
 /** The colour of the nearest view that paints behind `text`. */

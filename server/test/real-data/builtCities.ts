@@ -1,7 +1,5 @@
 import { inject } from 'vitest';
 
-export { REAL_DATA_DIRECTORY } from './realDataDirectory.js';
-
 export type CityName = 'yaizu' | 'hino';
 
 interface BuiltCity {

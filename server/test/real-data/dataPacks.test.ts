@@ -1,19 +1,13 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { describe, expect, it } from 'vitest';
 
 import { getMagneticDeclination } from '../../src/pack-builder/createManifest.js';
 import { openPack } from '../datapack/openPack.js';
-import { getBuiltCity, REAL_DATA_DIRECTORY } from './builtCities.js';
+import { getBuiltCity } from './builtCities.js';
+import { readRealDataJson } from './realDataDirectory.js';
 
 const yaizu = await openPack(getBuiltCity('yaizu').dataDirectory);
 const hino = await openPack(getBuiltCity('hino').dataDirectory);
-
-function readJson(file: string) {
-  return JSON.parse(readFileSync(path.join(REAL_DATA_DIRECTORY, file), 'utf8'));
-}
 
 function findValueByColour(pack, layerId: string, point) {
   const { legend } = pack.manifest.layers.find(({ id }) => id === layerId);
@@ -38,7 +32,7 @@ describe('Yaizu', () => {
     ['vector', findValueByQuery],
     ['raster', findValueByColour],
   ])('matches the 1,000 expected points in its %s tiles', (_, findValue) => {
-    const expectedPoints = readJson('yaizu/expected-hazards.json');
+    const expectedPoints = readRealDataJson('yaizu/expected-hazards.json');
 
     const points = expectedPoints.map(({ lat, lon }) => ({
       lat,
@@ -75,7 +69,7 @@ describe('Hino', () => {
   });
 });
 
-it.each(readJson('reference-values/magnetic-declination.json').cities)(
+it.each(readRealDataJson('reference-values/magnetic-declination.json').cities)(
   'computes the magnetic declination of $location_name',
   ({ lat, lon, wmm2025_at_2027_0: expectedDeclination }) => {
     expect(getMagneticDeclination({ lat, lon }, new Date('2027-01-01'))).toBeCloseTo(

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
@@ -8,18 +7,16 @@ import { readFacilityFile } from '../../src/facilities/readFacilityFile.js';
 import { readFacilitySources } from '../../src/facilities/readFacilitySources.js';
 import { storeFacilities } from '../fixtures/storeFacilities.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { REAL_DATA_DIRECTORY } from './realDataDirectory.js';
+import { readRealDataJson, REAL_DATA_DIRECTORY } from './realDataDirectory.js';
 
-const readJson = (path) => JSON.parse(readFileSync(join(REAL_DATA_DIRECTORY, path), 'utf8'));
-
-const expectedLists = readJson('facility-lists/expected.json').files;
+const expectedLists = readRealDataJson('facility-lists/expected.json').files;
 const listWithoutCoordinates = expectedLists.find((list) => list.lat_column === null);
 
 const readList = ({ file, kind = 'shelter' }) =>
   readFacilityFile({ file: join(REAL_DATA_DIRECTORY, 'facility-lists', file), type: kind });
 
 async function importCity(cityName) {
-  const sources = readJson(`${cityName}/city.json`).facilitySources.map((source) => ({
+  const sources = readRealDataJson(`${cityName}/city.json`).facilitySources.map((source) => ({
     ...source,
     file: join(REAL_DATA_DIRECTORY, cityName, source.file),
   }));

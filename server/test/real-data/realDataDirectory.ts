@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 function readRealDataDirectory() {
@@ -9,3 +10,7 @@ function readRealDataDirectory() {
 }
 
 export const REAL_DATA_DIRECTORY = readRealDataDirectory();
+
+export function readRealDataJson(relativePath: string) {
+  return JSON.parse(readFileSync(path.join(REAL_DATA_DIRECTORY, relativePath), 'utf8'));
+}

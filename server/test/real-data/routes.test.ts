@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { beforeAll, expect, it } from 'vitest';
 
 import { readCurrentPack } from '../../src/datapack/packStore.js';
 import type { Coordinate } from '../../src/geo/geo.schemas.js';
 import { readWalkingGraph } from '../../src/routing/walkingGraph.js';
 import { createWalkingRouter, type WalkingRouter } from '../../src/routing/walkingRouter.js';
-import { getBuiltCity, REAL_DATA_DIRECTORY } from './builtCities.js';
+import { getBuiltCity } from './builtCities.js';
+import { readRealDataJson } from './realDataDirectory.js';
 
 const CITY_HALL = { lat: 34.867221, lon: 138.322876 };
 const LAYER_IDS = ['inundation', 'sediment_warning', 'sediment_special'];
@@ -19,12 +17,12 @@ beforeAll(async () => {
   router = createWalkingRouter(await readWalkingGraph(pack!.directory));
 });
 
-async function readExpectedValues<Value>(fileName: string): Promise<Value[]> {
-  return JSON.parse(await readFile(path.join(REAL_DATA_DIRECTORY, 'yaizu', fileName), 'utf8'));
+function readExpectedValues<Value>(fileName: string): Value[] {
+  return readRealDataJson(`yaizu/${fileName}`);
 }
 
 it("is within 5% of Valhalla's distance on at least 98 of 100 walks in Yaizu", async () => {
-  const walks = await readExpectedValues<{ from: Coordinate; to: Coordinate; distanceM: number }>(
+  const walks = readExpectedValues<{ from: Coordinate; to: Coordinate; distanceM: number }>(
     'expected-routes.json',
   );
 
@@ -36,9 +34,7 @@ it("is within 5% of Valhalla's distance on at least 98 of 100 walks in Yaizu", a
 });
 
 it('starts each route in the layers that GEOS finds at its start point', async () => {
-  const points = await readExpectedValues<Coordinate & Record<string, unknown>>(
-    'expected-hazards.json',
-  );
+  const points = readExpectedValues<Coordinate & Record<string, unknown>>('expected-hazards.json');
 
   const results = points.flatMap((from) => {
     const segments = router.findRoute({ from, to: CITY_HALL })?.hazardSegments;

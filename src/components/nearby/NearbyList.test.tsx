@@ -8,7 +8,7 @@ import {
   TEST_CITY_HALL,
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
-import { advanceTime } from '../../../test/support/advanceTime';
+import { pressButton } from '../../../test/support/controls';
 import { getFacilityRow, listFacilityRowNames } from '../../../test/support/facilityRows';
 
 describe('a Nearby row', () => {
@@ -143,8 +143,7 @@ describe('the Favourites view', () => {
   it('removes a favourite that the pack has dropped', async () => {
     const app = await renderFavourites(['removed']);
 
-    await app.user.press(screen.getByRole('button', { name: 'Remove 旧体育館 from favourites' }));
-    await advanceTime();
+    await pressButton(app, 'Remove 旧体育館 from favourites');
 
     expect(screen.queryByText('旧体育館')).toBeNull();
   });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFacility, createFacilityStatus } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
+import { pressButton } from '../../../test/support/controls';
 import { getFacilityRow } from '../../../test/support/facilityRows';
 
 const PARAMS = { facilityId: 'shelter-1' };
@@ -83,8 +84,7 @@ describe('the actions of Facility Detail', () => {
   ])('open %s for the facility', async (name, expectedRouteName) => {
     const app = await renderDetail();
 
-    await app.user.press(screen.getByRole('button', { name }));
-    await advanceTime();
+    await pressButton(app, name);
 
     expect(app.getCurrentRoute()).toMatchObject({ name: expectedRouteName, params: PARAMS });
   });
@@ -94,8 +94,7 @@ describe('the actions of Facility Detail', () => {
     await app.user.press(screen.getByRole('checkbox', { name: 'Flood' }));
     await app.user.press(getFacilityRow('東小学校'));
 
-    await app.user.press(screen.getByRole('button', { name: 'Route' }));
-    await advanceTime();
+    await pressButton(app, 'Route');
 
     expect(app.getCurrentRoute()?.params).toEqual({ ...PARAMS, avoidHazardType: 'flood' });
   });

@@ -4,6 +4,7 @@ import { createErrorResponse, createPendingResponse } from '../../../test/backen
 import { createHazardZone, createPoint, createSquare } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
+import { pressButton } from '../../../test/support/controls';
 import { renderGuidanceScreen, updateDeviceAndRefresh } from '../../../test/support/guidance';
 import { getPolylines } from '../../../test/support/nativeMap';
 
@@ -111,8 +112,7 @@ describe('the straight-line fallback', () => {
 
   it('repeats a failed request on Try again', async () => {
     const app = await renderRouteWithHandler(() => createErrorResponse(503));
-    await app.user.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
+    await pressButton(app, 'Try again');
     expect(app.backend.getRequests('GET /route')).toHaveLength(2);
   });
 

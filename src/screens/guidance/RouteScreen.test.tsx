@@ -10,6 +10,7 @@ import {
 import { createPendingResponse } from '../../../test/backend/responses';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
+import { pressButton, pressControl } from '../../../test/support/controls';
 import { renderGuidanceScreen, updateDeviceAndRefresh } from '../../../test/support/guidance';
 import { getMapRegion, getPolylines } from '../../../test/support/nativeMap';
 
@@ -98,8 +99,7 @@ describe('a loaded route', () => {
     const app = await renderRoute({
       backend: { routes: { shortest: EXPOSED_ROUTE, flood: FLOOD_DETOUR } },
     });
-    await app.user.press(screen.getByRole('radio', { name: 'Avoid flood' }));
-    await advanceTime();
+    await pressControl(app, 'radio', 'Avoid flood');
     expect(getSummary()).toHaveAccessibleName('15 min, 900 m on foot');
   });
 
@@ -107,8 +107,7 @@ describe('a loaded route', () => {
     const app = await renderApp();
     await app.user.press(screen.getByRole('checkbox', { name: 'Landslide' }));
     await app.openScreen('Compass', { facilityId: 'shelter-1' });
-    await app.user.press(screen.getByRole('button', { name: 'Route' }));
-    await advanceTime();
+    await pressButton(app, 'Route');
     expect(listQueries(app)).toMatchObject([{ avoidHazardType: 'sediment' }]);
   });
 
@@ -159,8 +158,7 @@ describe('a loaded route', () => {
 
   it('is passed to the Compass', async () => {
     const app = await renderRoute();
-    await app.user.press(screen.getByRole('button', { name: 'Guide by compass' }));
-    await advanceTime();
+    await pressButton(app, 'Guide by compass');
     expect(screen.getByText(/^Along the route/)).toBeOnTheScreen();
   });
 });

@@ -6,6 +6,7 @@ import { createEvacuationOrder, createNotice, createTimestamp } from '../../../t
 import { createCancellation, createSuccessor } from '../../../test/factories/noticeChain';
 import { launchApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/support/advanceTime';
+import { pressButton } from '../../../test/support/controls';
 import { createTestPhone } from '../../../test/support/createTestPhone';
 import {
   getBackgroundColor,
@@ -124,8 +125,7 @@ describe('refreshing', () => {
     const app = await renderList();
     app.backend.publishNotice(NEWS);
 
-    await app.user.press(screen.getByRole('button', { name: 'Refresh, Updated 14:20' }));
-    await advanceTime();
+    await pressButton(app, 'Refresh, Updated 14:20');
 
     expect(getRowNames()).toHaveLength(1);
   });

@@ -2,15 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../test/backend/responses';
 import { createTestPack } from '../../../test/factories';
-import { renderApp, type RenderedApp } from '../../../test/renderApp';
-import { advanceTime } from '../../../test/support/advanceTime';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/support/controls';
 import type { TestPhoneOptions } from '../../../test/support/createTestPhone';
 import { holdDownloads } from '../../../test/support/holdDownloads';
-
-async function pressButton(app: RenderedApp, name: string) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
 
 async function openStep(stepIndex: number, options: TestPhoneOptions = {}) {
   // Otherwise Alert Setup would cover the Map after onboarding.

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFacility } from '../../../test/factories';
 import { createWatchPlace, NORTH_POSITION } from '../../../test/factories/watchArea';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
-import { advanceTime } from '../../../test/support/advanceTime';
+import { pressButton } from '../../../test/support/controls';
 import type { TestPhoneOptions } from '../../../test/support/createTestPhone';
 import { pressMap } from '../../../test/support/nativeMap';
 
@@ -18,11 +18,6 @@ async function openSavedPlace() {
   const app = await renderApp({ storedState: { watchAreas: { places: [createWatchPlace()] } } });
   await app.openScreen('WatchPlaceForm', { watchAreaId: 'place-1' });
   return app;
-}
-
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 function getPlaces({ store }: RenderedApp) {
