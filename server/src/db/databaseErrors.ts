@@ -12,6 +12,8 @@ const UNAVAILABLE_CODES = new Set([
   'ER_LOCK_WAIT_TIMEOUT',
   'ER_NO_SUCH_TABLE',
   'ER_OPTION_PREVENTS_STATEMENT',
+  // MySQL 8.4 answers an unknown user with a randomly chosen login plugin, even a disabled one.
+  'ER_PLUGIN_IS_NOT_LOADED',
   'ER_QUERY_INTERRUPTED',
   'ER_SERVER_SHUTDOWN',
   'ER_TOO_MANY_USER_CONNECTIONS',
