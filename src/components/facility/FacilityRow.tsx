@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,6 +9,7 @@ import type { MeasuredFacility } from '@/domain/facilities/facilityIndex';
 import { getCompassPoint } from '@/domain/geo/angles';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useOpenStatusLabels } from '@/hooks/facilityStatuses/useOpenStatusLabels';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatSuitedHazards } from '@/i18n/facilityFormat';
 import { formatDistance } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
@@ -17,9 +18,6 @@ import type { Facility } from '@/types/api';
 import { FacilityDistance } from './FacilityDistance';
 import { FacilityTypeIcon } from './FacilityTypeIcon';
 import { OpenStatusPill } from './OpenStatusPill';
-
-/** From this scale, a distance column would leave the name only a few characters a line. */
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 interface FacilityRowProps extends MeasuredFacility {
   onPress: (facility: Facility) => void;
@@ -32,7 +30,8 @@ export const FacilityRow = memo(function FacilityRow({
   onPress,
 }: FacilityRowProps): ReactElement {
   const { t } = useTranslation();
-  const isSingleColumn = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  // With large text, a distance column would leave the name only a few characters a line.
+  const isSingleColumn = useIsLargeText();
   const romanizedName = useRomanizedName(facility);
   const statusLabels = useOpenStatusLabels(facility);
   const suitedHazards = formatSuitedHazards(facility, t);
