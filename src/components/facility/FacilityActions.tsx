@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { getAvoidableHazardType } from '@/domain/facilities/facilityFilter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectFacilityFilter } from '@/redux/slices/mapSlice';
 
@@ -20,24 +21,28 @@ export function FacilityActions({ facilityId }: FacilityActionsProps): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const avoidHazardType = getAvoidableHazardType(useStoreSelector(selectFacilityFilter).hazardType);
 
   return (
     <ButtonRow>
       <Button
+        isCompact={isLargeText}
         icon={hasIcons ? 'walk' : undefined}
         label={t('facility.detail.route')}
         onPress={() => navigation.navigate('Route', { facilityId, avoidHazardType })}
       />
       <Button
         variant="secondary"
+        isCompact={isLargeText}
         icon={hasIcons ? 'compass-outline' : undefined}
         label={t('facility.detail.compass')}
         onPress={() => navigation.navigate('Compass', { facilityId })}
       />
       <Button
         variant="secondary"
+        isCompact={isLargeText}
         icon={hasIcons ? 'camera-outline' : undefined}
         label={t('facility.detail.ar')}
         onPress={() => navigation.navigate('Ar', { facilityId })}

@@ -2,23 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
+import { parseFloorCondition } from '@/domain/facilities/floorCondition';
+import { useLanguage } from '@/hooks/useLanguage';
 import { spacing } from '@/theme';
 import type { Facility } from '@/types/api';
-import type { Language } from '@/types/device';
 
 interface FacilityConditionsProps {
   facility: Facility;
 }
 
-function renderCondition(text: string, language?: Language): ReactElement {
+/** `localizedText` is in the app's language, and `publishedText` is the city's Japanese. */
+function renderCondition(localizedText: string | null, publishedText?: string): ReactElement {
   return (
-    <View key={text} style={styles.condition}>
-      <Icon name="alert-circle" color="caution" style={styles.icon} />
-      <Typography color="caution" language={language}>
-        {text}
-      </Typography>
+    <View key={publishedText ?? localizedText} style={styles.condition}>
+      <FirstLineIcon name="alert-circle" color="caution" />
+      <View style={styles.texts}>
+        {localizedText !== null && <Typography color="caution">{localizedText}</Typography>}
+        {publishedText !== undefined && (
+          <Typography color="caution" language="ja">
+            {publishedText}
+          </Typography>
+        )}
+      </View>
     </View>
   );
 }
@@ -26,13 +33,24 @@ function renderCondition(text: string, language?: Language): ReactElement {
 /** Who may come and on what conditions. Renders nothing for a facility without any. */
 export function FacilityConditions({ facility }: FacilityConditionsProps): ReactElement | null {
   const { t } = useTranslation();
+  const language = useLanguage();
   const conditions = facility.conditions.split('\n').filter((condition) => condition !== '');
   if (!facility.isRestricted && conditions.length === 0) return null;
+
+  function translateCondition(condition: string): string | null {
+    const floorCondition = parseFloorCondition(condition);
+    if (language === 'ja' || floorCondition === null) return null;
+    const { hazardType, minFloor } = floorCondition;
+    return t('facility.floorCondition', {
+      hazard: t(`facility.hazardTypes.${hazardType}`),
+      minFloor,
+    });
+  }
 
   return (
     <View style={styles.list}>
       {facility.isRestricted && renderCondition(t('facility.restrictionExplanation'))}
-      {conditions.map((condition) => renderCondition(condition, 'ja'))}
+      {conditions.map((condition) => renderCondition(translateCondition(condition), condition))}
     </View>
   );
 }
@@ -40,5 +58,5 @@ export function FacilityConditions({ facility }: FacilityConditionsProps): React
 const styles = StyleSheet.create({
   list: { gap: spacing.xxs },
   condition: { flexDirection: 'row', gap: spacing.xs },
-  icon: { marginTop: 2 },
+  texts: { flexShrink: 1 },
 });

@@ -10,13 +10,12 @@ import { StatusBarScrim } from '@/components/map/StatusBarScrim';
 import { Typography } from '@/components/ui/Typography';
 import { STREET_ZOOM } from '@/domain/map/camera';
 import { useTheme } from '@/hooks/useTheme';
-import { MIN_TOUCH_SIZE, radius, SCREEN_INSET, spacing } from '@/theme';
+import { radius, SCREEN_INSET, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
 
 import { FavouriteButton } from './FavouriteButton';
 
 const MAP_HEIGHT_RATIO = 0.2;
-const TOOLBAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.xs;
 
 interface FacilityDetailLayoutProps {
   facility: Facility;
@@ -24,7 +23,7 @@ interface FacilityDetailLayoutProps {
   children: ReactNode;
 }
 
-/** A map of `facility` above the content. Once the map has scrolled away, the toolbar is opaque. */
+/** A map of `facility` above the content. Once its pin has scrolled away, the toolbar is opaque. */
 export function FacilityDetailLayout({
   facility,
   footer,
@@ -57,7 +56,7 @@ export function FacilityDetailLayout({
         bounces={false}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsMapVisible(nativeEvent.contentOffset.y < mapHeight - TOOLBAR_HEIGHT)
+          setIsMapVisible(nativeEvent.contentOffset.y < mapHeight / 2)
         }>
         <View style={{ height: top + mapHeight + radius.sheet }}>
           <CityMap

@@ -7,6 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 import { measureFacility } from '@/domain/facilities/facilityIndex';
 import { getCompassPoint } from '@/domain/geo/angles';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatDistance } from '@/i18n/numberFormat';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectNearbyOrigin } from '@/redux/selectors/mapSelectors';
@@ -25,6 +26,7 @@ interface FacilityHeadingProps {
 
 export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const romanizedName = useRomanizedName(facility);
   const origin = useStoreSelector((state) => selectNearbyOrigin(state, cityHall));
   const { distanceM, bearingDeg } = measureFacility(origin.point, facility);
@@ -41,10 +43,13 @@ export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): R
           }}
         />
         <OpenStatusPill facility={facility} hasTime />
+        {facility.isRestricted && (
+          <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
+        )}
       </View>
       <Typography
         role="heading"
-        variant={facility.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isLargeText || facility.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
         language="ja">
         {facility.name}
       </Typography>

@@ -34,6 +34,8 @@ describe('Facility Detail', () => {
     [{ type: 'aed', aedHours: '24時間' }, '24時間'],
     [{ notes: 'ペット同行可' }, 'ペット同行可'],
     [{ conditions: '洪水：2階以上\n津波：屋上' }, '津波：屋上'],
+    [{ conditions: '洪水：2階以上' }, 'Flood: go to floor 2 (2F) or higher'],
+    [{ isRestricted: true }, 'Restricted'],
     [{ isRestricted: true }, 'This facility accepts only certain people.'],
     [{ updatedAt: '2027-04-01T00:00:00Z' }, 'Facility data updated 1 Apr 2027'],
   ])('with %j shows "%s"', async (fields, expectedText) => {

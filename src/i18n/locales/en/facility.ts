@@ -22,6 +22,7 @@ export const facility = {
   statusTime: 'as of {{time}}',
   restricted: 'Restricted',
   restrictionExplanation: 'This facility accepts only certain people.',
+  floorCondition: '{{hazard}}: go to floor {{minFloor}} ({{minFloor}}F) or higher',
   hazardsNotStated: 'Hazards not stated',
   suitedHazards: 'Suits: {{hazards}}',
   unlisted: {
@@ -39,7 +40,7 @@ export const facility = {
       cityHall: '{{distance}} {{direction}} of city hall',
       markedPoint: '{{distance}} {{direction}} of the marked point',
     },
-    hazardsTitle: 'Hazards it suits',
+    hazardsTitle: 'Suitable for',
     listedHazard: '{{hazard}}: listed',
     unlistedHazard: '{{hazard}}: not listed',
     notStated: 'Not stated',

@@ -21,6 +21,7 @@ export const facility: JapaneseTranslation<typeof english> = {
   statusTime: '{{time}} 更新',
   restricted: '対象者限定',
   restrictionExplanation: '利用できる方が限られています。',
+  floorCondition: '{{hazard}}：{{minFloor}}階以上',
   hazardsNotStated: '対応する災害の記載なし',
   suitedHazards: '{{hazards}}に対応',
   unlisted: {
