@@ -46,5 +46,5 @@ export function DataPackUpdateStatus(): ReactElement {
   const message = latestRelease
     ? t('dataPack.downloadSize', { size: formatFileSize(latestRelease.sizeBytes) })
     : t('dataPack.unknownDownloadSize');
-  return <Callout tone="info" icon="phone-portrait-outline" message={message} />;
+  return <Callout tone="neutral" icon="phone-portrait-outline" message={message} />;
 }

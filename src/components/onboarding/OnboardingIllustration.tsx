@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
 
-const MIN_SIZE = 88;
+const MIN_SIZE = 72;
 const MAX_SIZE = 280;
 
 interface OnboardingIllustrationProps {
   name: IllustrationName;
 }
 
-/** Takes the height that the text leaves, so that the text fits on a small phone. */
+/** Takes the height that the text leaves, and is omitted where that is less than `MIN_SIZE`. */
 export function OnboardingIllustration({ name }: OnboardingIllustrationProps): ReactElement {
   const [size, setSize] = useState(MIN_SIZE);
 
@@ -21,13 +21,13 @@ export function OnboardingIllustration({ name }: OnboardingIllustrationProps): R
       }
       style={styles.container}>
       <View style={[StyleSheet.absoluteFill, styles.illustration]}>
-        <Illustration name={name} size={size} />
+        {size >= MIN_SIZE && <Illustration name={name} size={size} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: MIN_SIZE, maxHeight: MAX_SIZE + 40 },
+  container: { flexGrow: 1, maxHeight: MAX_SIZE + 40 },
   illustration: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
+import type { IconName } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 
@@ -13,7 +14,7 @@ interface OnboardingNoteProps {
 export function OnboardingNote({ icon, text }: OnboardingNoteProps): ReactElement {
   return (
     <View style={styles.note}>
-      <Icon name={icon} size={18} />
+      <FirstLineIcon name={icon} size={18} textVariant="caption" />
       <Typography variant="caption" color="primary">
         {text}
       </Typography>

@@ -106,7 +106,7 @@ describe('download', () => {
     const app = await openDownloadStep(onCellular);
     await pressButton(app, 'Wait for Wi-Fi');
 
-    await pressButton(app, 'Use mobile data now');
+    await pressButton(app, 'Use mobile data');
 
     expect(await findReadyHeading()).toBeOnTheScreen();
   });

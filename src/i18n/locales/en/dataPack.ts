@@ -9,7 +9,7 @@ export const dataPack = {
   },
   download: 'Download',
   downloadWhenOnline: 'Download when online',
-  useMobileData: 'Use mobile data now',
+  useMobileData: 'Use mobile data',
   waitForWifi: 'Wait for Wi-Fi',
   downloadSize: 'Download size: {{size}}',
   unknownDownloadSize: 'Download size: up to about 40 MB',
@@ -21,7 +21,7 @@ export const dataPack = {
   },
   offline: {
     title: 'No connection',
-    message: 'Connect to Wi-Fi or mobile data to download.',
+    message: 'Connect to Wi-Fi or mobile data.',
     pendingMessage: 'The download starts by itself when you are back online.',
   },
   failures: {

@@ -6,15 +6,14 @@ export const onboarding = {
   continueToApp: 'Continue',
   location: {
     title: 'Find the nearest place to evacuate',
-    message:
-      'Your location is used to find shelters and AEDs near you, and the hazards where you are.',
+    message: 'Your location is used to find the shelters, AEDs and hazards near you.',
     note: 'The city does not record where you go.',
     allow: 'Allow location',
   },
   camera: {
     title: 'See the way through your camera',
     message: 'Hold up your phone to see the direction and distance of nearby shelters.',
-    note: 'Nothing that the camera sees is saved or sent.',
+    note: 'Camera images are never saved or sent.',
     allow: 'Allow camera',
   },
   notifications: {
@@ -24,7 +23,7 @@ export const onboarding = {
     allow: 'Allow notifications',
   },
   download: {
-    title: 'Find your way even with no signal',
+    title: 'Find your way with no signal',
     message: 'Save the map, shelters and hazard maps to this phone.',
   },
   ready: {

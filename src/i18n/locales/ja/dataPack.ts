@@ -11,25 +11,25 @@ export const dataPack: JapaneseTranslation<typeof english> = {
     message: '端末のデータが壊れている可能性があります。もう一度ダウンロードしてください。',
   },
   download: 'ダウンロードする',
-  downloadWhenOnline: 'つながったらダウンロード',
-  useMobileData: 'モバイル通信で今すぐ開始',
+  downloadWhenOnline: 'ダウンロードを予約',
+  useMobileData: 'モバイル通信で開始',
   waitForWifi: 'Wi-Fiを待つ',
   downloadSize: 'データ量：{{size}}',
   unknownDownloadSize: 'データ量：最大40 MB程度',
   stages: { downloading: 'ダウンロード中…', unpacking: '端末に保存中…' },
   receivedSize: '{{received}} / {{total}}',
   waitingForWifi: {
-    title: 'Wi-Fiへの接続を待っています',
+    title: 'Wi-Fiを待っています',
     message: 'アプリを開いている間にWi-Fiにつながると、自動で始まります。',
   },
   offline: {
     title: '通信できません',
     message: 'Wi-Fiかモバイル通信に接続してください。',
-    pendingMessage: '通信できるようになると、自動でダウンロードが始まります。',
+    pendingMessage: '通信が戻ると、自動でダウンロードが始まります。',
   },
   failures: {
     network: {
-      title: 'データを受信できませんでした',
+      title: '受信できませんでした',
       message: '通信状況をご確認ください。しばらくすると自動でやり直します。',
     },
     storage: {
