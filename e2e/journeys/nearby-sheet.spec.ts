@@ -1,3 +1,4 @@
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 // Jest replaces the sheet with a mock, so its gestures are tested here.
@@ -17,4 +18,18 @@ test('dragging and scrolling the sheet reaches the weather below the last row', 
   await page.mouse.wheel(0, 3000);
 
   await expect(page.getByRole('heading', { name: 'Next 12 hours' })).toBeInViewport();
+});
+
+test('the expanded sheet shows the type chips and the hazard chips on a small phone', async ({
+  app,
+  page,
+  t,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchApp();
+
+  await pressButton(page, t('map.sheet.expand'));
+
+  await expect(page.getByRole('checkbox', { name: 'Flood' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('checkbox', { name: 'AED' })).toBeInViewport({ ratio: 1 });
 });

@@ -57,6 +57,12 @@ test('map without a current position', async ({ app, page, t }) => {
   await app.captureScene('screen-reader');
 });
 
+test('map with location services off', async ({ app, page, t }) => {
+  await app.launchApp({ device: { isPositioningEnabled: false } });
+  await expect(page.getByText(t('map.origin.unavailable'))).toBeVisible();
+  await app.captureScene('location-unavailable');
+});
+
 test('map selections', async ({ app, page, t }) => {
   const dispatchAction = (type: string, payload: unknown) =>
     page.evaluate((action) => void window.shirubePreview.store.dispatch(action), { type, payload });
@@ -82,6 +88,8 @@ test('map selections', async ({ app, page, t }) => {
   });
   await app.captureScene('notice-area-and-clusters');
 
+  await pressButton(page, t('map.hideHighlightedArea'));
+  await pressButton(page, t('map.controls.recenter'));
   for (const [facilityId, facilityName] of [
     [shelter.id, shelter.name],
     ['removed', '旧みなも体育館'],

@@ -22,7 +22,7 @@ const PASSING_STORM: [WeatherSymbol, number][] = [
   ['clear', 0],
 ];
 
-async function launchWithWeather(app: AppDriver, response: object | number) {
+async function launchWithWeather(app: AppDriver, response: object | number | 'pending') {
   await app.launchApp({ responses: { '/notices': createNoticePage([]), '/weather': response } });
   await app.page.getByRole('button', { name: app.t('map.sheet.expand') }).click();
 }
@@ -60,4 +60,9 @@ test('failed request', async ({ app }) => {
 
   await app.updateDevice({ connectionType: 'none' });
   await captureStrip(app, 'strip-offline');
+});
+
+test('pending request', async ({ app }) => {
+  await launchWithWeather(app, 'pending');
+  await captureStrip(app, 'strip-loading');
 });

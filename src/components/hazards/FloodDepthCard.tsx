@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { getDepthReach, parseDepthRange } from '@/domain/hazards/floodDepth';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatHazardClass } from '@/i18n/hazardFormat';
 import { spacing } from '@/theme';
 import type { LegendEntry } from '@/types/api';
@@ -18,6 +19,7 @@ interface FloodDepthCardProps {
 
 export function FloodDepthCard({ depthClass }: FloodDepthCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const range = parseDepthRange(depthClass.value);
 
   return (
@@ -28,7 +30,9 @@ export function FloodDepthCard({ depthClass }: FloodDepthCardProps): ReactElemen
           {t('hazards.check.floodCaption')}
         </Typography>
       </View>
-      <Typography variant="title">{formatHazardClass(t, 'inundation', depthClass)}</Typography>
+      <Typography variant={isLargeText ? 'heading' : 'title'}>
+        {formatHazardClass(t, 'inundation', depthClass)}
+      </Typography>
       <FloodDepthDiagram range={range} />
       <Typography>{t(`hazards.check.depthMeanings.${getDepthReach(range)}`)}</Typography>
     </Card>

@@ -9,13 +9,13 @@ import { createTestPhone } from '../../../test/support/createTestPhone';
 const floodZone = createHazardZone();
 const intensityZone = createHazardZone({ layerId: 'seismic_intensity', value: '6+' });
 
-const getBanner = () => screen.getByRole('button', { name: /^Predicted hazards/ });
+const getBanner = () => screen.getByRole('button', { name: /^Risks/ });
 
 it('names the zones at the current position, worst first', async () => {
   await renderApp({ pack: { hazardZones: [intensityZone, floodZone] } });
 
   expect(getBanner()).toHaveAccessibleName(
-    'Predicted hazards where you are, Inundation 0.5–3.0 m · Intensity 6 upper',
+    'Risks where you are, Inundation 0.5–3.0 m · Intensity 6 upper',
   );
 });
 
@@ -50,17 +50,13 @@ it('follows a 10 m move into a zone', async () => {
 it('says that it describes the city hall when location is denied', async () => {
   await renderApp({ device: { permissions: { location: 'denied' } } });
 
-  expect(getBanner()).toHaveAccessibleName(
-    'Predicted hazards at city hall, Outside the mapped zones',
-  );
+  expect(getBanner()).toHaveAccessibleName('Risks at city hall, Outside the mapped zones');
 });
 
 it('says that it describes the last known position when the fix is stale', async () => {
   await renderApp({ device: { fixAgeMs: 600_000 } });
 
-  expect(getBanner()).toHaveAccessibleName(
-    'Predicted hazards at your last position, Outside the mapped zones',
-  );
+  expect(getBanner()).toHaveAccessibleName('Risks at your last position, Outside the mapped zones');
 });
 
 it('shows an error for an unreadable tile', async () => {

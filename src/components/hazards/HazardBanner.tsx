@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { hasHazardData, isWarningZone, listZonesWorstFirst } from '@/domain/hazards/hazardReport';
 import { useHazardReport } from '@/hooks/hazards/useHazardReport';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { formatHazardSummary, listSummaryItems } from '@/i18n/hazardFormat';
 import { type ColorToken, spacing } from '@/theme';
@@ -45,6 +46,7 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const state = useHazardReport(point);
   if (state.status === 'noPack') return null;
@@ -65,7 +67,7 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
         })
       }
       style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={24} color={iconColor} />
+      {!isLargeText && <Icon name={icon} size={24} color={iconColor} />}
       <View style={styles.texts}>
         <Typography variant="caption" color="textSecondary">
           {caption}
@@ -84,7 +86,7 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
           )}
         </View>
       </View>
-      <Icon name="chevron-forward" color="textSecondary" />
+      <Icon name="chevron-forward" color="textSecondary" style={styles.chevron} />
     </Touchable>
   );
 }
@@ -98,5 +100,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
+  // The glyph fills only the middle of its box.
+  chevron: { marginHorizontal: -spacing.xxs },
   items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -6,12 +6,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { parseDepthRange } from '@/domain/hazards/floodDepth';
 import { formatHazardClass, formatZoneValue } from '@/i18n/hazardFormat';
-import { spacing } from '@/theme';
+import { SCREEN_INSET, spacing } from '@/theme';
 import type { HazardLayerId, LegendEntry } from '@/types/api';
 
 import { HazardSwatch } from './HazardSwatch';
 
-const MIN_STEP_WIDTH = 44;
+const MIN_STEP_WIDTH = 46;
 
 function formatStepLabel(t: TFunction, layerId: HazardLayerId, entry: LegendEntry): string {
   const label = formatHazardClass(t, layerId, entry);
@@ -32,7 +32,7 @@ interface LayerLegendProps {
 /** A colour scale, or one swatch where all the layer's classes share a colour. */
 export function LayerLegend({ layerId, legend }: LayerLegendProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const classes = formatZoneValue(t, { layerId, classes: legend });
   const label = t('hazards.picker.legend', { classes });
   const legendColors = [...new Set(legend.map(({ colour }) => colour))];
@@ -48,10 +48,15 @@ export function LayerLegend({ layerId, legend }: LayerLegendProps): ReactElement
     );
   }
 
+  // A scale that wraps is split into equal rows, so that no class looks wider than another.
+  const scaleWidth = width - 2 * SCREEN_INSET;
+  const rowCount = Math.ceil((legend.length * MIN_STEP_WIDTH * fontScale) / scaleWidth);
+  const stepWidthPercent = Math.floor(100 / Math.ceil(legend.length / rowCount));
+
   return (
     <View accessible role="img" aria-label={label} style={styles.scale}>
       {legend.map((entry) => (
-        <View key={entry.value} style={[styles.step, { flexBasis: MIN_STEP_WIDTH * fontScale }]}>
+        <View key={entry.value} style={[styles.step, { flexBasis: `${stepWidthPercent}%` }]}>
           <View style={[styles.stepColor, { backgroundColor: entry.colour }]} />
           <Typography variant="caption" color="textSecondary" style={styles.stepLabel}>
             {formatStepLabel(t, layerId, entry)}
@@ -64,8 +69,8 @@ export function LayerLegend({ layerId, legend }: LayerLegendProps): ReactElement
 
 const styles = StyleSheet.create({
   singleColor: { flexDirection: 'row', alignItems: 'center', gap: 15, paddingLeft: 3 },
-  scale: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: spacing.xs },
-  step: { flexGrow: 1, gap: 2, paddingTop: spacing.xs },
+  scale: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  step: { flexGrow: 1, gap: 2, paddingTop: spacing.xs, paddingHorizontal: 1 },
   stepColor: { height: spacing.sm, borderRadius: 3 },
   stepLabel: { textAlign: 'center' },
 });

@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 import type { Coordinate } from '@/types/api';
 
 interface MissingTilesNoticeProps {
-  /** The centre of the map. */
+  /** The centre of the uncovered part of the map. */
   point: Coordinate;
 }
 

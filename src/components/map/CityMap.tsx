@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FacilityFilter } from '@/domain/facilities/facilityFilter';
-import { computeCameraInsets, type MapCamera, type MapInsets } from '@/domain/map/camera';
+import {
+  computeCameraInsets,
+  computeUncoveredCenter,
+  type MapCamera,
+  type MapInsets,
+} from '@/domain/map/camera';
 import type { FacilityGroup } from '@/domain/map/clustering';
 import { useBaseTileLayer } from '@/hooks/dataPack/useBaseTileLayer';
 import { useHazardTileLayers } from '@/hooks/hazards/useHazardTileLayers';
@@ -63,11 +68,12 @@ export function CityMap({
   const isScreenReaderEnabled = useStoreSelector((state) => state.device.isScreenReaderEnabled);
   const [size, handleLayout] = useViewSize();
   const [captionHeight, setCaptionHeight] = useState(0);
+  const cameraInsets = computeCameraInsets(camera, insets, captionHeight);
   const { requestedRegion, visibleRegion, handleRegionChange } = useMapRegion(
     camera,
     cameraKey,
     size,
-    computeCameraInsets(camera, insets, captionHeight),
+    cameraInsets,
   );
   const pins = useFacilityPins(facilityFilter, visibleRegion, size);
   const position = usePositionOverlay();
@@ -108,7 +114,7 @@ export function CityMap({
         />
       </View>
       <MapCaptions
-        center={visibleRegion.center}
+        center={computeUncoveredCenter(visibleRegion, cameraInsets)}
         insets={insets}
         onHeightChange={setCaptionHeight}
       />

@@ -19,10 +19,13 @@ export function HighlightedAreaRow(): ReactElement | null {
 
   return (
     <View style={[styles.row, { backgroundColor: colors.primaryTint }]}>
-      <Icon name="scan-outline" size={22} />
-      <Typography color="primary" isBold style={styles.label}>
-        {t('map.highlightedArea', { areaName: area.name })}
-      </Typography>
+      <Icon name="scan-outline" size={24} />
+      <View style={styles.label}>
+        <Typography color="primary">{t('map.highlightedArea')}</Typography>
+        <Typography color="primary" isBold language="ja">
+          {area.name}
+        </Typography>
+      </View>
       <IconButton
         icon="close"
         color="primary"
@@ -34,6 +37,13 @@ export function HighlightedAreaRow(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
-  label: { flex: 1, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.sm },
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 });

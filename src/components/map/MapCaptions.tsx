@@ -20,7 +20,7 @@ interface MapCaptionsProps {
 /** What every map says about its own data: the source, sample data and missing tiles. */
 export function MapCaptions({
   center,
-  insets,
+  insets: { top, bottom, right = 0, controlRowHeight = 0 },
   onHeightChange,
 }: MapCaptionsProps): ReactElement | null {
   const { t } = useTranslation();
@@ -28,10 +28,13 @@ export function MapCaptions({
   if (!manifest) return null;
 
   return (
-    <View style={[styles.uncoveredArea, insets]}>
-      <MissingTilesNotice point={center} />
+    <View style={[styles.uncoveredArea, { top, bottom }]}>
+      {/* A row of controls lies below the notice; only a column lies beside it. */}
+      <View style={{ marginRight: controlRowHeight > 0 ? 0 : right }}>
+        <MissingTilesNotice point={center} />
+      </View>
       <View
-        style={styles.labels}
+        style={[styles.labels, { marginRight: right }]}
         onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
         {manifest.isSampleData && (
           <Typography variant="label" isBold style={styles.label}>

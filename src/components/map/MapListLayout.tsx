@@ -27,7 +27,7 @@ export function MapListLayout({ pack }: MapListLayoutProps): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.surface }]}>
-      <NearbyList pack={pack}>
+      <NearbyList pack={pack} isFullHeight>
         <View style={styles.header}>
           <MapBannerCard />
           <View style={styles.toolbar}>
@@ -36,8 +36,10 @@ export function MapListLayout({ pack }: MapListLayoutProps): ReactElement {
               hasRecenter={false}
               onLayersPress={() => setIsLayerPickerVisible(true)}
             />
-            <OfflineBadge />
-            {pack.manifest.isSampleData && <Pill label={t('map.sampleData')} />}
+            <View style={styles.pills}>
+              <OfflineBadge />
+              {pack.manifest.isSampleData && <Pill label={t('map.sampleData')} />}
+            </View>
           </View>
         </View>
       </NearbyList>
@@ -52,5 +54,12 @@ export function MapListLayout({ pack }: MapListLayoutProps): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { gap: spacing.sm, paddingVertical: spacing.xs },
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pills: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
+  },
 });

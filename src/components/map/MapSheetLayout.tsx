@@ -1,13 +1,14 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LayerPicker } from '@/components/hazards/LayerPicker';
 import { NearbySheet } from '@/components/nearby/NearbySheet';
+import { SHEET_HANDLE_HEIGHT } from '@/components/nearby/SheetHandle';
 import { useViewSize } from '@/hooks/useViewSize';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
 import type { DataPack } from '@/types/dataPack';
 
 import { FacilityMap } from './FacilityMap';
@@ -17,8 +18,8 @@ import { OfflineBadge } from './OfflineBadge';
 import { StatusBarScrim } from './StatusBarScrim';
 
 const OVERLAY_MARGIN = spacing.sm;
-/** The handle and the title row. */
-const COLLAPSED_CONTENT_HEIGHT = 64;
+/** The handle, the title, the chips, an origin note and two lines of the first row, at 100% text. */
+const MIN_HALF_CONTENT_HEIGHT = 226;
 
 interface MapSheetLayoutProps {
   pack: DataPack;
@@ -27,12 +28,16 @@ interface MapSheetLayoutProps {
 /** The map under its banners, its controls and the Nearby sheet. */
 export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const [{ height }, handleLayout] = useViewSize();
+  const { fontScale } = useWindowDimensions();
+  const tabBarHeight = useBottomTabBarHeight();
   const bannerTop = useSafeAreaInsets().top + spacing.xs;
   const [bannerHeight, setBannerHeight] = useState(0);
+  const [bannerCardHeight, setBannerCardHeight] = useState(0);
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
   const [isLayerPickerVisible, setIsLayerPickerVisible] = useState(false);
-  const collapsedHeight = useBottomTabBarHeight() + COLLAPSED_CONTENT_HEIGHT;
-  const halfHeight = Math.round(height / 2);
+  const titleHeight = Math.max(MIN_TOUCH_SIZE, textSizes.heading.lineHeight * fontScale);
+  const collapsedHeight = tabBarHeight + SHEET_HANDLE_HEIGHT + titleHeight;
+  const halfHeight = Math.max(Math.round(height / 2), tabBarHeight + MIN_HALF_CONTENT_HEIGHT);
   const halfSheetTop = height - halfHeight;
   const sheetTop = useSharedValue(halfSheetTop);
 
@@ -40,7 +45,8 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   // The banners and the map share the height that a collapsed sheet frees.
   const freedHeight = isSheetCollapsed ? halfHeight - collapsedHeight : 0;
   const maxBannerHeight = overlayHeight - MIN_TOUCH_SIZE + freedHeight / 2;
-  const doesColumnFit = bannerHeight + MAP_CONTROLS_LENGTH <= overlayHeight;
+  // The offline badge is at the left edge, so only the card limits the column of controls.
+  const doesColumnFit = bannerCardHeight + MAP_CONTROLS_LENGTH <= overlayHeight;
   const mapInsets = {
     top: bannerTop + bannerHeight,
     bottom: isSheetCollapsed ? collapsedHeight : halfHeight,
@@ -59,10 +65,13 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
       <View
         style={[styles.banners, { top: bannerTop }, isLayerPickerVisible && styles.hidden]}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-        <MapBannerCard maxHeight={maxBannerHeight} />
+        <View onLayout={({ nativeEvent }) => setBannerCardHeight(nativeEvent.layout.height)}>
+          <MapBannerCard maxHeight={maxBannerHeight} />
+        </View>
         <OfflineBadge />
       </View>
-      <Animated.View style={[styles.controls, controlsOffset]}>
+      <Animated.View
+        style={[styles.controls, controlsOffset, isLayerPickerVisible && styles.hidden]}>
         <MapControls
           direction={doesColumnFit ? 'column' : 'row'}
           onLayersPress={() => setIsLayerPickerVisible(true)}

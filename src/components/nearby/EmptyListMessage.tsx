@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IllustratedMessage } from '@/components/common/IllustratedMessage';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import {
   selectFacilityFilter,
   selectSheetView,
 } from '@/redux/slices/mapSlice';
+import { spacing } from '@/theme';
 
 export function EmptyListMessage(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +39,12 @@ export function EmptyListMessage(): ReactElement {
         variant="secondary"
         label={t('map.nearby.resetFilter')}
         onPress={() => dispatch(resetFacilityFilter())}
+        style={styles.resetButton}
       />
     </IllustratedMessage>
   );
 }
+
+const styles = StyleSheet.create({
+  resetButton: { marginBottom: spacing.md },
+});

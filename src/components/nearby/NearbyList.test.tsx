@@ -50,10 +50,18 @@ describe('a Nearby row', () => {
 });
 
 describe('the Nearby chips', () => {
-  it('start with Flood, so that it is visible without scrolling', async () => {
-    await renderApp();
+  it.each([
+    ['the sheet', false],
+    ['the screen-reader list', true],
+  ])('start with the facility types in %s', async (_name, isScreenReaderEnabled) => {
+    await renderApp({ device: { isScreenReaderEnabled } });
 
-    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Flood');
+    const [shelterChip, siteChip, aedChip, floodChip] = screen.getAllByRole('checkbox');
+
+    expect(shelterChip).toHaveAccessibleName('Shelter');
+    expect(siteChip).toHaveAccessibleName('Emergency site');
+    expect(aedChip).toHaveAccessibleName('AED');
+    expect(floodChip).toHaveAccessibleName('Flood');
   });
 
   it.each([
@@ -95,7 +103,7 @@ describe('the origin of Nearby', () => {
     ],
     [{ position: null }, 'Finding your position. Distances are from city hall.'],
     [{ isPositioningEnabled: false }, 'Cannot find your position. Distances are from city hall.'],
-    [{ fixAgeMs: 600_000 }, 'Distances are from your last known position, at 14:10.'],
+    [{ fixAgeMs: 600_000 }, 'Distances are from your position at 14:10.'],
   ])('is stated for %j', async (device, expectedText) => {
     await renderApp({ device });
 

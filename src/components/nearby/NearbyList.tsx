@@ -24,12 +24,19 @@ interface NearbyListProps extends Pick<
   'ref' | 'renderScrollComponent'
 > {
   pack: DataPack;
+  /** The list fills the screen, so it has room for two rows of chips. */
+  isFullHeight: boolean;
   /** Scrolls with the list, above its header. */
   children?: ReactNode;
 }
 
 /** The header scrolls with the rows, so that large text never leaves them without room. */
-export function NearbyList({ pack, children, ...listProps }: NearbyListProps): ReactElement {
+export function NearbyList({
+  pack,
+  isFullHeight,
+  children,
+  ...listProps
+}: NearbyListProps): ReactElement {
   const { t } = useTranslation();
   const tabBarHeight = useBottomTabBarHeight();
   const view = useStoreSelector(selectSheetView);
@@ -47,16 +54,12 @@ export function NearbyList({ pack, children, ...listProps }: NearbyListProps): R
           <StorageFaultCallout />
           <View>
             <NearbyTitle />
-            {view.kind === 'nearby' && <FilterChips facilities={pack.facilityIndex.facilities} />}
+            {view.kind === 'nearby' && (
+              <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
+            )}
           </View>
           <OriginNote />
-          {isBeyondRadius && (
-            <Callout
-              tone="caution"
-              title={t('map.nearby.noneWithinRadius')}
-              message={t('map.nearby.nearestBeyondRadius')}
-            />
-          )}
+          {isBeyondRadius && <Callout tone="caution" message={t('map.nearby.noneWithinRadius')} />}
         </View>
       }
       ListEmptyComponent={EmptyListMessage}

@@ -98,7 +98,12 @@ export function NearbySheet({
         // A lowered sheet does not scroll, so it must show the nearest rows.
         if (snapIndex !== SNAP_INDEXES.expanded) listRef.current?.scrollToTop();
       }}>
-      <NearbyList ref={listRef} pack={pack} renderScrollComponent={renderScrollComponent} />
+      <NearbyList
+        ref={listRef}
+        pack={pack}
+        isFullHeight={isExpanded}
+        renderScrollComponent={renderScrollComponent}
+      />
     </BottomSheet>
   );
 }

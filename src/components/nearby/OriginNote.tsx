@@ -37,15 +37,17 @@ export function OriginNote(): ReactElement | null {
 
 const styles = StyleSheet.create({
   note: {
+    minHeight: 36,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
   },
-  message: { flex: 1, minWidth: '60%', paddingVertical: spacing.xs },
+  message: { flex: 1, minWidth: '60%', paddingVertical: spacing.xxs },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -6,6 +6,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
 
+export const SHEET_HANDLE_HEIGHT = spacing.md;
+
 interface SheetHandleProps {
   isExpanded: boolean;
   onPress: () => void;
@@ -29,7 +31,7 @@ export function SheetHandle({ isExpanded, onPress }: SheetHandleProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  handle: { height: spacing.md, alignItems: 'center' },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center' },
   target: {
     position: 'absolute',
     bottom: 0,

@@ -1,5 +1,5 @@
 import { createBounds, createPoint, TEST_POSITION } from '../../../test/factories/geo';
-import { computeBounds, computeRegion, isSameRegion } from './camera';
+import { computeBounds, computeRegion, computeUncoveredCenter, isSameRegion } from './camera';
 import { projectCoordinate } from './projection';
 
 const SIZE = { width: 400, height: 800 };
@@ -49,6 +49,16 @@ describe('computeRegion', () => {
     });
 
     expect(region.zoom).toBeCloseTo(14.7, 1);
+  });
+});
+
+describe('computeUncoveredCenter', () => {
+  it('returns the point midway between the insets', () => {
+    const region = { center: TEST_POSITION, zoom: 11 };
+
+    const center = computeUncoveredCenter(region, INSETS);
+
+    expect(projectToScreen(center, region)).toEqual({ x: 200, y: 250 });
   });
 });
 

@@ -82,6 +82,12 @@ export function computeRegion(camera: MapCamera, size: ViewSize, insets: MapInse
   return { center: unprojectPoint({ x, y: y + (insets.bottom - insets.top) / 2 }, zoom), zoom };
 }
 
+/** The point midway between the `insets`. The centre of the whole view can be behind a sheet. */
+export function computeUncoveredCenter({ center, zoom }: MapRegion, insets: MapInsets): Coordinate {
+  const { x, y } = projectCoordinate(center, zoom);
+  return unprojectPoint({ x, y: y - (insets.bottom - insets.top) / 2 }, zoom);
+}
+
 export function computeRegionBounds(
   { center, zoom }: MapRegion,
   { width, height }: ViewSize,

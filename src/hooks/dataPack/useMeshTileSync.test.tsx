@@ -54,7 +54,7 @@ it('refuses a tile archive that would replace the facilities', async () => {
 
 it.each([
   [4_600, 'No detailed map is saved here.'],
-  [20_000, 'No map here. Pins, Nearby and Compass still work.'],
+  [20_000, 'No map here. Nearby and Compass still work.'],
 ])('says offline what the map lacks %i m north', async (northM, expectedText) => {
   await renderApp({ device: { position: createPoint(northM), connectionType: 'none' } });
 

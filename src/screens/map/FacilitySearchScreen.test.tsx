@@ -6,7 +6,7 @@ import { getFacilityRow, listFacilityRowNames } from '../../../test/support/faci
 async function searchOffline(query) {
   const app = await renderApp({ device: { connectionType: 'none' } });
   await app.user.press(screen.getByRole('button', { name: 'Search facilities' }));
-  await app.user.paste(screen.getByLabelText('Name, reading or address'), query);
+  await app.user.paste(screen.getByLabelText('Name or address'), query);
   return app;
 }
 

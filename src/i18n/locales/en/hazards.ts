@@ -54,10 +54,10 @@ export const hazards = {
     loading: 'Checking…',
   },
   bannerCaptions: {
-    currentPosition: 'Predicted hazards where you are',
-    stalePosition: 'Predicted hazards at your last position',
-    markedPoint: 'Predicted hazards at the marked point',
-    cityHall: 'Predicted hazards at city hall',
+    currentPosition: 'Risks where you are',
+    stalePosition: 'Risks at your last position',
+    markedPoint: 'Risks at the marked point',
+    cityHall: 'Risks at city hall',
   },
   pointLabels: {
     currentPosition: 'Where you are',
@@ -112,6 +112,6 @@ export const hazards = {
   },
   missingTiles: {
     coarse: 'No detailed map is saved here.',
-    none: 'No map here. Pins, Nearby and Compass still work.',
+    none: 'No map here. Nearby and Compass still work.',
   },
 } as const;

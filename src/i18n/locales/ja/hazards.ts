@@ -84,14 +84,14 @@ export const hazards: JapaneseTranslation<typeof english> = {
     errorMessage:
       '端末のデータが壊れているため、この場所の危険を確認できません。もう一度ダウンロードしてください。',
     predictionNote: '想定にもとづく情報です。区域の外でも災害が起こることがあります。',
-    tsunamiNote: '津波と高潮の想定は含まれていません。',
+    tsunamiNote: '津波と高潮の想定は含みません。',
     sourcesTitle: 'データの出典',
     sourceLayers: '{{layers}}（{{dataYear}}年）',
     showFacilities: {
       flood: '洪水に対応した避難先を見る',
       sediment: '土砂災害時の避難先を見る',
       earthquake: '地震に対応した避難先を見る',
-      any: 'この地点の近くの施設を見る',
+      any: '周辺の施設を見る',
     },
     depthMeanings: {
       belowFloor: '大人のひざまでつかり、歩くのが危険になるおそれがあります。',
@@ -109,7 +109,7 @@ export const hazards: JapaneseTranslation<typeof english> = {
     },
   },
   missingTiles: {
-    coarse: 'この付近の詳しい地図は未保存です。',
-    none: 'この付近の地図はありません。ピン、施設の一覧、コンパスは使えます。',
+    coarse: '詳細地図は未保存です。',
+    none: '地図の範囲外です。\n施設の案内は使えます。',
   },
 };

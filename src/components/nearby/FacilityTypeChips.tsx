@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { FACILITY_TYPES } from '@/domain/facilities/facilityFilter';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
+import { selectFacilityFilter, toggleFacilityType } from '@/redux/slices/mapSlice';
+import type { Language } from '@/types/device';
+
+/** Below this width at 100% text, the icons would push the first hazard chip off the screen. */
+const MIN_WIDTHS_WITH_ICONS: Record<Language, number> = { ja: 375, en: 410 };
+
+/** Has no container: the parent lays the chips out. */
+export function FacilityTypeChips(): ReactElement[] {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const dispatch = useStoreDispatch();
+  const { width, fontScale } = useWindowDimensions();
+  const { types } = useStoreSelector(selectFacilityFilter);
+  const hasIcons = width / fontScale >= MIN_WIDTHS_WITH_ICONS[language];
+
+  return FACILITY_TYPES.map((type) => (
+    <Chip
+      key={type}
+      role="checkbox"
+      icon={hasIcons ? type : undefined}
+      label={t(`facility.shortTypes.${type}`)}
+      isSelected={types.includes(type)}
+      onPress={() => dispatch(toggleFacilityType(type))}
+    />
+  ));
+}
