@@ -1,6 +1,6 @@
 import { computeDestination } from '@/domain/geo/geodesy';
 
-import { DEMO_POINTS, LONGEST_SHELTER_NAME } from '../support/demoCity';
+import { DEMO_POINTS, LONGEST_SHELTER_NAME, NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { test } from '../support/fixtures';
 import {
   captureSceneWithText,
@@ -44,10 +44,21 @@ test('loaded routes', async ({ app, page, t }) => {
   await captureSceneWithText(app, 'arrived', t('guidance.arrived'));
 });
 
+test('route outside the hazard zones', async ({ app, t }) => {
+  await app.launchApp();
+  const shelter = await app.findFacility(NEAREST_SHELTER_NAME);
+  await app.updateDevice({ position: computeDestination(shelter, 60, 250) });
+  await app.openScreen('Route', { facilityId: shelter.id, avoidHazardType: 'sediment' });
+  await captureSceneWithText(app, 'no-exposure', t('guidance.route.actualConditions'));
+
+  await app.updateDevice({ accuracyM: 80 });
+  await captureSceneWithText(app, 'low-accuracy', t('guidance.warnings.lowAccuracy.title'));
+});
+
 test('route fallbacks', async ({ app, t }) => {
   await app.launchApp({ device: { connectionType: 'none' }, responses: { '/route': 503 } });
   await openGuidanceScreen(app, 'Route');
-  await captureSceneWithText(app, 'offline', /Passes through|通ります/);
+  await captureSceneWithText(app, 'offline', /Crosses|通ります/);
 
   await app.updateDevice({ connectionType: 'wifi' });
   await captureSceneWithText(app, 'failed', t('guidance.route.failures.requestFailed'));

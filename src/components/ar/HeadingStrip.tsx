@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: arColors.panel,
   },
-  sectors: { flexDirection: 'row', justifyContent: 'center' },
+  sectors: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xxs },
   sector: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xxs },
   point: { flex: 1, textAlign: 'center' },
   tick: { width: 3, height: 3, borderRadius: radius.full },

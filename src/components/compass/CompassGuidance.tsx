@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ArrivalConditions } from '@/components/guidance/ArrivalConditions';
 import { Callout } from '@/components/ui/Callout';
@@ -9,8 +10,11 @@ import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
 import { useCompassPointer } from '@/hooks/guidance/useCompassPointer';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { composeCompassCue } from '@/i18n/guidanceFormat';
+import { spacing } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
 import type { PositionFix } from '@/types/device';
 
@@ -35,6 +39,8 @@ export function CompassGuidance({
 }: CompassGuidanceProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const targetWarning = useTargetWarning(facility);
   const course = computeCompassCourse({
     fix,
@@ -49,7 +55,9 @@ export function CompassGuidance({
   const warnings = listGuidanceWarnings(fix, positionStatus, sensorWarning);
   const hasArrived = course.mode === 'arrived';
   const isOffRoute = course.mode === 'offRoute';
-  const hasWarning = warnings.length > 0 || isOffRoute || targetWarning !== null;
+  const warningCount = [...warnings, isOffRoute, targetWarning].filter(Boolean).length;
+  // Several warnings would push a readout under the dial out of view. Large text needs the width.
+  const isRowLayout = isShortWindow && !isLargeText && !hasArrived && warningCount > 1;
   useAnnouncements(
     composeCompassCue(t, language, { facility, course, direction, warnings, targetWarning }),
   );
@@ -57,18 +65,29 @@ export function CompassGuidance({
   return (
     <CompassWarnings warnings={warnings} fix={fix}>
       {isOffRoute && <Callout tone="caution" message={t('guidance.compass.offRoute')} />}
-      <CompassDial
-        headingDeg={animatedHeadingDeg}
-        bearingDeg={animatedBearingDeg}
-        hasArrived={hasArrived}
-      />
-      <CompassReadout
-        course={course}
-        direction={direction}
-        accuracyM={fix.accuracyM}
-        hasWarning={hasWarning}
-      />
+      <View style={isRowLayout ? styles.row : styles.column}>
+        <CompassDial
+          headingDeg={animatedHeadingDeg}
+          bearingDeg={animatedBearingDeg}
+          hasArrived={hasArrived}
+        />
+        <View style={isRowLayout && styles.readoutCell}>
+          <CompassReadout
+            course={course}
+            direction={direction}
+            accuracyM={fix.accuracyM}
+            isCompact={isLargeText || (isShortWindow && warningCount > 0)}
+            isNarrow={isLargeText || isRowLayout}
+          />
+        </View>
+      </View>
       {hasArrived && <ArrivalConditions facility={facility} />}
     </CompassWarnings>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+  readoutCell: { width: '50%', justifyContent: 'center' },
+});

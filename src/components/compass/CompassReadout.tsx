@@ -1,37 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import type { CompassCourse } from '@/domain/guidance/compassCourse';
 import type { RelativeDirection } from '@/domain/guidance/relativeDirection';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDirection, formatSpokenDistance } from '@/i18n/guidanceFormat';
 import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
-
-const LARGE_FONT_SCALE = 1.5;
 
 interface CompassReadoutProps {
   course: CompassCourse;
   direction: RelativeDirection | null;
   accuracyM: number | null;
-  hasWarning: boolean;
+  /** Uses smaller numerals, which leave more height for the dial. */
+  isCompact: boolean;
+  /** Puts each fact on its own line, where one line would break inside a fact. */
+  isNarrow: boolean;
 }
 
 export function CompassReadout({
   course,
   direction,
   accuracyM,
-  hasWarning,
+  isCompact,
+  isNarrow,
 }: CompassReadoutProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
-  // The largest numerals would leave no room for the arrow.
-  const isCompact = fontScale > LARGE_FONT_SCALE || (isShortWindow && hasWarning);
   const { mode, bearingDeg, distanceM, nextTurn } = course;
   const directionText = formatDirection(t, direction, bearingDeg);
+  const factSeparator = isNarrow ? '\n' : t('common.factSeparator');
 
   if (mode === 'arrived') {
     return (
@@ -40,7 +38,7 @@ export function CompassReadout({
           {t('guidance.arrived')}
         </Typography>
         <Typography variant="subheading" isBold={false} style={styles.text}>
-          {[formatDistance(distanceM), directionText].join(t('common.factSeparator'))}
+          {[formatDistance(distanceM), directionText].join(factSeparator)}
         </Typography>
       </View>
     );
@@ -66,7 +64,7 @@ export function CompassReadout({
           variant={isCompact ? 'heading' : 'title'}
           language="en">{` ${unit}`}</Typography>
       </View>
-      <Typography variant="heading" style={styles.text}>
+      <Typography variant={isNarrow ? 'subheading' : 'heading'} style={styles.text}>
         {directionText}
       </Typography>
       {nextTurn && (
@@ -77,7 +75,7 @@ export function CompassReadout({
         </Typography>
       )}
       <Typography variant="caption" color="textSecondary" style={styles.text}>
-        {facts.join(t('common.factSeparator'))}
+        {facts.join(factSeparator)}
       </Typography>
     </View>
   );

@@ -6,6 +6,8 @@ import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
 import { OpenStatusPill } from '@/components/facility/OpenStatusPill';
 import { Typography } from '@/components/ui/Typography';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
@@ -20,6 +22,8 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const romanizedName = useRomanizedName(facility);
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View
@@ -29,7 +33,7 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
         isCompact && styles.compact,
         style,
       ]}>
-      <FacilityTypeIcon type={facility.type} size={isCompact ? 30 : 42} />
+      {!isLargeText && <FacilityTypeIcon type={facility.type} size={isCompact ? 30 : 42} />}
       <View style={styles.content}>
         <View style={styles.names}>
           <Typography
@@ -37,7 +41,7 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
             variant={isCompact ? 'body' : 'subheading'}
             isBold
             language="ja"
-            numberOfLines={2}>
+            numberOfLines={isShortWindow ? 1 : 2}>
             {facility.name}
           </Typography>
           {!isCompact && (
@@ -61,7 +65,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.card,
   },
-  compact: { gap: spacing.xs, paddingVertical: spacing.xs },
+  compact: { gap: spacing.xs, padding: spacing.xs },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
 import type { RouteOption, WalkingRouteState } from '@/hooks/guidance/useWalkingRoute';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { HazardSegment } from '@/types/api';
 
 import { RouteExposure } from './RouteExposure';
@@ -28,14 +29,18 @@ export function RouteDetails({
   onSelectOption,
 }: RouteDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { route, remainingM, isLoading, failure } = state;
   // After a failure, no chip may claim that the line on the map avoids a hazard when it does not.
   const selectedOption = failure ? route?.option : requestedOption;
+  const options = selectedOption && (
+    <RouteOptions selectedOption={selectedOption} onSelect={onSelectOption} />
+  );
 
   return (
     <>
       <RouteSummary route={route} remainingM={remainingM} isLoading={isLoading} />
-      {selectedOption && <RouteOptions selectedOption={selectedOption} onSelect={onSelectOption} />}
+      {!isShortWindow && options}
       {isLoading && !failure ? (
         <Callout tone="info" icon="search" message={t('guidance.route.loading')} />
       ) : (
@@ -53,6 +58,8 @@ export function RouteDetails({
           )}
         </>
       )}
+      {/* In a short window the panel may scroll, so the warnings precede the options. */}
+      {isShortWindow && options}
     </>
   );
 }

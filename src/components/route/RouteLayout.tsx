@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   },
   target: { flex: 1 },
   panel: {
-    maxHeight: '56%',
+    maxHeight: '60%',
     paddingTop: spacing.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import { computeRemainingDurationS } from '@/domain/guidance/routeProgress';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { getDurationParts } from '@/i18n/guidanceFormat';
 import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
@@ -20,6 +21,7 @@ interface RouteSummaryProps {
 export function RouteSummary({ route, remainingM, isLoading }: RouteSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const quantities = route
     ? getDurationParts(t, computeRemainingDurationS(route, remainingM))
     : [getDistanceParts(remainingM)];
@@ -33,7 +35,7 @@ export function RouteSummary({ route, remainingM, isLoading }: RouteSummaryProps
       <View accessible role="summary" aria-label={`${headline}, ${detail}`} style={styles.texts}>
         {quantities.map(({ value, unit }) => (
           <Fragment key={unit}>
-            <Typography variant="title" color="primary" language="en">
+            <Typography variant={isLargeText ? 'heading' : 'title'} color="primary" language="en">
               {value}
             </Typography>
             <Typography variant="subheading" color="primary" style={styles.unit}>
@@ -41,7 +43,10 @@ export function RouteSummary({ route, remainingM, isLoading }: RouteSummaryProps
             </Typography>
           </Fragment>
         ))}
-        <Typography variant="subheading" color="textSecondary" isBold={false}>
+        <Typography
+          variant={isLargeText ? 'body' : 'subheading'}
+          color="textSecondary"
+          isBold={false}>
           {detail}
         </Typography>
       </View>

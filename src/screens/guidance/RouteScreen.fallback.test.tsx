@@ -77,7 +77,7 @@ describe('the straight-line fallback', () => {
   it('names the pack’s hazard zones that it crosses', async () => {
     const hazardZones = [createHazardZone({ geometry: createSquare(createPoint(150), 60) })];
     await renderRoute({ ...OFFLINE, pack: { hazardZones } });
-    expect(screen.getByText('Passes through 120 m of flood zone')).toBeOnTheScreen();
+    expect(screen.getByText('Crosses 120 m of flood zone')).toBeOnTheScreen();
   });
 
   it('says that its zones are being checked until the tiles are read', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   createFacility,
@@ -64,19 +65,19 @@ describe('a loaded route', () => {
 
   it('gives the exposed length in words', async () => {
     await renderRoute({ backend: { routes: { shortest: EXPOSED_ROUTE } } });
-    expect(screen.getByText('Passes through 210 m of flood zone')).toBeOnTheScreen();
+    expect(screen.getByText('Crosses 210 m of flood zone')).toBeOnTheScreen();
   });
 
   it('counts only the exposed length that lies ahead', async () => {
     const app = await renderRoute({ backend: { routes: { shortest: ROUTE_OUT_OF_ZONE } } });
     await updateDeviceAndRefresh(app, { position: createPoint(152, 45) });
-    expect(screen.getByText('Passes through 60 m of flood zone')).toBeOnTheScreen();
+    expect(screen.getByText('Crosses 60 m of flood zone')).toBeOnTheScreen();
   });
 
   it('stops naming a zone that the user has left behind', async () => {
     const app = await renderRoute({ backend: { routes: { shortest: ROUTE_OUT_OF_ZONE } } });
     await updateDeviceAndRefresh(app, { position: createPoint(260, 10) });
-    expect(screen.queryByText(/^Passes through/)).toBeNull();
+    expect(screen.queryByText(/^Crosses/)).toBeNull();
   });
 
   it('has no missing-data note inside the hazard coverage', async () => {
@@ -186,5 +187,20 @@ describe('the coordinates that Route sends', () => {
     await leaveScreen(app);
     await updateDeviceAndRefresh(app, { connectionType: 'wifi', position: createPoint(200, 225) });
     expect(listQueries(app)).toEqual([]);
+  });
+});
+
+describe('Route at 200% text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  it('puts the exposed length before the route options', async () => {
+    await renderRoute({ backend: { routes: { shortest: EXPOSED_ROUTE } } });
+    const texts = screen.getAllByText(/^(Shortest|Crosses)/);
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      'Crosses 210 m of flood zone',
+      'Shortest',
+    ]);
   });
 });

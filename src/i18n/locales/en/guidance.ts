@@ -4,7 +4,7 @@ export const guidance = {
   location: {
     denied: {
       title: 'Your location is needed',
-      message: 'Allow Shirube to use your location, so that it can guide you from where you are.',
+      message: 'Allow Shirube to use your location to guide you.',
     },
     unavailable: {
       title: 'Location is unavailable',
@@ -84,9 +84,9 @@ export const guidance = {
     optionsLabel: 'Kind of route',
     options: { shortest: 'Shortest', flood: 'Avoid flood', sediment: 'Avoid landslide' },
     exposure: {
-      inundation: 'Passes through {{distance}} of flood zone',
-      sediment_warning: 'Passes through {{distance}} of landslide warning area',
-      sediment_special: 'Passes through {{distance}} of landslide special warning area',
+      inundation: 'Crosses {{distance}} of flood zone',
+      sediment_warning: 'Crosses {{distance}} of landslide warning area',
+      sediment_special: 'Crosses {{distance}} of landslide special warning area',
     },
     actualConditions: 'Roads may be flooded or blocked. Watch the way ahead.',
     failures: {
@@ -94,7 +94,7 @@ export const guidance = {
       notFound: 'No walking route found',
       requestFailed: 'Could not get a route',
     },
-    straightLineWarning: 'Follow the compass. This straight line may cross rivers or railways.',
+    straightLineWarning: 'Follow the compass. This line may cross rivers or railways.',
     checkingZones: 'Checking for hazard zones…',
     uncheckedPart: 'Some hazard data is missing along the way.',
     previousRoute: 'Still showing the “{{option}}” route.',

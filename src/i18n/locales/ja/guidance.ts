@@ -7,32 +7,32 @@ export const guidance: JapaneseTranslation<typeof english> = {
   location: {
     denied: {
       title: '位置情報の許可が必要です',
-      message: 'いまいる場所からご案内するために、位置情報の利用を許可してください。',
+      message: '現在地からのご案内には、位置情報を使います。',
     },
     unavailable: {
-      title: '現在地を取得できません',
+      title: '現在地が不明です',
       message: '端末の設定で、位置情報をオンにしてください。',
     },
     searching: {
-      title: '現在地を確認しています',
+      title: '現在地を確認中',
       message: '屋外や窓の近くでは、早く確認できます。',
     },
   },
   warnings: {
     staleFix: {
-      title: '現在地を更新できていません',
+      title: '現在地が未更新です',
       message: '{{time}} の位置をもとにご案内しています。',
     },
     lowAccuracy: {
-      title: '位置の精度が低下しています',
-      message: 'まわりの標識や道も確かめてください。',
+      title: '位置の精度が低下中',
+      message: '周囲の標識や道もご確認ください。',
     },
     calibrateSensor: {
-      title: 'センサーを調整してください',
-      message: '金属から離れて、端末を8の字に動かしてください。',
+      title: 'センサーの調整が必要',
+      message: '金属を避け、端末を8の字に動かしてください。',
     },
     noSensor: {
-      title: '方位センサーを使えません',
+      title: '方位を測定できません',
       message: '歩き始めるまでは、北が上になります。',
     },
   },
@@ -76,7 +76,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
   },
   route: {
     title: 'ルート',
-    loading: 'ルートを検索しています…',
+    loading: 'ルートを検索中…',
     finish: '案内を終了する',
     hourUnit: '時間',
     minuteUnit: '分',
@@ -95,8 +95,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
       notFound: '徒歩ルートが見つかりません',
       requestFailed: 'ルートを取得できませんでした',
     },
-    straightLineWarning:
-      'コンパスを見て進んでください。この直線は、川や線路を横切ることがあります。',
+    straightLineWarning: 'コンパスで進んでください。直線上の川や線路にご注意ください。',
     checkingZones: '危険な区域を通るか確認しています…',
     uncheckedPart: '浸水や土砂災害の情報を確認できない区間があります。',
     previousRoute: '「{{option}}」のルートを表示しています。',
