@@ -105,7 +105,7 @@ test('the heavy-rain scenario leads to a route and ends with the lift', async ({
       page.getByRole('heading', { name: 'Evacuation Instruction issued' }),
     ).toBeVisible();
     const routeResponse = page.waitForResponse(/\/route\?.*avoidHazardType=/);
-    await page.getByRole('button', { name: /^Route avoiding/ }).click();
+    await page.getByRole('button', { name: /^Route: avoid/ }).click();
     expect((await routeResponse).status()).toBe(200);
   });
 

@@ -5,9 +5,9 @@ import { NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { expect, test } from '../support/fixtures';
 import {
   createNoticePage,
+  createParentsHome,
   getRelativeTimestamp,
   ORDER,
-  PARENTS_HOME,
   replaceNotices,
   SEDIMENT_ALERT,
 } from '../support/sceneNotices';
@@ -16,7 +16,7 @@ function launchWithOrder(app: AppDriver) {
   return app.launchApp({
     storedNotices: [ORDER],
     storedState: {
-      watchAreas: { places: [PARENTS_HOME] },
+      watchAreas: { places: [createParentsHome(app.language)] },
       notices: { receivedIds: [ORDER.id], readIds: [] },
     },
     responses: { '/notices': createNoticePage([]), '/push/tokens': 'pending' },

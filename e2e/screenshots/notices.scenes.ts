@@ -1,11 +1,12 @@
 import { createCancellation, createSuccessor } from '../../test/factories/noticeChain';
 import type { AppDriver } from '../support/appDriver';
+import { DEMO_POINTS } from '../support/demoCity';
 import { expect, test } from '../support/fixtures';
 import {
   createNoticePage,
+  createParentsHome,
   getRelativeTimestamp,
   ORDER,
-  PARENTS_HOME,
   replaceNotices,
   ROUTINE_NOTICES,
   SEDIMENT_ALERT,
@@ -17,7 +18,7 @@ function launchWithNotices(app: AppDriver) {
   return app.launchApp({
     storedNotices: STORED_NOTICES,
     storedState: {
-      watchAreas: { places: [PARENTS_HOME] },
+      watchAreas: { places: [createParentsHome(app.language)] },
       notices: {
         receivedIds: STORED_NOTICES.map(({ id }) => id),
         readIds: ROUTINE_NOTICES.map(({ id }) => id),
@@ -129,10 +130,15 @@ test('active details', async ({ app, page, t }) => {
   await captureDetail(app, ORDER.id, 'tsunami-drill');
 });
 
-test('details without advice', async ({ app }) => {
+test('details without advice', async ({ app, page, t }) => {
   await launchWithNotices(app);
   await captureDetail(app, 'wind', 'expired');
   await captureDetail(app, 'deleted', 'missing');
+
+  await app.updateDevice({ position: DEMO_POINTS.nearFault });
+  await app.openScreen('NoticeDetail', { noticeId: ORDER.id });
+  await expect(page.getByText(t('alerts.advice.notCovered'))).toBeVisible();
+  await app.captureScene('detail-not-covered');
 
   await app.updateDevice({ permissions: { location: 'denied' } });
   await captureDetail(app, ORDER.id, 'no-position');

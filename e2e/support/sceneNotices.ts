@@ -1,4 +1,5 @@
 import type { PublishedNotice } from '@/types/api';
+import type { Language } from '@/types/device';
 
 import { createSquare } from '../../test/factories/geo';
 import { createEvacuationOrder, createNotice } from '../../test/factories/notice';
@@ -12,7 +13,12 @@ export function getRelativeTimestamp(offsetMinutes: number): string {
   return new Date(Date.now() + offsetMinutes * 60_000).toISOString();
 }
 
-export const PARENTS_HOME = createWatchPlace(DEMO_POINTS.sedimentSpecial);
+const PARENTS_HOME = createWatchPlace(DEMO_POINTS.sedimentSpecial);
+
+/** The saved place that `SEDIMENT_ALERT` covers, with a label in `language`. */
+export function createParentsHome(language: Language) {
+  return { ...PARENTS_HOME, label: language === 'ja' ? '実家' : 'Parents’ home' };
+}
 
 export const ORDER = createEvacuationOrder({
   issuedAt: getRelativeTimestamp(-5),

@@ -10,17 +10,23 @@ import { formatHazardSummary } from './hazardFormat';
 import { getTranslator } from './index';
 import { formatHeadline, formatLevelLabel, getPublishedText } from './noticeText';
 
-/** No layer maps tsunami, so "outside the mapped zones" would be read as a reason to stay. */
+/** Names the place that the advice is for, and the predicted hazard there. */
 export function formatAdviceHazard(
-  { hazardTypes }: EvacuationAdvice,
+  { hazardTypes, place }: EvacuationAdvice,
   state: HazardReportState,
   language: Language,
 ): string {
   const t = getTranslator(language);
+  // No layer maps tsunami, so "outside the mapped zones" would be read as a reason to stay.
   if (hazardTypes.includes('tsunami')) return t('alerts.advice.tsunamiNotMapped');
-  if (state.status !== 'ready') return formatHazardSummary(t, state);
-  const report = narrowHazardReport(state.report, hazardTypes);
-  return formatHazardSummary(t, { ...state, report });
+  const narrowedState =
+    state.status === 'ready'
+      ? { ...state, report: narrowHazardReport(state.report, hazardTypes) }
+      : state;
+  return t('alerts.advice.placeHazard', {
+    placeName: place.useCurrent ? t('hazards.pointLabels.currentPosition') : place.label,
+    hazard: formatHazardSummary(t, narrowedState),
+  });
 }
 
 export function formatDestinationCaption(
@@ -40,7 +46,6 @@ function listDestinationLines(advice: EvacuationAdvice, language: Language): str
     formatDestinationCaption(advice, language),
     facility.name,
     facility.address,
-
     facility.conditions,
   ];
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { ListCard } from '@/components/ui/ListCard';
 import { spacing } from '@/theme';
 import type { EvacuationAdvice } from '@/types/alerts';
@@ -28,7 +28,7 @@ export function AdviceCard({ advice }: AdviceCardProps): ReactElement {
         )}
       </View>
       <View style={styles.hazard}>
-        <Icon name="warning-outline" color="caution" style={styles.icon} />
+        <FirstLineIcon name="warning-outline" color="caution" />
         <PlaceHazardText advice={advice} isBold />
       </View>
     </ListCard>
@@ -38,5 +38,4 @@ export function AdviceCard({ advice }: AdviceCardProps): ReactElement {
 const styles = StyleSheet.create({
   steps: { gap: spacing.sm, paddingVertical: spacing.sm },
   hazard: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
-  icon: { marginTop: 2 },
 });

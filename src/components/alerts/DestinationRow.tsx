@@ -21,7 +21,7 @@ const MIN_WIDTH_FOR_DISTANCE_COLUMN = 280;
 interface DestinationRowProps extends MeasuredFacility {
   /** Tells screen readers why this facility is offered. */
   caption: string;
-  /** Leaves out the romanised name. */
+  /** Omits the romanised name, and the status time where it would need a line of its own. */
   isCompact: boolean;
 }
 
@@ -64,8 +64,10 @@ export function DestinationRow({
         {!isCompact && romanizedName !== '' && (
           <Typography variant="caption">{romanizedName}</Typography>
         )}
-        {isInline && distance}
-        <OpenStatusPill facility={facility} hasTime />
+        <View style={styles.facts}>
+          {isInline && distance}
+          <OpenStatusPill facility={facility} hasTime={!(isCompact && isInline)} />
+        </View>
       </View>
       {!isInline && distance}
     </Touchable>
@@ -75,4 +77,5 @@ export function DestinationRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 });

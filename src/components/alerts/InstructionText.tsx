@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { AdviceInstruction } from '@/types/alerts';
 
@@ -14,12 +15,15 @@ interface InstructionTextProps {
 /** Renders nothing for `highGround`, which is the heading of the coloured card above it. */
 export function InstructionText({ instruction }: InstructionTextProps): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   if (instruction === 'highGround') return null;
 
+  const isUrgent = instruction === 'upperFloorNow';
+  const variant = isUrgent && !isLargeText ? 'subheading' : 'body';
   return (
     <View style={styles.row}>
-      <Icon name="business" color="text" style={styles.icon} />
-      <Typography variant={instruction === 'upperFloorNow' ? 'subheading' : 'body'}>
+      <FirstLineIcon name="business" color="text" textVariant={variant} />
+      <Typography variant={variant} isBold={isUrgent}>
         {t(`alerts.advice.instructions.${instruction}`)}
       </Typography>
     </View>
@@ -28,5 +32,4 @@ export function InstructionText({ instruction }: InstructionTextProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { marginTop: 2 },
 });

@@ -61,7 +61,7 @@ it.each([
 it('opens the route to the nearest suitable facility, avoiding the hazard', async () => {
   const app = await renderWithOrder();
 
-  await app.user.press(screen.getByRole('button', { name: 'Route avoiding floods' }));
+  await app.user.press(screen.getByRole('button', { name: 'Route: avoid flood' }));
 
   expect(app.getCurrentRoute()).toMatchObject({
     name: 'Route',
@@ -155,7 +155,7 @@ it.each([
 ])('at level %i starts with %s', async (alertLevel, expectedText) => {
   await renderWithOrder({ alertLevel });
 
-  const steps = screen.getAllByText(/^Route avoiding|upper floor/);
+  const steps = screen.getAllByText(/^Route: avoid|upper floor/);
   expect(steps).toHaveLength(2);
   expect(steps[0]).toHaveTextContent(expectedText);
 });

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Typography } from '@/components/ui/Typography';
 import { usePlaceHazards } from '@/hooks/alerts/usePlaceHazards';
@@ -11,19 +10,9 @@ interface PlaceHazardTextProps extends ComponentProps<typeof Typography> {
   advice: EvacuationAdvice;
 }
 
-/** Names the place that `advice` is for, and the hazard there. */
 export function PlaceHazardText({ advice, ...textProps }: PlaceHazardTextProps): ReactElement {
-  const { t } = useTranslation();
   const language = useLanguage();
-  const { place } = advice;
-  const hazards = usePlaceHazards(place);
+  const hazards = usePlaceHazards(advice.place);
 
-  return (
-    <Typography {...textProps}>
-      {t('alerts.advice.placeHazard', {
-        placeName: place.useCurrent ? t('hazards.pointLabels.currentPosition') : place.label,
-        hazard: formatAdviceHazard(advice, hazards, language),
-      })}
-    </Typography>
-  );
+  return <Typography {...textProps}>{formatAdviceHazard(advice, hazards, language)}</Typography>;
 }

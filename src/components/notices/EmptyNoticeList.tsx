@@ -8,7 +8,7 @@ import type { NoticeList } from '@/hooks/alerts/useNoticeList';
 
 const ILLUSTRATIONS = {
   empty: 'notices',
-  filtered: 'search',
+  filtered: 'history',
   offline: 'offline',
   failed: 'error',
 } as const;

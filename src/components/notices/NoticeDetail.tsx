@@ -50,6 +50,7 @@ export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
       {hasNoticeEnded(state) && (
         <EndedNoticeCallout state={state} successor={successors.get(notice.id)} />
       )}
+      {advice && advice.notice.id !== notice.id && <PriorityNoticeCallout notice={advice.notice} />}
       <NoticeSummaryCard notice={notice} state={state} nowMs={nowMs} />
       {advice && (
         <>
@@ -60,7 +61,6 @@ export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
               onSelect={setSelectedPlace}
             />
           )}
-          {advice.notice.id !== notice.id && <PriorityNoticeCallout notice={advice.notice} />}
           <AdviceCard advice={advice} />
         </>
       )}

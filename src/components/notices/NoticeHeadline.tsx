@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatHeadline, getPublishedText } from '@/i18n/noticeText';
@@ -37,7 +37,12 @@ export function NoticeHeadline({
         </Typography>
       )}
       <View style={styles.place}>
-        <Icon name="location-outline" size={15} color="textSecondary" />
+        <FirstLineIcon
+          name="location-outline"
+          size={15}
+          color="textSecondary"
+          textVariant="caption"
+        />
         <Typography variant="caption" color="textSecondary" numberOfLines={2}>
           {placeLabel}
         </Typography>
@@ -47,5 +52,5 @@ export function NoticeHeadline({
 }
 
 const styles = StyleSheet.create({
-  place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  place: { flexDirection: 'row', gap: spacing.xxs },
 });

@@ -7,6 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 import { hasNoticeEnded } from '@/domain/alerts/appearance';
 import { useCoveredPlaces } from '@/hooks/alerts/useCoveredPlaces';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatNoticeAge, formatRequiredAction } from '@/i18n/alertText';
 import { formatPlaceLabel } from '@/i18n/noticeText';
@@ -25,6 +26,7 @@ interface NoticeSummaryCardProps {
 /** The level, what it asks of people while the notice is active, the headline and the place. */
 export function NoticeSummaryCard({ notice, state, nowMs }: NoticeSummaryCardProps): ReactElement {
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const noticeColors = useNoticeColors(notice, state);
   const placeLabel = formatPlaceLabel(notice, useCoveredPlaces(notice), language);
   const requiredAction = state === 'active' ? formatRequiredAction(notice, language) : null;
@@ -39,7 +41,7 @@ export function NoticeSummaryCard({ notice, state, nowMs }: NoticeSummaryCardPro
         </Typography>
       </View>
       {requiredAction !== null && (
-        <Typography variant="heading" style={textColor}>
+        <Typography variant={isLargeText ? 'subheading' : 'heading'} style={textColor}>
           {requiredAction}
         </Typography>
       )}

@@ -131,7 +131,7 @@ describe('advice', () => {
   it('opens the route that avoids the hazard', async () => {
     const app = await renderDetail([ORDER]);
 
-    await app.user.press(screen.getByRole('button', { name: 'Route avoiding floods' }));
+    await app.user.press(screen.getByRole('button', { name: 'Route: avoid flood' }));
 
     expect(app.getCurrentRoute()).toMatchObject({
       name: 'Route',
@@ -155,6 +155,17 @@ describe('advice', () => {
     expect(
       screen.getByRole('button', { name: /^Nearest place to go.*北中学校.*100 m/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('puts a more urgent notice before the action of the open one', async () => {
+    await renderDetail([createSedimentAlert(), ORDER]);
+
+    const actions = screen.getAllByText(/evacuate from dangerous places$/);
+
+    expect(actions.map(({ props }) => props.children)).toEqual([
+      LEVEL_4_ACTION,
+      'Older people and anyone who needs more time: evacuate from dangerous places',
+    ]);
   });
 
   it('links to a more urgent notice for the same place', async () => {

@@ -31,7 +31,7 @@ export function NoticeDetailScreen({
     <StackScreenLayout title={t('alerts.detail.title')}>
       {isLoaded ? (
         <IllustratedMessage
-          illustration="search"
+          illustration="history"
           title={t('alerts.detail.missing.title')}
           message={t('alerts.detail.missing.message')}>
           <Button

@@ -93,6 +93,8 @@ export function NoticesScreen(): ReactElement {
         }
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         contentContainerStyle={{
+          // Lets the empty state fill the viewport, where it centres itself.
+          flexGrow: list.notices.length === 0 ? 1 : 0,
           paddingHorizontal: SCREEN_INSET,
           paddingBottom: tabBarHeight + spacing.xxs,
         }}

@@ -84,11 +84,11 @@ export const alerts = {
     noDestinationMessage: 'Follow the city’s instructions.',
     noPack: 'Download the offline data on the Map to see where to go.',
     routes: {
-      flood: 'Route avoiding floods',
-      sediment: 'Route avoiding landslides',
+      flood: 'Route: avoid flood',
+      sediment: 'Route: avoid landslide',
       shortest: 'Shortest route',
     },
-    moreUrgent: 'Another notice takes priority here',
+    moreUrgent: 'Another notice takes priority',
     notCovered: 'Your location and saved places are outside the area of this notice.',
     coverageUnknown:
       'The app cannot tell whether you are in this area. If you are, follow this notice.',

@@ -12,15 +12,15 @@ export const alerts: JapaneseTranslation<typeof english> = {
     minutesAgo: '{{minuteCount}}分前',
     yesterday: '昨日 {{time}}',
     loading: 'お知らせを確認しています…',
-    offlineWarning: 'オフラインです。新しいお知らせが届いていないおそれがあります。',
-    failedWarning: '更新できませんでした。新しいお知らせが届いていないおそれがあります。',
-    showAll: 'すべてのお知らせを見る',
+    offlineWarning: 'オフラインです。最新の情報ではないおそれがあります。',
+    failedWarning: '更新できませんでした。最新の情報ではないおそれがあります。',
+    showAll: 'すべて表示する',
     empty: {
       title: 'お知らせはありません',
       message: '避難情報や気象情報、市からのお知らせが届くと、ここに表示されます。',
     },
     filtered: {
-      title: '該当するお知らせはありません',
+      title: '該当する情報はありません',
       message: 'ほかの種類のお知らせが届いています。',
     },
     offline: {
@@ -30,8 +30,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     },
     failed: {
       title: '受信できませんでした',
-      message:
-        '届いていないお知らせがあるかもしれません。もう一度お試しいただき、テレビやラジオの情報もご確認ください。',
+      message: '届いていないお知らせがあるかもしれません。テレビやラジオの情報もご確認ください。',
     },
   },
   detail: {
@@ -42,7 +41,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
       superseded: 'この情報は、更新されています。',
       lifted: 'この情報は、解除されました。',
     },
-    openSuccessor: '新しいお知らせを見る',
+    openSuccessor: '新しい情報を見る',
     bodyTitle: '本文',
     japaneseOnly: 'このお知らせは、日本語のみで発表されています。',
     issuedAt: '発表',
@@ -53,7 +52,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     missing: {
       title: 'お知らせが見つかりません',
       message: 'お知らせの保存期間は90日です。最新の情報は、一覧でご確認ください。',
-      openList: 'お知らせの一覧を見る',
+      openList: '一覧を見る',
     },
   },
   banner: {
@@ -65,7 +64,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
       tsunami: '津波',
     },
     tsunamiOrder: '津波：{{orderName}}',
-    hiddenCount: '他{{hiddenCount}}件',
+    hiddenCount: '+{{hiddenCount}}件',
     showMore: 'ほか{{hiddenCount}}件を表示',
     showFewer: '表示を減らす',
   },
@@ -78,8 +77,8 @@ export const alerts: JapaneseTranslation<typeof english> = {
     },
     placePrefix: '{{placeName}}：',
     placeHazard: '{{placeName}}の想定：{{hazard}}',
-    tsunamiNotMapped: '津波はこの地図では確認できません',
-    nearestFor: '最寄りの避難先（{{hazards}}に対応）',
+    tsunamiNotMapped: '津波の想定は、この地図では確認できません',
+    nearestFor: '最寄りの避難先（{{hazards}}）',
     onlyIfPossible: 'まだ移動できる場合の避難先',
     noDestination: '利用できる施設がありません',
     noDestinationMessage: '市の指示に従ってください。',
@@ -89,15 +88,15 @@ export const alerts: JapaneseTranslation<typeof english> = {
       sediment: '土砂を避けるルート',
       shortest: '最短ルート',
     },
-    moreUrgent: 'この場所には、優先すべき情報が出ています',
+    moreUrgent: '優先すべき情報が出ています',
     notCovered: '現在地と登録した場所は、この情報の対象地域に含まれていません。',
     coverageUnknown:
       '現在地が対象地域かどうか確認できません。対象地域にいる方は、この情報に従ってください。',
     findFacilities: '避難先を探す',
   },
   target: {
-    closed: 'この施設は閉鎖中です（{{time}} 時点）。',
-    full: 'この施設は満員です（{{time}} 時点）。',
+    closed: '閉鎖中の施設です（{{time}} 時点）。',
+    full: '満員の施設です（{{time}} 時点）。',
     notListed: '警戒中の災害（{{hazards}}）の避難先には指定されていません。',
     notStated: '警戒中の災害（{{hazards}}）に対応しているかは、記載がありません。',
   },
