@@ -8,6 +8,11 @@
   text-size-adjust: 100%;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .street-scene {
   position: absolute;
   width: 100%;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
 import { Typography } from '@/components/ui/Typography';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 
 interface IllustratedMessageProps {
@@ -10,7 +11,7 @@ interface IllustratedMessageProps {
   title: string;
   /** Says what to do next. */
   message: string;
-  /** Uses a smaller illustration, for a card or a sheet. */
+  /** Uses a smaller illustration, for a card or a sheet. A short window does so too. */
   isCompact?: boolean;
   /** The actions. */
   children?: ReactNode;
@@ -24,12 +25,14 @@ export function IllustratedMessage({
   isCompact = false,
   children,
 }: IllustratedMessageProps): ReactElement {
+  const isSmall = useIsShortWindow() || isCompact;
+
   return (
     <View style={[styles.container, !isCompact && styles.fullSize]}>
-      <Illustration name={illustration} size={isCompact ? 96 : 152} />
+      <Illustration name={illustration} size={isSmall ? 96 : 152} />
       <Typography
         role="heading"
-        variant={isCompact ? 'subheading' : 'heading'}
+        variant={isSmall ? 'subheading' : 'heading'}
         style={[styles.text, styles.title]}>
         {title}
       </Typography>

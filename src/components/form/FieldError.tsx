@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
 import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 import { spacing } from '@/theme';
@@ -16,7 +16,7 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   if (!message) return null;
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle" size={18} color="danger" />
+      <FirstLineIcon name="alert-circle" size={18} color="danger" textVariant="caption" />
       <Typography role="alert" variant="caption" color="danger" isBold>
         {message}
       </Typography>

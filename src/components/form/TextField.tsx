@@ -40,7 +40,10 @@ export function TextField({
             {label}
           </Typography>
           {counterText ? (
-            <Typography variant="caption" color={errorMessage ? 'danger' : 'textSecondary'}>
+            <Typography
+              variant="caption"
+              color={errorMessage ? 'danger' : 'textSecondary'}
+              style={styles.counter}>
               {counterText}
             </Typography>
           ) : null}
@@ -80,12 +83,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xxs },
-  labelRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.xs,
-  },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  counter: { marginLeft: 'auto' },
   input: {
     minHeight: 52,
     padding: spacing.sm,

@@ -20,6 +20,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const unreadCount = useStoreSelector(selectUnreadNoticeCount);
   const hasPack = useDataPack() !== null;
   const isOverNearbyList = hasPack && state.routes[state.index]?.name === 'Map';
+  const backdropColor = isOverNearbyList ? colors.surface : colors.background;
 
   // The opaque backdrop hides the fragments of rows that would show, and take taps, around the bar.
   return (
@@ -29,7 +30,9 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         styles.backdrop,
         {
           paddingBottom: Math.max(insets.bottom, spacing.xs),
-          backgroundColor: isOverNearbyList ? colors.surface : colors.background,
+          backgroundColor: backdropColor,
+          // Fades the content out; a hard edge would show beside the bar's rounded corners.
+          boxShadow: `0 0 6px 6px ${backdropColor}`,
         },
       ]}>
       <View

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { useTheme } from '@/hooks/useTheme';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import type { TabParamList } from '@/types/navigation';
+
+import { UnreadBadge } from './UnreadBadge';
 
 const TAB_ICONS = {
   Map: 'map',
@@ -15,8 +16,6 @@ const TAB_ICONS = {
   Safety: 'people',
   Settings: 'settings',
 } as const;
-
-const MAX_BADGE_COUNT = 99;
 
 interface TabButtonProps {
   tabName: keyof TabParamList;
@@ -32,7 +31,6 @@ export function TabButton({
   onPress,
 }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const label = t(`common.tabs.${tabName}`);
   const icon = TAB_ICONS[tabName];
   const color = isSelected ? 'primary' : 'textSecondary';
@@ -48,15 +46,7 @@ export function TabButton({
       style={styles.tab}>
       <View>
         <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-        {unreadCount > 0 && (
-          <View style={styles.badgeAnchor}>
-            <View style={[styles.badge, { backgroundColor: colors.danger }]}>
-              <Typography variant="label" color="onDanger" language="en" isBold>
-                {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-              </Typography>
-            </View>
-          </View>
-        )}
+        {unreadCount > 0 && <UnreadBadge unreadCount={unreadCount} />}
       </View>
       <Typography variant="label" color={color} isBold={isSelected} style={styles.label}>
         {label}
@@ -75,12 +65,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   label: { textAlign: 'center' },
-  // Wider than the icon, which would otherwise limit the badge's width.
-  badgeAnchor: { position: 'absolute', left: 16, bottom: 12, width: 64, alignItems: 'flex-start' },
-  badge: {
-    minWidth: 18,
-    alignItems: 'center',
-    paddingHorizontal: spacing.xxs,
-    borderRadius: radius.full,
-  },
 });

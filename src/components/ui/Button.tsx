@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 import { BUTTON_COLORS, type ButtonVariant } from '@/theme/buttonColors';
@@ -13,6 +14,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted with large text, where the label needs the width. */
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -34,6 +36,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = BUTTON_COLORS[variant];
 
   return (
@@ -49,7 +52,7 @@ export function Button({
         style,
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} color={foreground} />}
       <Typography
         variant={isCompact ? 'body' : 'subheading'}
         color={foreground}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing, type Tone, TONE_COLORS } from '@/theme';
 
+import { FirstLineIcon } from './FirstLineIcon';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -36,7 +37,7 @@ export function Callout({
 
   return (
     <View style={[styles.callout, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} style={styles.icon} />
+      <FirstLineIcon name={icon} color={foreground} />
       <View style={styles.texts}>
         {title ? (
           <Typography color={foreground} isBold>
@@ -67,13 +68,13 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
-  icon: { marginTop: 1 },
   texts: { flex: 1 },
   // The target extends into the callout's bottom padding.
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
+    paddingVertical: spacing.sm,
     marginBottom: -spacing.sm,
   },
 });

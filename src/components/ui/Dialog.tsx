@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
-import { radius, spacing } from '@/theme';
+import { radius, SCREEN_INSET, spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Typography } from './Typography';
+
+/** Multiplied by the font scale, so that large text gets the full width of the screen. */
+const BASE_MAX_WIDTH = 334;
 
 interface DialogProps {
   isVisible: boolean;
@@ -26,6 +29,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const maxWidth = BASE_MAX_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <Modal
@@ -40,7 +44,7 @@ export function Dialog({
         keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: colors.backdrop }}
         contentContainerStyle={styles.backdrop}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, { maxWidth }]}>
           <Typography variant="heading" role="heading">
             {title}
           </Typography>
@@ -57,9 +61,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     alignItems: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: SCREEN_INSET,
     paddingVertical: 2 * spacing.xxl,
   },
-  dialog: { width: '100%', maxWidth: 342, padding: spacing.xl, borderRadius: radius.sheet },
+  dialog: { width: '100%', padding: spacing.lg, borderRadius: radius.sheet },
   actions: { gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -30,6 +30,8 @@ export function Typography({
 
   return (
     <Text
+      // As in UILabel, which avoids a very short last line. React Native defaults to "none".
+      lineBreakStrategyIOS="standard"
       {...textProps}
       style={[styles.text, textSizes[variant], { color: colors[color], fontFamily }, style]}
     />
