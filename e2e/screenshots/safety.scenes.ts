@@ -1,10 +1,5 @@
 import type { StoredState } from '../../dev/fakes/storedRows';
-import {
-  createCheckLog,
-  createContact,
-  createContacts,
-  createSafetyStatus,
-} from '../../test/factories/safety';
+import { createCheckLog, createContact, createSafetyStatus } from '../../test/factories/safety';
 import { fillField, pressButton } from '../support/controls';
 import { NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { test } from '../support/fixtures';
@@ -13,6 +8,18 @@ import { createScrollOptions } from '../support/scrolling';
 
 const LONG_MESSAGE =
   '家族3人と犬1匹で体育館の2階にいます。水と食料は3日分あります。祖母の薬が明日でなくなるので、届けられる人がいたら連絡してください。';
+
+const SHORT_MESSAGES = {
+  ja: '家族3人、自宅の2階にいます。',
+  en: 'The three of us are upstairs at home.',
+};
+
+const FULL_CONTACT_LIST = ['山田', '佐藤', '鈴木', '高橋'].flatMap((familyName) =>
+  ['花子', '太郎', '美咲', '健一', 'さくら'].map((givenName) => {
+    const name = `${familyName} ${givenName}`;
+    return createContact({ id: name, name, relation: '' });
+  }),
+);
 
 const STORED_STATE: StoredState = {
   family: {
@@ -61,7 +68,7 @@ const STORED_STATE: StoredState = {
   },
 };
 
-test('My status', async ({ app, page, t }) => {
+test('My status', async ({ app, language, page, t }) => {
   const atCard = createScrollOptions(
     page.getByRole('button', { name: t('safety.history.open'), exact: true }),
   );
@@ -77,7 +84,7 @@ test('My status', async ({ app, page, t }) => {
   await pressButton(page, t('common.save'));
   await app.captureScene('status-errors', atCard);
 
-  await fillField(page, t('safety.myStatus.message'), '家族3人、自宅の2階にいます。');
+  await fillField(page, t('safety.myStatus.message'), SHORT_MESSAGES[language]);
   await page.getByRole('radio', { name: t('safety.statuses.need_help') }).click();
   await app.captureScene('status-need-help', atCard);
 
@@ -96,10 +103,10 @@ test('My status', async ({ app, page, t }) => {
   await app.captureScene('history-empty');
 });
 
-test('Family and history', async ({ app, page, t }) => {
+test('Family and history', async ({ app, language, page, t }) => {
   await app.launchApp({ storedState: STORED_STATE });
   await app.openScreen('Tabs', { screen: 'Safety' });
-  await fillField(page, t('safety.myStatus.message'), '家族3人、自宅の2階にいます。');
+  await fillField(page, t('safety.myStatus.message'), SHORT_MESSAGES[language]);
   await page.getByRole('radio', { name: t('safety.statuses.safe') }).click();
   await app.captureScene('main');
   await app.captureScene(
@@ -134,10 +141,21 @@ test('Family and history', async ({ app, page, t }) => {
   await fillField(page, t('safety.contact.phone'), '123');
   await pressButton(page, t('common.save'));
   await app.captureScene('contact-errors');
+  await pressButton(page, t('common.back'));
+  await app.captureScene('contact-discard');
+});
+
+test('Toast', async ({ app, page, t }) => {
+  await app.launchApp();
+  await app.openScreen('Tabs', { screen: 'Safety' });
+  // The toast has a timeout, so each variant shows it again.
+  await app.captureScene('export-empty', {
+    prepareVariant: () => page.getByRole('button', { name: t('safety.export.action') }).click(),
+  });
 });
 
 test('Full contact list', async ({ app, page, t }) => {
-  await app.launchApp({ storedState: { family: { contacts: createContacts(20), checkLogs: [] } } });
+  await app.launchApp({ storedState: { family: { contacts: FULL_CONTACT_LIST, checkLogs: [] } } });
   await app.openScreen('Tabs', { screen: 'Safety' });
   await app.captureScene(
     'family-full',

@@ -31,6 +31,9 @@ test('Alert Setup', async ({ app, page, t }) => {
 
   await app.updateDevice({ permissions: { location: 'denied' } });
   await app.captureScene('areas-location-denied', atSection);
+
+  await page.getByRole('switch', { name: t('watchAreas.currentPosition') }).click();
+  await app.captureScene('areas-none', atSection);
 });
 
 test('saved places', async ({ app, page, t }) => {

@@ -6,22 +6,23 @@ import { Callout } from '@/components/ui/Callout';
 import { EMERGENCY_PHONE_NUMBER } from '@/constants/publicServices';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
 
+/** The button comes first, so that large text does not push it out of view. */
 export function EmergencyCallPrompt(): ReactElement {
   const { t } = useTranslation();
   const callPhoneNumber = usePhoneCall();
 
   return (
     <>
-      <Callout
-        tone="danger"
-        title={t('safety.emergency.title')}
-        message={t('safety.emergency.message')}
-      />
       <Button
         variant="danger"
         icon="call"
         label={t('common.call119')}
         onPress={() => callPhoneNumber(EMERGENCY_PHONE_NUMBER)}
+      />
+      <Callout
+        tone="danger"
+        title={t('safety.emergency.title')}
+        message={t('safety.emergency.message')}
       />
     </>
   );

@@ -64,13 +64,19 @@ export function MyStatusCard(): ReactElement {
       {!isSubmitting && <LatestStatusCaption />}
       <View>
         <ButtonRow>
-          <Button label={t('common.save')} isDisabled={isSubmitting} onPress={submitSave} />
+          <Button
+            label={t('common.save')}
+            isDisabled={isSubmitting}
+            onPress={submitSave}
+            style={styles.submitButton}
+          />
           <Button
             variant="secondary"
             icon="share-outline"
             label={t('common.share')}
             isDisabled={isSubmitting}
             onPress={submitShare}
+            style={styles.submitButton}
           />
         </ButtonRow>
         <Button
@@ -88,5 +94,7 @@ export function MyStatusCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xxs },
+  // Wider than either label, so that the two buttons line up with the options above.
+  submitButton: { minWidth: 112 },
   textButton: { paddingHorizontal: 0 },
 });

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/layout/Section';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
+import type { IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
@@ -25,7 +26,7 @@ export function PrivacySection<Topic extends string>({
         {(Object.keys(icons) as Topic[]).map((topic) => (
           <View key={topic} style={styles.statement}>
             <View style={styles.titleRow}>
-              <Icon name={icons[topic]} size={22} />
+              <FirstLineIcon name={icons[topic]} size={22} />
               <Typography isBold>{statements[topic].title}</Typography>
             </View>
             <Typography color="textSecondary">{statements[topic].body}</Typography>
@@ -38,5 +39,5 @@ export function PrivacySection<Topic extends string>({
 
 const styles = StyleSheet.create({
   statement: { gap: spacing.xxs, paddingVertical: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleRow: { flexDirection: 'row', gap: spacing.xs },
 });

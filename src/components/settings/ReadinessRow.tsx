@@ -75,11 +75,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   problem: { flexGrow: 1, flexShrink: 1 },
-  fixButton: {
-    marginVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.full,
-  },
+  fixButton: { minWidth: 76, marginVertical: spacing.xs, borderRadius: radius.full },
   row: {
     minHeight: 56,
     flexDirection: 'row',

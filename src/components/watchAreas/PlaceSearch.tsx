@@ -51,7 +51,7 @@ export function PlaceSearch({ facilityIndex, origin, onSelect }: PlaceSearchProp
         role="searchbox"
         label={t('watchAreas.form.search')}
         isLabelHidden
-        placeholder={t('watchAreas.form.search')}
+        placeholder={t('watchAreas.form.searchPlaceholder')}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -52,8 +52,8 @@ export function ContactDetailScreen({
       <CheckLogSection contactId={contactId} />
       <DeleteButton
         label={t('safety.contact.delete')}
-        dialogTitle={t('safety.contact.deleteTitle', { name: contact.name })}
-        dialogMessage={t('safety.contact.deleteMessage')}
+        dialogTitle={t('safety.contact.deleteTitle')}
+        dialogMessage={t('safety.contact.deleteMessage', { name: contact.name })}
         onDelete={() => finishForm(deleteContact(contactId), t('safety.contact.deleted'))}
       />
     </StackScreenLayout>

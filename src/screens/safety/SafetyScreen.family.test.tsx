@@ -150,6 +150,6 @@ describe('the contact form', () => {
     });
 
     expect(screen.queryByLabelText('Add a family member')).not.toBeOnTheScreen();
-    expect(screen.getByText(/^All 20 contacts are in use/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You can save up to 20 contacts/)).toBeOnTheScreen();
   });
 });

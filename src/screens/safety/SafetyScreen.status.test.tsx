@@ -25,7 +25,7 @@ describe('My status', () => {
   it.each(['Need help', 'Injured'])('says that saving %s alerts nobody', async (status) => {
     await renderFilledForm(status);
 
-    expect(screen.getByText('Saving alerts nobody')).toBeOnTheScreen();
+    expect(screen.getByText('Saving does not call for help')).toBeOnTheScreen();
   });
 
   it.each([

@@ -28,8 +28,8 @@ export function WatchPlaceFormScreen({ route }: RootScreenProps<'WatchPlaceForm'
       {place && (
         <DeleteButton
           label={t('watchAreas.form.delete')}
-          dialogTitle={t('watchAreas.form.deleteTitle', { label: place.label })}
-          dialogMessage={t('watchAreas.form.deleteMessage')}
+          dialogTitle={t('watchAreas.form.deleteTitle')}
+          dialogMessage={t('watchAreas.form.deleteMessage', { label: place.label })}
           onDelete={deletePlace}
         />
       )}

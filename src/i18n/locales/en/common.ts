@@ -36,7 +36,7 @@ export const common = {
     statusRequired: 'Choose your status.',
     resultRequired: 'Choose a result.',
     nameRequired: 'Enter a name.',
-    phoneInvalid: 'Enter a phone number of 10 or 11 digits, with its area code.',
+    phoneInvalid: 'Enter 10 or 11 digits, with the area code.',
     pointRequired: 'Choose the location.',
     pointOutsideJapan: 'Choose a location in Japan.',
   },
@@ -51,7 +51,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your saved records and offline data are still on this phone.',
+    message: 'Everything you saved is still on this phone.',
     restart: 'Restart',
   },
 } as const;

@@ -5,7 +5,7 @@ export const settings = {
     fixCount_one: 'One thing to fix',
     fixCount_other: '{{count}} things to fix',
     lastContactAt: 'Last reached the city at {{time}}',
-    noContact: 'Has not reached the city yet',
+    noContact: 'No contact with the city yet',
     items: {
       offlineData: 'Offline data',
       notifications: 'Notifications',
@@ -22,7 +22,7 @@ export const settings = {
     },
     fixLabel: '{{item}}: {{fix}}',
     problems: {
-      offlineData: 'The map and shelters need it.',
+      offlineData: 'Needed to show the map and shelters.',
       notifications: 'Alerts arrive without a sound or banner.',
       evacuationOff: 'Evacuation notifications are off.',
       backgroundLocation: 'Lets alerts follow you while the app is closed.',
@@ -51,7 +51,7 @@ export const settings = {
   about: {
     title: 'About',
     version: 'Version {{version}}',
-    summary: 'Your city’s disaster app. Its shelters and hazard maps work even with no signal.',
+    summary: 'Your city’s disaster app. Find shelters and check hazard maps, even with no signal.',
     disclaimer:
       'Hazard maps are estimates, and a disaster can go beyond them. Follow the city’s instructions and what you see around you.',
     dataTitle: 'Map and facility credits',

@@ -46,17 +46,17 @@ export const common: JapaneseTranslation<typeof english> = {
     pointOutsideJapan: '日本国内の位置を選んでください。',
   },
   discard: {
-    title: '入力した内容を破棄しますか？',
+    title: '入力を破棄しますか？',
     message: '入力した内容はまだ保存されていません。',
     confirm: '破棄する',
   },
   storageFault: {
     read: '保存した記録の一部を読み込めませんでした。記録は変更も削除もされていません。',
-    write: '変更を保存できませんでした。端末の空き容量を確認してください。',
+    write: '変更を保存できませんでした。端末の空き容量をご確認ください。',
   },
   crash: {
-    title: '問題が発生しました',
-    message: '保存した記録とオフラインデータは、端末に残っています。',
+    title: '問題が起きました',
+    message: '保存した記録やデータは\n端末に残っています。',
     restart: '再起動する',
   },
 };

@@ -3,11 +3,11 @@ import type { settings as english } from '../en/settings';
 
 export const settings: JapaneseTranslation<typeof english> = {
   readiness: {
-    ready: '準備ができています',
-    checking: '設定を確認しています',
-    fixCount_other: '確認が必要な項目：{{count}}件',
+    ready: '準備できています',
+    checking: '設定を確認中です',
+    fixCount_other: '確認が必要：{{count}}件',
     lastContactAt: '市との最終通信 {{time}}',
-    noContact: '市とまだ通信していません',
+    noContact: '市との通信履歴なし',
     items: {
       offlineData: 'オフラインデータ',
       notifications: '通知',
@@ -17,7 +17,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     },
     fixes: {
       offlineData: '取得',
-      notifications: '有効にする',
+      notifications: '有効化',
       backgroundLocation: '許可',
       pushConnection: '再接続',
       lastContact: '再取得',
@@ -25,7 +25,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     fixLabel: '{{item}}：{{fix}}',
     problems: {
       offlineData: '地図と避難所の表示に必要です。',
-      notifications: '通知が許可されていません。',
+      notifications: '許可されていません。',
       evacuationOff: '避難情報の通知がオフです。',
       backgroundLocation: '許可すると、アプリを閉じても移動先の情報が届きます。',
       pushConnection: '市に接続できていません。',
@@ -51,9 +51,9 @@ export const settings: JapaneseTranslation<typeof english> = {
   language: { title: '言語 / Language', names: { ja: '日本語', en: 'English' } },
   appSection: 'アプリの情報',
   about: {
-    title: 'このアプリについて',
+    title: 'アプリについて',
     version: 'バージョン {{version}}',
-    summary: '避難所やハザードマップを、電波がなくても確認できる市の防災アプリです。',
+    summary: '市の防災アプリです。避難所やハザードマップは圏外でも使えます。',
     disclaimer:
       'ハザードマップは想定であり、それを超える災害が起こることもあります。市の指示と周囲の状況に従って行動してください。',
     dataTitle: '地図と施設のデータ',
@@ -76,7 +76,7 @@ export const settings: JapaneseTranslation<typeof english> = {
         body: '通知を届けるための無作為な番号です。お名前や電話番号とは結び付きません。',
       },
       meshes: {
-        title: '約1km四方の区画（メッシュコード）',
+        title: '約1km四方の区画（メッシュ）',
         body: '通知を受け取る場所と、受信済みで発令中の情報の区画です。市は識別番号とともに保管します。市外では、地図の取得にも現在地の区画を使います。',
       },
       weather: {
@@ -115,16 +115,16 @@ export const settings: JapaneseTranslation<typeof english> = {
       },
       deletion: {
         title: 'データの削除',
-        body: '設定の「すべてのデータを削除」で、端末の記録と、市が保管する識別番号を削除します。オフラインのときは、市に接続できるまで識別番号だけを残します。',
+        body: '設定の「全データを削除」で、端末の記録と、市が保管する識別番号を削除します。オフラインのときは、市に接続できるまで識別番号だけを残します。',
       },
     },
   },
   deleteAll: {
-    action: 'すべてのデータを削除',
-    title: 'すべて削除しますか？',
+    action: '全データを削除',
+    title: '全データを削除しますか？',
     message:
       '安否の履歴、家族の連絡先、確認の記録、お気に入り、登録した場所、お知らせ、オフラインデータを削除します。もう一度設定するまで通知は届きません。元に戻すことはできません。',
-    progress: 'データを削除しています…',
+    progress: 'データを削除中…',
     succeeded: 'すべてのデータを削除しました',
     failed: '一部のデータを削除できませんでした。設定から、もう一度削除してください。',
   },
