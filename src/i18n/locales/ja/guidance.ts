@@ -25,7 +25,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     },
     lowAccuracy: {
       title: '位置の精度が低下中',
-      message: '周囲の標識や道もご確認ください。',
+      message: '標識や道もご確認ください。',
     },
     calibrateSensor: {
       title: 'センサーの調整が必要',
