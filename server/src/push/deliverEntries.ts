@@ -14,6 +14,9 @@ export async function deliverEntries(
   registry: ConnectionRegistry,
   entries: LogEntry[],
 ): Promise<void> {
+  if (entries.length === 0) {
+    return;
+  }
   const deliveries = entries.map(({ payload }) => ({
     meshCodes: parsePayload(payload).meshCodes,
     message: encodeNoticeMessage(payload),
@@ -23,15 +26,17 @@ export async function deliverEntries(
     deliveries.flatMap(({ meshCodes }) => meshCodes),
   );
 
+  // Writing to the sockets in connection order is faster than in the order of the query's rows.
+  const connections = registry.listConnections();
   for (const { meshCodes, message } of deliveries) {
     const tokenIds = new Set<number>();
     for (const meshCode of meshCodes) {
       tokenIdsByMeshCode.get(meshCode)?.forEach((tokenId) => tokenIds.add(tokenId));
     }
-    const recipients =
-      meshCodes.length === 0 ? registry.listConnections() : registry.findConnections(tokenIds);
-    for (const connection of recipients) {
-      connection.sendMessage(message);
+    for (const connection of connections) {
+      if (meshCodes.length === 0 || tokenIds.has(connection.tokenId)) {
+        connection.sendMessage(message);
+      }
     }
   }
 }
