@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { publisherTokensTable } from '../src/publisher-tokens/publisherTokens.table.js';
 import { forecastsTable } from '../src/weather/weather.table.js';
 import { writeInputFile } from './fixtures/writeInputFile.js';
+import { startDatabaseProxy } from './support/databaseProxy.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -76,11 +77,27 @@ describe('GET /weather', () => {
     expect((await getWeather(query)).status).toBe(expectedStatus);
   });
 
-  it("shows another process's change after 5 seconds", async () => {
+  it("shows another process's change at once", async () => {
     await putForecasts();
     await getHours();
     await server.context.database.delete(forecastsTable);
-    server.setNow('2099-07-01T09:30:05+09:00');
+    expect((await getWeather()).status).toBe(404);
+  });
+
+  it('answers 503 in a database outage although the forecast is cached', async () => {
+    await putForecasts();
+    const proxy = await startDatabaseProxy(server.context.config.databaseUrl);
+    const replica = await server.startReplica({ environment: { DATABASE_URL: proxy.databaseUrl } });
+    const getStatus = async () => (await replica.request('/weather?lat=34.42&lon=138.03')).status;
+    expect(await getStatus()).toBe(200);
+    proxy.refuseConnections();
+    expect(await getStatus()).toBe(503);
+  });
+
+  it('answers 404 once a cached forecast has expired', async () => {
+    await putForecasts({ expires: '2099-07-01T09:30:01+09:00' });
+    await getHours();
+    server.setNow('2099-07-01T09:30:01+09:00');
     expect((await getWeather()).status).toBe(404);
   });
 

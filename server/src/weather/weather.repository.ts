@@ -15,6 +15,15 @@ export async function replaceForecasts(
   }
 }
 
+/** The times that all points of the stored upload share. */
+export async function findUploadTimes(
+  database: Database,
+): Promise<Pick<ForecastRow, 'publishedAt' | 'expires'> | undefined> {
+  const { publishedAt, expires } = forecastsTable;
+  const [row] = await database.select({ publishedAt, expires }).from(forecastsTable).limit(1);
+  return row;
+}
+
 export async function findNearestForecast(
   database: Database,
   position: Coordinate,
