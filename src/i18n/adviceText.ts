@@ -5,7 +5,7 @@ import type { HazardReportState } from '@/types/hazards';
 
 import { formatRequiredAction } from './alertText';
 import { formatDateTime } from './dateFormat';
-import { formatHazardTypes } from './facilityFormat';
+import { formatHazardTypes, listConditionTexts } from './facilityFormat';
 import { formatHazardSummary } from './hazardFormat';
 import { getTranslator } from './index';
 import { formatHeadline, formatLevelLabel, getPublishedText } from './noticeText';
@@ -46,7 +46,9 @@ function listDestinationLines(advice: EvacuationAdvice, language: Language): str
     formatDestinationCaption(advice, language),
     facility.name,
     facility.address,
-    facility.conditions,
+    ...listConditionTexts(facility, language).map(
+      ({ translatedText, publishedText }) => translatedText ?? publishedText,
+    ),
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { parseFloorCondition } from '@/domain/facilities/floorCondition';
 import type { Facility, FacilityStatus, HazardType } from '@/types/api';
 import type { Language } from '@/types/device';
 
@@ -17,6 +18,31 @@ export function formatSuitedHazards({ type, hazards }: Facility, t: TFunction): 
   if (type === 'aed') return null;
   if (hazards.length === 0) return t('facility.hazardsNotStated');
   return t('facility.suitedHazards', { hazards: formatHazardTypes(hazards, t) });
+}
+
+interface ConditionText {
+  /** The city's Japanese. */
+  publishedText: string;
+  /** Null in Japanese, and for free text: only a floor condition has a known form. */
+  translatedText: string | null;
+}
+
+function translateCondition(condition: string, language: Language): string | null {
+  const floorCondition = parseFloorCondition(condition);
+  if (language === 'ja' || floorCondition === null) return null;
+  const t = getTranslator(language);
+  const { hazardType, minFloor } = floorCondition;
+  return t('facility.floorCondition', { hazard: formatHazardTypes([hazardType], t), minFloor });
+}
+
+export function listConditionTexts({ conditions }: Facility, language: Language): ConditionText[] {
+  return conditions
+    .split('\n')
+    .filter((condition) => condition !== '')
+    .map((condition) => ({
+      publishedText: condition,
+      translatedText: translateCondition(condition, language),
+    }));
 }
 
 /** A displayed status was fetched within the last minute, so `fetchedAt` serves as the clock. */

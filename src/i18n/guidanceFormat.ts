@@ -9,6 +9,7 @@ import type { GuidanceWarning } from '@/domain/guidance/warnings';
 import type { Facility } from '@/types/api';
 import type { Language } from '@/types/device';
 
+import { listConditionTexts } from './facilityFormat';
 import { getDistanceParts } from './numberFormat';
 
 export interface Quantity {
@@ -59,9 +60,11 @@ function formatSpokenName(t: TFunction, language: Language, facility: Facility):
 
 function listSpokenConditions(t: TFunction, language: Language, facility: Facility): string[] {
   const texts: string[] = facility.isRestricted ? [t('guidance.speech.restricted')] : [];
-  if (facility.conditions === '') return texts;
-  // The city publishes conditions only in Japanese.
-  return [...texts, language === 'ja' ? facility.conditions : t('guidance.speech.hasConditions')];
+  const conditions = listConditionTexts(facility, language).map(
+    ({ translatedText, publishedText }) =>
+      language === 'ja' ? publishedText : (translatedText ?? t('guidance.speech.hasConditions')),
+  );
+  return [...texts, ...new Set(conditions)];
 }
 
 export function formatSentence(t: TFunction, text: string): string {

@@ -82,7 +82,7 @@ it('shares the answer as text', async () => {
     'Nearest place to go (Flood)',
     '東小学校',
     '栄町5-14-1',
-    '洪水：2階以上',
+    'Flood: go to floor 2 (2F) or higher',
     '',
     'If it is already dangerous outside, go to an upper floor or a sturdy building nearby.',
   ]);

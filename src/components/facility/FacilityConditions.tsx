@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
-import { parseFloorCondition } from '@/domain/facilities/floorCondition';
 import { useLanguage } from '@/hooks/useLanguage';
+import { listConditionTexts } from '@/i18n/facilityFormat';
 import { spacing } from '@/theme';
 import type { Facility } from '@/types/api';
 
@@ -34,23 +34,15 @@ function renderCondition(localizedText: string | null, publishedText?: string): 
 export function FacilityConditions({ facility }: FacilityConditionsProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const conditions = facility.conditions.split('\n').filter((condition) => condition !== '');
+  const conditions = listConditionTexts(facility, language);
   if (!facility.isRestricted && conditions.length === 0) return null;
-
-  function translateCondition(condition: string): string | null {
-    const floorCondition = parseFloorCondition(condition);
-    if (language === 'ja' || floorCondition === null) return null;
-    const { hazardType, minFloor } = floorCondition;
-    return t('facility.floorCondition', {
-      hazard: t(`facility.hazardTypes.${hazardType}`),
-      minFloor,
-    });
-  }
 
   return (
     <View style={styles.list}>
       {facility.isRestricted && renderCondition(t('facility.restrictionExplanation'))}
-      {conditions.map((condition) => renderCondition(translateCondition(condition), condition))}
+      {conditions.map(({ translatedText, publishedText }) =>
+        renderCondition(translatedText, publishedText),
+      )}
     </View>
   );
 }
