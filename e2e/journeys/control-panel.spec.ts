@@ -1,4 +1,5 @@
 import type { AppDriver } from '../support/appDriver';
+import { createTextPattern } from '../support/createTextPattern';
 import { NEAREST_SHELTER_NAME } from '../support/demoCity';
 import { expect, test } from '../support/fixtures';
 
@@ -35,7 +36,10 @@ test("a position preset moves the phone into one of the city's zones", async ({ 
 test('walking takes the phone to the target of the compass', async ({ app, page, t }) => {
   await app.launchApp({ device: { position: { lat: 34.4182, lon: 138.0343 } } });
   const phone = await openControlPanel(app);
-  await phone.getByText(NEAREST_SHELTER_NAME, { exact: true }).first().click();
+  await phone
+    .getByText(createTextPattern(NEAREST_SHELTER_NAME, { exact: true }))
+    .first()
+    .click();
   await phone.getByRole('button', { name: t('facility.detail.compass') }).click();
 
   await page.getByRole('switch', { name: 'Walk toward the target' }).click();

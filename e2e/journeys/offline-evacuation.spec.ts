@@ -39,7 +39,7 @@ test('a resident installs the app, loses the network and reaches a shelter', asy
       magneticHeadingDeg: 0,
     });
     await page.getByAltText(SHELTER_NAME).click();
-    await expect(page.getByText(shelter.address)).toBeVisible();
+    await expect(app.getByText(shelter.address)).toBeVisible();
   });
 
   await test.step('check 3: the Compass points at the shelter, 300 m away', async () => {

@@ -30,7 +30,7 @@ test('offline, a straight line with its hazard zones is shown until the network 
   await app.launchApp({ device: { connectionType: 'none' } });
   await openGuidanceScreen(app, 'Route');
   await expect(page.getByText(/^Follow the compass\..+may cross rivers/)).toBeVisible();
-  await expect(page.getByText(/^Crosses \d+ m of flood zone$/)).toBeVisible();
+  await expect(page.getByText(/^Crosses \d+\sm of flood zone$/)).toBeVisible();
 
   await app.updateDevice({ connectionType: 'cellular' });
 

@@ -24,7 +24,7 @@ test('acceptance check 10: a message saves at 100 characters and not at 101', as
   await app.relaunchApp();
   await page.getByRole('tab', { name: 'Safety' }).click();
   await pressButton(page, 'History');
-  await expect(page.getByText('あ'.repeat(100), { exact: true })).toBeVisible();
+  await expect(app.getByText('あ'.repeat(100), { exact: true })).toBeVisible();
 });
 
 test('acceptance check 11: a contact saves with 11 digits and not with "123"', async ({

@@ -72,7 +72,7 @@ test('degraded answers', async ({ app, page, t }) => {
 
   await page.getByRole('button', { name: t('map.hideHighlightedArea') }).click();
   await reportStatuses(app, 'full');
-  await expect(page.getByText(t('alerts.advice.noDestination'))).toBeVisible();
+  await expect(app.getByText(t('alerts.advice.noDestination'))).toBeVisible();
   await app.captureScene('map-no-facility');
 
   await app.updateDevice({ permissions: { location: 'denied' } });

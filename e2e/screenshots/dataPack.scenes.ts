@@ -28,12 +28,12 @@ test('installed pack', async ({ app, page, t }) => {
 
   await app.mockResponse('/datapack/version', NEW_RELEASE);
   await page.getByRole('button', { name: t('dataPack.settings.checkForUpdate') }).click();
-  await expect(page.getByText(t('dataPack.waitingForWifi.title'))).toBeVisible();
+  await expect(app.getByText(t('dataPack.waitingForWifi.title'))).toBeVisible();
   await captureSettingsSection(app, 'settings-waiting');
 
   await stallDownloads(page);
   await page.getByRole('button', { name: t('dataPack.settings.updateNow') }).click();
-  await expect(page.getByText(t('dataPack.stages.downloading')).last()).toBeVisible();
+  await expect(app.getByText(t('dataPack.stages.downloading')).last()).toBeVisible();
   await captureSettingsSection(app, 'settings-updating');
 });
 

@@ -34,7 +34,7 @@ test('facility detail', async ({ app, page, t }) => {
   await app.captureScene('restricted');
   await app.captureScene('scrolled', {
     prepareVariant: () =>
-      page.getByText(t('facility.detail.updatedAt', { date: '' })).scrollIntoViewIfNeeded(),
+      app.getByText(t('facility.detail.updatedAt', { date: '' })).scrollIntoViewIfNeeded(),
   });
 
   await app.openScreen('FacilityDetail', { facilityId: 'removed' });

@@ -21,6 +21,6 @@ test('Storage faults and the crash screen', async ({ app, page, t }) => {
     };
   });
   await app.openScreen('About');
-  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await expect(app.getByText(t('common.crash.title'))).toBeVisible();
   await app.captureScene('crash');
 });

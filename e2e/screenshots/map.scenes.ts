@@ -14,7 +14,7 @@ test('map', async ({ app, page, t }) => {
     ['みなも中央公園', 'closed', 'emergency_shelter'],
     ['市立図書館', 'full'],
   ]);
-  await expect(page.getByText(t('facility.openStatuses.closed')).first()).toBeAttached();
+  await expect(app.getByText(t('facility.openStatuses.closed')).first()).toBeAttached();
   await app.captureScene('nearby');
 
   await pressButton(page, t('map.sheet.expand'));
@@ -34,11 +34,11 @@ test('map', async ({ app, page, t }) => {
 
 test('map without a current position', async ({ app, page, t }) => {
   await app.launchApp({ device: { permissions: { location: 'denied' } } });
-  await expect(page.getByText(t('map.origin.denied'))).toBeVisible();
+  await expect(app.getByText(t('map.origin.denied'))).toBeVisible();
   await app.captureScene('location-denied');
 
   await app.updateDevice({ position: null, permissions: { location: 'granted' } });
-  await expect(page.getByText(t('map.origin.searching'))).toBeVisible();
+  await expect(app.getByText(t('map.origin.searching'))).toBeVisible();
   await app.captureScene('no-fix');
 
   await app.updateDevice({
@@ -50,7 +50,7 @@ test('map without a current position', async ({ app, page, t }) => {
   await app.captureScene('offline-stale-fix');
 
   await app.updateDevice({ position: DEMO_POINTS.tokyoStation, fixAgeMs: 0, accuracyM: 8 });
-  await expect(page.getByText(t('map.nearby.noneWithinRadius'))).toBeVisible();
+  await expect(app.getByText(t('map.nearby.noneWithinRadius'))).toBeVisible();
   await app.captureScene('beyond-radius');
 
   await app.updateDevice({ position: DEMO_POINTS.start, isScreenReaderEnabled: true });
@@ -59,7 +59,7 @@ test('map without a current position', async ({ app, page, t }) => {
 
 test('map with location services off', async ({ app, page, t }) => {
   await app.launchApp({ device: { isPositioningEnabled: false } });
-  await expect(page.getByText(t('map.origin.unavailable'))).toBeVisible();
+  await expect(app.getByText(t('map.origin.unavailable'))).toBeVisible();
   await app.captureScene('location-unavailable');
 });
 
@@ -113,6 +113,6 @@ test('facility search', async ({ app, page, t }) => {
   await app.captureScene('search-results');
 
   await page.getByRole('searchbox').fill('動物園');
-  await expect(page.getByText(t('map.search.noResultsTitle'))).toBeVisible();
+  await expect(app.getByText(t('map.search.noResultsTitle'))).toBeVisible();
   await app.captureScene('search-no-results');
 });

@@ -40,7 +40,7 @@ test('list', async ({ app, page, t }) => {
 
   await app.mockResponse('/notices', 503);
   await page.getByRole('button', { name: t('alerts.list.refresh') }).click();
-  await expect(page.getByText(t('alerts.list.failedWarning'))).toBeVisible();
+  await expect(app.getByText(t('alerts.list.failedWarning'))).toBeVisible();
   await app.captureScene('list-refresh-failed');
 
   await app.updateDevice({ connectionType: 'none' });
@@ -79,7 +79,7 @@ test('other lists', async ({ app, page, t }) => {
 test('nothing stored', async ({ app, page, t }) => {
   await app.launchApp({ responses: { '/notices': 503, '/push/tokens': 'pending' } });
   await app.openScreen('Tabs', { screen: 'Notices' });
-  await expect(page.getByText(t('alerts.list.failed.title'))).toBeVisible();
+  await expect(app.getByText(t('alerts.list.failed.title'))).toBeVisible();
   await app.captureScene('list-empty-failed');
 
   await app.updateDevice({ connectionType: 'none' });
@@ -97,7 +97,7 @@ test('active details', async ({ app, page, t }) => {
   await captureDetail(app, ORDER.id, 'level-4');
   await app.captureScene('detail-facts', {
     prepareVariant: () =>
-      page
+      app
         .getByText(t('alerts.detail.issuedAt'), { exact: true })
         .evaluate((element) => element.scrollIntoView()),
   });
@@ -137,7 +137,7 @@ test('details without advice', async ({ app, page, t }) => {
 
   await app.updateDevice({ position: DEMO_POINTS.nearFault });
   await app.openScreen('NoticeDetail', { noticeId: ORDER.id });
-  await expect(page.getByText(t('alerts.advice.notCovered'))).toBeVisible();
+  await expect(app.getByText(t('alerts.advice.notCovered'))).toBeVisible();
   await app.captureScene('detail-not-covered');
 
   await app.updateDevice({ permissions: { location: 'denied' } });

@@ -28,12 +28,12 @@ test('failure and retry', async ({ app, page, t }) => {
   await app.launchApp({ isFreshInstall: true, device: { freeBytes: 0 } });
   await allowOnboardingPermissions(app);
   await page.getByRole('button', { name: t('dataPack.download') }).click();
-  await expect(page.getByText(t('dataPack.failures.storage.title'))).toBeVisible();
+  await expect(app.getByText(t('dataPack.failures.storage.title'))).toBeVisible();
   await app.captureScene('download-failed');
 
   await stallDownloads(page);
   await app.updateDevice({ freeBytes: 1e9 });
   await page.getByRole('button', { name: t('common.retry') }).click();
-  await expect(page.getByText(t('dataPack.stages.downloading'))).toBeVisible();
+  await expect(app.getByText(t('dataPack.stages.downloading'))).toBeVisible();
   await app.captureScene('download-progress');
 });

@@ -7,11 +7,11 @@ test('Settings', async ({ app, page, t }) => {
     createScrollOptions(page.getByRole('heading', { name, exact: true }));
   await app.launchApp();
   await app.openScreen('Tabs', { screen: 'Settings' });
-  await expect(page.getByText(t('settings.readiness.connected'), { exact: true })).toBeVisible();
+  await expect(app.getByText(t('settings.readiness.connected'), { exact: true })).toBeVisible();
   await app.captureScene('main');
 
   await app.updateDevice({ permissions: { backgroundLocation: 'granted' } });
-  await expect(page.getByText(t('settings.readiness.ready'))).toBeVisible();
+  await expect(app.getByText(t('settings.readiness.ready'))).toBeVisible();
   await app.captureScene('ready');
   await app.captureScene('categories', scrollToHeading(t('watchAreas.categories.title')));
   await page.getByRole('switch', { name: t('notices.categories.evacuation') }).click();

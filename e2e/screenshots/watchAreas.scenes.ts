@@ -66,7 +66,7 @@ test('new place', async ({ app, page, t }) => {
   await searchBox.clear();
 
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();
-  await expect(page.getByText(t('common.formErrors.pointRequired')).first()).toBeVisible();
+  await expect(app.getByText(t('common.formErrors.pointRequired')).first()).toBeVisible();
   await app.captureScene('form-errors');
 });
 

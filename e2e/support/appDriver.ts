@@ -9,6 +9,7 @@ import type { FakeDeviceChanges } from '../../dev/fakes/fakeDevice';
 import { PHONE_FRAME_QUERY } from '../../dev/preview/previewConstants';
 import { type PhoneState, preparePhone } from './browserState';
 import { type CaptureOptions, captureScene } from './captureScene';
+import { createTextPattern } from './createTextPattern';
 import { API_URL } from './environment';
 import { waitForStableLayout } from './waitForStableLayout';
 
@@ -57,6 +58,10 @@ export function createAppDriver(page: Page, language: Language) {
     t: getTranslator(language),
     notificationBanner: page.getByRole('complementary', { name: 'Notification' }),
     mockResponse,
+
+    /** Unlike `page.getByText`, it matches Japanese and measurements as the app wraps them. */
+    getByText: (text: string, options?: { exact: boolean }) =>
+      page.getByText(createTextPattern(text, options)),
 
     async launchApp({ responses = {}, ...phoneState }: LaunchOptions = {}): Promise<void> {
       await preparePhone(page, language, phoneState);

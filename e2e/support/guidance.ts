@@ -20,8 +20,8 @@ export async function openGuidanceScreen(
 export async function captureSceneWithText(
   app: AppDriver,
   sceneName: string,
-  text: string | RegExp,
+  text: string,
 ): Promise<void> {
-  await app.page.getByText(text).filter({ visible: true }).first().waitFor();
+  await app.getByText(text).filter({ visible: true }).first().waitFor();
   await app.captureScene(sceneName);
 }

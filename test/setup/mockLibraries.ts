@@ -6,6 +6,12 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // Jest would read and hash 12 MB of font files for each test file.
 jest.mock('@/theme/fontAssets', () => ({ FONT_ASSETS: {} }));
 
+// Text queries would otherwise have to contain the invisible characters that control wrapping.
+jest.mock('@/hooks/useWrappedText', () => ({ useWrappedText: (content: unknown) => content }));
+
+// BudouX's `browser` field keeps this HTML parser out of the app, but Jest ignores that field.
+jest.mock('linkedom', () => ({}));
+
 jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,

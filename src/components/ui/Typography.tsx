@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
+import { useWrappedText } from '@/hooks/useWrappedText';
 import { type ColorToken, fontFamilies, textSizes, type TextVariant } from '@/theme';
 import type { Language } from '@/types/device';
 
@@ -22,19 +23,26 @@ export function Typography({
   isBold = BOLD_VARIANTS.includes(variant),
   language,
   style,
+  children,
   ...textProps
 }: TypographyProps): ReactElement {
   const { colors } = useTheme();
   const appLanguage = useLanguage();
-  const fontFamily = fontFamilies[language ?? appLanguage][isBold ? 'bold' : 'regular'];
+  const textLanguage = language ?? appLanguage;
+  const fontFamily = fontFamilies[textLanguage][isBold ? 'bold' : 'regular'];
+  const wrappedText = useWrappedText(children, textLanguage, textSizes[variant].fontSize);
+  // The invisible characters must reach neither the clipboard nor a screen reader.
+  const displayedText = textProps.selectable ? children : wrappedText;
 
   return (
     <Text
       // As in UILabel, which avoids a very short last line. React Native defaults to "none".
       lineBreakStrategyIOS="standard"
+      accessibilityLabel={displayedText === children ? undefined : String(children)}
       {...textProps}
-      style={[styles.text, textSizes[variant], { color: colors[color], fontFamily }, style]}
-    />
+      style={[styles.text, textSizes[variant], { color: colors[color], fontFamily }, style]}>
+      {displayedText}
+    </Text>
   );
 }
 

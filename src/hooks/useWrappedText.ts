@@ -1,0 +1,26 @@
+import { type ReactNode, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { joinJapanesePhrases, joinMeasurements } from '@/i18n/lineBreaks';
+import type { Language } from '@/types/device';
+
+/** Text beside an icon in a card gets about this share of the window's width. */
+const LINE_WIDTH_RATIO = 0.7;
+
+/** Adds the invisible characters that control where a string wraps. Other content is unchanged. */
+export function useWrappedText(
+  content: ReactNode,
+  language: Language,
+  fontSize: number,
+): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  // A Japanese letter is as wide as its font size.
+  const maxPhraseLength = Math.floor((width * LINE_WIDTH_RATIO) / (fontSize * fontScale));
+
+  return useMemo(() => {
+    if (typeof content !== 'string') return content;
+    return joinMeasurements(
+      language === 'ja' ? joinJapanesePhrases(content, maxPhraseLength) : content,
+    );
+  }, [content, language, maxPhraseLength]);
+}
