@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { findLayoutFaults } from '../support/findLayoutFaults';
+import { findWrappingFaults } from '../support/findWrappingFaults';
 
 const WIDE_TEXT = '<div dir="auto" style="width: 400px">Name</div>';
 
@@ -30,5 +31,21 @@ for (const [description, html, expectedFaults] of CASES) {
     await page.setContent(`<body style="margin: 0">${html}</body>`);
 
     expect(await page.evaluate(findLayoutFaults, 48)).toEqual(expectedFaults);
+  });
+}
+
+const WRAPPING_CASES: [description: string, text: string, expectedFaults: unknown[]][] = [
+  ['reports a stranded letter', '安全確保', ['text wraps badly: 安全確 / 保']],
+  ['reports a split word', 'Evacuation', [expect.stringContaining('text wraps badly: Eva')]],
+  ['accepts a break between words', 'Go up now', []],
+];
+
+for (const [description, text, expectedFaults] of WRAPPING_CASES) {
+  test(`the screenshots' wrapping check ${description}`, async ({ page }) => {
+    await page.setContent(
+      `<div dir="auto" style="width: 3em; overflow-wrap: anywhere">${text}</div>`,
+    );
+
+    expect(await page.evaluate(findWrappingFaults)).toEqual(expectedFaults);
   });
 }

@@ -7,6 +7,7 @@ import type { Language } from '@/types/device';
 
 import { ROOT_DIRECTORY } from './environment';
 import { findLayoutFaults } from './findLayoutFaults';
+import { findWrappingFaults } from './findWrappingFaults';
 import { DEFAULT_DISPLAY, type Display, selectVariants } from './variants';
 import { waitForStableLayout } from './waitForStableLayout';
 
@@ -43,7 +44,10 @@ export async function captureScene(
     }
     const fileName = `${sceneName}.${variant.name}.png`;
     await page.screenshot({ path: path.join(outputDirectory, fileName), animations: 'disabled' });
-    const faults = await page.evaluate(findLayoutFaults, MIN_TOUCH_SIZE);
+    const faults = [
+      ...(await page.evaluate(findLayoutFaults, MIN_TOUCH_SIZE)),
+      ...(await page.evaluate(findWrappingFaults)),
+    ];
     expect.soft(faults, `layout faults in ${fileName}`).toEqual([]);
   }
   await applyDisplay(page, DEFAULT_DISPLAY);
