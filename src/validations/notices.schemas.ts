@@ -53,6 +53,8 @@ export const storedNoticesSchema = z.object({
   /** The notices whose notification has been decided. Unlike their rows, these ids are stored twice. */
   receivedIds: createRecordListSchema(z.string()),
   readIds: createRecordListSchema(z.string()),
+  /** Keeps a lifted notice from becoming active when the row of its lift is lost. */
+  liftedIds: createRecordListSchema(z.string()).catch(() => []),
   feedPosition: z
     .object({ cursor: z.string(), meshCodes: z.array(z.string()) })
     .nullable()

@@ -28,3 +28,28 @@ export function findActiveNotices(notices: PublishedNotice[], nowMs: number): Pu
   const successors = createSuccessorIndex(notices);
   return notices.filter((notice) => getNoticeState(notice, successors, nowMs) === 'active');
 }
+
+/** The ids of the `notices` whose supersession chain leads to a cancellation among them. */
+export function findLiftedIds(notices: PublishedNotice[]): string[] {
+  const noticesById = new Map(notices.map((notice) => [notice.id, notice]));
+  const liftedIds = new Set<string>();
+  // The loop visits added notices too, so it walks each chain back to its start.
+  const chainNotices = new Set(notices.filter(({ isCancellation }) => isCancellation));
+  for (const { supersededNoticeId } of chainNotices) {
+    const predecessor = noticesById.get(supersededNoticeId ?? '');
+    if (predecessor === undefined) continue;
+    liftedIds.add(predecessor.id);
+    chainNotices.add(predecessor);
+  }
+  return [...liftedIds];
+}
+
+/** Omits each notice in `liftedIds` that a missing successor would make active again. */
+export function omitRevivedNotices(
+  notices: PublishedNotice[],
+  liftedIds: string[],
+): PublishedNotice[] {
+  const revivedIds = new Set(liftedIds);
+  findLiftedIds(notices).forEach((id) => revivedIds.delete(id));
+  return notices.filter(({ id }) => !revivedIds.has(id));
+}

@@ -19,6 +19,7 @@ const initialState: NoticesState = {
   fetchResult: 'none',
   receivedIds: [],
   readIds: [],
+  liftedIds: [],
   feedPosition: null,
 };
 
@@ -42,18 +43,25 @@ export const noticesSlice = createSlice({
     },
     addNotices(state, action: PayloadAction<PublishedNotice[]>) {
       freezeNotices(action.payload).forEach((notice) => state.items.push(notice));
+      // A notice that the server sends again is lifted only if its lift arrives again too.
+      const addedIds = new Set(action.payload.map(({ id }) => id));
+      state.liftedIds = state.liftedIds.filter((id) => !addedIds.has(id));
     },
     removeNotices(state, action: PayloadAction<string[]>) {
       const removedIds = new Set(action.payload);
       state.items = state.items.filter(({ id }) => !removedIds.has(id));
       state.receivedIds = state.receivedIds.filter((id) => !removedIds.has(id));
       state.readIds = state.readIds.filter((id) => !removedIds.has(id));
+      state.liftedIds = state.liftedIds.filter((id) => !removedIds.has(id));
     },
     markNoticesReceived(state, action: PayloadAction<string[]>) {
       appendMissingIds(state.receivedIds, action.payload);
     },
     markNoticesRead(state, action: PayloadAction<string[]>) {
       appendMissingIds(state.readIds, action.payload);
+    },
+    markNoticesLifted(state, action: PayloadAction<string[]>) {
+      appendMissingIds(state.liftedIds, action.payload);
     },
     setFeedPosition(state, action: PayloadAction<FeedPosition>) {
       state.feedPosition = action.payload;
@@ -70,6 +78,7 @@ export const {
   removeNotices,
   markNoticesReceived,
   markNoticesRead,
+  markNoticesLifted,
   setFeedPosition,
   setFetchResult,
 } = noticesSlice.actions;

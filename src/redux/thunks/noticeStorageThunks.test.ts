@@ -1,7 +1,8 @@
 import { createTestStore, startProcess, type TestProcess } from '../../../test/createTestStore';
 import { createEvacuationOrder, createNotice, createPoint } from '../../../test/factories';
-import { createCancellation } from '../../../test/factories/noticeChain';
+import { createCancellation, createSuccessor } from '../../../test/factories/noticeChain';
 import {
+  getActiveIds,
   getListedIds,
   getNotifiedIds,
   listStorageKeys,
@@ -131,6 +132,53 @@ describe.each([
     await app.store.dispatch(fetchNotices());
 
     expect(await listStorageKeys(app, 'notice:')).toEqual(['notice:notice-1']);
+  });
+});
+
+describe('a corrupt row in a supersession chain', () => {
+  const correction = createSuccessor(order);
+  const lift = createCancellation(correction);
+
+  async function restartWithCorruptRow(notices: (typeof order)[], noticeId: string) {
+    const app = await createFetchedStore(notices);
+    await app.fakes.storage.setItem(`notice:${noticeId}`, '{');
+    return restartProcess(app);
+  }
+
+  it.each(['lift-1', 'successor-1'])('does not revive a lifted order: %s', async (noticeId) => {
+    const app = await restartWithCorruptRow([order, correction, lift], noticeId);
+
+    expect(getActiveIds(app)).toEqual([]);
+  });
+
+  it('does not revive a lifted order at a second launch without a fetch', async () => {
+    const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
+
+    expect(getActiveIds(await restartProcess(app))).toEqual([]);
+  });
+
+  it('keeps an order active whose correction is lost', async () => {
+    const app = await restartWithCorruptRow([order, correction], 'successor-1');
+
+    expect(getActiveIds(app)).toEqual(['order-1']);
+  });
+
+  it('is fetched again with its whole chain, without a notification', async () => {
+    const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(getListedIds(await restartProcess(app))).toEqual(['lift-1', 'order-1', 'successor-1']);
+    expect(getNotifiedIds(app)).toEqual([]);
+  });
+
+  it('does not hide an order that the server still sends without a lift', async () => {
+    const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
+    app.backend.content.notices = [order];
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(getActiveIds(await restartProcess(app))).toEqual(['order-1']);
   });
 });
 

@@ -1,8 +1,14 @@
+import { findLiftedIds, omitRevivedNotices } from '@/domain/notices/noticeState';
 import { findPrunableIds } from '@/domain/notices/retention';
 
 import { selectIsDeliveryEnabled } from '../selectors/deliverySelectors';
 import { selectNotices } from '../selectors/noticeSelectors';
-import { markNoticesReceived, removeNotices, setLoadedNotices } from '../slices/noticesSlice';
+import {
+  markNoticesLifted,
+  markNoticesReceived,
+  removeNotices,
+  setLoadedNotices,
+} from '../slices/noticesSlice';
 import type { AppThunk } from '../store';
 
 export function deleteNotices(noticeIds: string[]): AppThunk {
@@ -29,7 +35,9 @@ export function loadStoredNotices(): AppThunk {
     await noticeSync.deliveryMutex.runExclusive(async () => {
       if (getState().notices.isLoaded || !selectIsDeliveryEnabled(getState())) return;
       const notices = await noticeStorage.readNotices();
-      dispatch(setLoadedNotices(notices));
+      // An omitted notice counts as lost, so the next fetch brings it back with its lift.
+      dispatch(setLoadedNotices(omitRevivedNotices(notices, getState().notices.liftedIds)));
+      dispatch(markNoticesLifted(findLiftedIds(notices)));
       dispatch(markNoticesReceived(notices.map(({ id }) => id)));
       await dispatch(pruneNotices());
     });

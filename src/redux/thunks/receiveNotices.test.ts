@@ -40,6 +40,17 @@ describe('receiveNotices', () => {
     ]);
   });
 
+  it('notifies again under the same id after a crash before the write', async () => {
+    const app = await createTestStore();
+    const removeFault = app.fakes.storage.failWrites();
+    await app.store.dispatch(receiveNotices([order]));
+    removeFault();
+
+    await startProcess(app).store.dispatch(receiveNotices([order]));
+
+    expect(getNotifiedIds(app)).toEqual(['order-1', 'order-1']);
+  });
+
   it('lists a category that is switched off without a notification', async () => {
     const app = await createTestStore();
     app.store.dispatch(setCategoryEnabled({ category: 'general', isEnabled: false }));

@@ -1,4 +1,5 @@
 import { planDelivery } from '@/domain/notices/deliveryPlan';
+import { findLiftedIds } from '@/domain/notices/noticeState';
 import type { PublishedNotice } from '@/types/api';
 import type { FeedPosition } from '@/types/notices';
 
@@ -6,6 +7,7 @@ import { selectIsDeliveryEnabled } from '../selectors/deliverySelectors';
 import { selectNotices } from '../selectors/noticeSelectors';
 import {
   addNotices,
+  markNoticesLifted,
   markNoticesRead,
   markNoticesReceived,
   setFeedPosition,
@@ -30,6 +32,7 @@ function deliverNotices(incomingNotices: PublishedNotice[], isFullFetch: boolean
 
     dispatch(markNoticesRead(plan.idsToMarkRead));
     dispatch(addNotices(plan.noticesToAdd));
+    dispatch(markNoticesLifted(findLiftedIds(getState().notices.items)));
     // The list fills even if the OS refuses a notification.
     await Promise.allSettled([
       ...plan.idsToDismiss.map((noticeId) => notifications.dismissNotification(noticeId)),
