@@ -14,6 +14,20 @@ import {
 
 const STORED_NOTICES = [ORDER, SEDIMENT_ALERT, ...ROUTINE_NOTICES];
 
+const LIFT_TEXT = {
+  title: '避難指示を解除しました',
+  body: '川の水位が下がったため、避難指示を解除しました。',
+  ...createEnglishText({
+    title: 'Evacuation Instruction lifted',
+    body: 'The river level has fallen.',
+  }),
+};
+
+/** Replaces parts of the English text of `ORDER`. */
+function createEnglishText(overrides: { title?: string; body?: string; areaName?: string }) {
+  return { translations: { en: { ...ORDER.translations.en!, ...overrides } } };
+}
+
 function launchWithNotices(app: AppDriver) {
   return app.launchApp({
     storedNotices: STORED_NOTICES,
@@ -53,8 +67,7 @@ test('other lists', async ({ app, page, t }) => {
   await replaceNotices(app, [
     ORDER,
     createCancellation(ORDER, {
-      title: '避難指示を解除しました',
-      translations: {},
+      ...LIFT_TEXT,
       issuedAt: getRelativeTimestamp(-2),
     }),
     {
@@ -64,7 +77,11 @@ test('other lists', async ({ app, page, t }) => {
       issuedAt: getRelativeTimestamp(0),
       title: 'みなも川の氾濫を想定した総合防災訓練にともなう避難指示の発令について',
       areaName: '本町一丁目から六丁目、栄町一丁目から五丁目、紺屋町、川端町、城山の一部',
-      translations: {},
+      ...createEnglishText({
+        title: 'Evacuation Instruction for the city’s Minamo River flood exercise',
+        areaName:
+          'Honmachi 1 to 6, Sakaemachi 1 to 5, Konyamachi, Kawabatacho and part of Shiroyama',
+      }),
     },
   ]);
   await app.captureScene('list-drill-and-lift');
@@ -111,7 +128,12 @@ test('active details', async ({ app, page, t }) => {
       areaGeo: null,
       areaName: '市内全域',
       title: '緊急安全確保を発令しました',
-      translations: {},
+      body: 'みなも川が氾濫しました。少しでも高い場所で、命を守る行動をとってください。',
+      ...createEnglishText({
+        title: 'Emergency Safety Measures issued',
+        body: 'The Minamo River has overflowed. Get as high as you can.',
+        areaName: 'The whole city',
+      }),
     },
     SEDIMENT_ALERT,
   ]);
@@ -124,7 +146,7 @@ test('active details', async ({ app, page, t }) => {
       isDrill: true,
       hazardTypes: ['tsunami'],
       body: '大津波警報が発表されました。',
-      translations: {},
+      ...createEnglishText({ body: 'A Major Tsunami Warning has been issued.' }),
     },
   ]);
   await captureDetail(app, ORDER.id, 'tsunami-drill');
@@ -145,9 +167,7 @@ test('details without advice', async ({ app, page, t }) => {
 
   const correction = createSuccessor(ORDER, { issuedAt: getRelativeTimestamp(-3) });
   const lift = createCancellation(correction, {
-    title: '避難指示を解除しました',
-    body: '川の水位が下がったため、避難指示を解除しました。',
-    translations: {},
+    ...LIFT_TEXT,
     issuedAt: getRelativeTimestamp(0),
   });
   await replaceNotices(app, [ORDER, correction, lift]);

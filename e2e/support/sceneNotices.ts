@@ -46,6 +46,7 @@ export const SEDIMENT_ALERT = createSedimentAlert({
 });
 
 export const ROUTINE_NOTICES = [
+  // Published in Japanese only.
   createNotice({
     id: 'thunder',
     category: 'weather',
@@ -75,6 +76,13 @@ export const ROUTINE_NOTICES = [
     body: '海上を中心に、強風に注意してください。',
     issuedAt: getRelativeTimestamp(-24 * 60),
     expiresAt: getRelativeTimestamp(-12 * 60),
+    translations: {
+      en: {
+        title: 'Gale Advisory',
+        body: 'Expect strong wind, mainly at sea.',
+        areaName: 'The whole city',
+      },
+    },
   }),
 ];
 

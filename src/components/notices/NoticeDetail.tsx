@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdviceActions } from '@/components/alerts/AdviceActions';
-import { AdviceCard } from '@/components/alerts/AdviceCard';
-import { UncoveredAdvice } from '@/components/alerts/UncoveredAdvice';
+import { Section } from '@/components/layout/Section';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
 import { hasNoticeEnded } from '@/domain/alerts/appearance';
 import { isEvacuationAlert } from '@/domain/alerts/localAlerts';
 import { getNoticeState } from '@/domain/notices/noticeState';
@@ -19,16 +19,18 @@ import type { PublishedNotice } from '@/types/api';
 import type { UserPlace } from '@/types/notices';
 
 import { EndedNoticeCallout } from './EndedNoticeCallout';
+import { NoticeAdvice } from './NoticeAdvice';
 import { NoticeFactsCard } from './NoticeFactsCard';
-import { NoticeSummaryCard } from './NoticeSummaryCard';
+import { NoticeLevelCard } from './NoticeLevelCard';
 import { NoticeText } from './NoticeText';
-import { PlaceChips } from './PlaceChips';
-import { PriorityNoticeCallout } from './PriorityNoticeCallout';
+import { PriorityNoticeSection } from './PriorityNoticeSection';
+import { UncoveredNoticeAdvice } from './UncoveredNoticeAdvice';
 
 interface NoticeDetailProps {
   notice: PublishedNotice;
 }
 
+/** The advice precedes the city's text, so that it is on the first view at any text size. */
 export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useCurrentTime();
@@ -41,6 +43,15 @@ export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
   const place =
     coveredPlaces.find((candidate) => candidate === selectedPlace) ?? coveredPlaces[0] ?? null;
   const advice = useEvacuationAdvice(useLocalAlerts(nowMs), needsAdvice ? place : null, nowMs);
+  const priorityNotice = advice && advice.notice.id !== notice.id ? advice.notice : null;
+  const startsWithAdvice = needsAdvice && priorityNotice === null;
+
+  const adviceContent = advice ? (
+    <NoticeAdvice advice={advice} places={coveredPlaces} onSelectPlace={setSelectedPlace} />
+  ) : (
+    <UncoveredNoticeAdvice notice={notice} />
+  );
+  const textContent = <NoticeText notice={notice} hasEnded={hasNoticeEnded(state)} />;
 
   return (
     <StackScreenLayout
@@ -50,22 +61,19 @@ export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
       {hasNoticeEnded(state) && (
         <EndedNoticeCallout state={state} successor={successors.get(notice.id)} />
       )}
-      {advice && advice.notice.id !== notice.id && <PriorityNoticeCallout notice={advice.notice} />}
-      <NoticeSummaryCard notice={notice} state={state} nowMs={nowMs} />
-      {advice && (
-        <>
-          {coveredPlaces.length > 1 && (
-            <PlaceChips
-              places={coveredPlaces}
-              selectedPlace={advice.place}
-              onSelect={setSelectedPlace}
-            />
-          )}
-          <AdviceCard advice={advice} />
-        </>
+      {priorityNotice && (
+        <PriorityNoticeSection notice={priorityNotice} nowMs={nowMs}>
+          {adviceContent}
+        </PriorityNoticeSection>
       )}
-      {needsAdvice && place === null && <UncoveredAdvice notice={notice} />}
-      <NoticeText notice={notice} />
+      <NoticeLevelCard notice={notice} state={state} nowMs={nowMs}>
+        {startsWithAdvice ? adviceContent : textContent}
+      </NoticeLevelCard>
+      {startsWithAdvice && (
+        <Section title={t('alerts.detail.bodyTitle')}>
+          <Card>{textContent}</Card>
+        </Section>
+      )}
       <NoticeFactsCard notice={notice} />
     </StackScreenLayout>
   );

@@ -10,15 +10,17 @@ import { Typography } from '@/components/ui/Typography';
 import { hasNoticeEnded } from '@/domain/alerts/appearance';
 import { useCoveredPlaces } from '@/hooks/alerts/useCoveredPlaces';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { formatStateLabel } from '@/i18n/alertText';
-import { formatHeadline, formatPlaceLabel } from '@/i18n/noticeText';
+import { formatHeadline, formatPlaceLabel, getPublishedText } from '@/i18n/noticeText';
 import { radius, spacing } from '@/theme';
 import type { PublishedNotice } from '@/types/api';
 import type { NoticeState } from '@/types/notices';
 
 import { NoticeHeadline } from './NoticeHeadline';
+import { NoticePlace } from './NoticePlace';
 
 const UNREAD_EDGE_WIDTH = 4;
 
@@ -40,6 +42,7 @@ export const NoticeRow = memo(function NoticeRow({
   const language = useLanguage();
   const navigation = useNavigation();
   const noticeColors = useNoticeColors(notice, state);
+  const isLargeText = useIsLargeText();
   const placeLabel = formatPlaceLabel(notice, useCoveredPlaces(notice), language);
   const stateLabel = formatStateLabel(notice, state, language);
   const categoryLabel = t(`notices.categories.${notice.category}`);
@@ -67,9 +70,11 @@ export const NoticeRow = memo(function NoticeRow({
         <View style={styles.firstLine}>
           <View style={styles.facts}>
             <Pill label={stateLabel} fixedColors={noticeColors} />
-            <Typography variant="caption" color="textSecondary">
-              {categoryLabel}
-            </Typography>
+            {!isLargeText && (
+              <Typography variant="caption" color="textSecondary">
+                {categoryLabel}
+              </Typography>
+            )}
           </View>
           <View style={styles.age}>
             <Typography variant="caption" color="textSecondary">
@@ -78,7 +83,8 @@ export const NoticeRow = memo(function NoticeRow({
             {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />}
           </View>
         </View>
-        <NoticeHeadline notice={notice} placeLabel={placeLabel} hasEnded={hasEnded} />
+        <NoticeHeadline notice={notice} hasEnded={hasEnded} />
+        <NoticePlace label={placeLabel} language={getPublishedText(notice, language).language} />
       </Card>
     </Touchable>
   );

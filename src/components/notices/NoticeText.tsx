@@ -1,32 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Section } from '@/components/layout/Section';
-import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getPublishedText } from '@/i18n/noticeText';
+import { spacing } from '@/theme';
 import type { PublishedNotice } from '@/types/api';
+
+import { NoticeHeadline } from './NoticeHeadline';
 
 interface NoticeTextProps {
   notice: PublishedNotice;
+  hasEnded: boolean;
 }
 
-/** The text is selectable, so that it can be pasted into a translator. */
-export function NoticeText({ notice }: NoticeTextProps): ReactElement {
+/** The headline and the body, which is selectable so that it can be pasted into a translator. */
+export function NoticeText({ notice, hasEnded }: NoticeTextProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const text = getPublishedText(notice, language);
 
   return (
-    <Section
-      title={t('alerts.detail.bodyTitle')}
-      footnote={text.language === language ? undefined : t('alerts.detail.japaneseOnly')}>
-      <Card>
-        <Typography selectable variant="subheading" isBold={false} language={text.language}>
-          {text.body}
+    <View style={styles.text}>
+      <NoticeHeadline role="heading" notice={notice} hasEnded={hasEnded} />
+      <Typography
+        selectable
+        variant={isLargeText ? 'body' : 'subheading'}
+        isBold={false}
+        language={text.language}>
+        {text.body}
+      </Typography>
+      {text.language !== language && (
+        <Typography variant="caption" color="textSecondary">
+          {t('alerts.detail.japaneseOnly')}
         </Typography>
-      </Card>
-    </Section>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { gap: spacing.xs },
+});

@@ -20,7 +20,6 @@ export function PlaceChips({ places, selectedPlace, onSelect }: PlaceChipsProps)
         <Chip
           key={index}
           role="radio"
-          icon={place.useCurrent ? 'locate' : 'home-outline'}
           label={place.useCurrent ? t('hazards.pointLabels.currentPosition') : place.label}
           isSelected={place === selectedPlace}
           onPress={() => onSelect(place)}

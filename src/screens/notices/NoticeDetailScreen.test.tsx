@@ -157,6 +157,27 @@ describe('advice', () => {
     ).toBeOnTheScreen();
   });
 
+  it('puts the level 5 instruction before the headline', async () => {
+    await renderDetail([{ ...ORDER, alertLevel: 5 }]);
+
+    const texts = screen.getAllByText(/go to an upper floor|^Emergency Safety Measures/);
+
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      expect.stringContaining('go to an upper floor'),
+      'Emergency Safety Measures (flood)',
+    ]);
+  });
+
+  it('names the saved place that the advice is for', async () => {
+    const places = [createWatchPlace({ label: 'Home', ...createPoint(0) })];
+    await renderDetail([ORDER], {
+      device: { position: createPoint(900) },
+      storedState: { watchAreas: { places } },
+    });
+
+    expect(screen.getByText('Around Home')).toBeOnTheScreen();
+  });
+
   it('puts a more urgent notice before the action of the open one', async () => {
     await renderDetail([createSedimentAlert(), ORDER]);
 

@@ -1,34 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LevelCard } from '@/components/alerts/LevelCard';
 import { LevelPills } from '@/components/alerts/LevelPills';
 import { Typography } from '@/components/ui/Typography';
-import { hasNoticeEnded } from '@/domain/alerts/appearance';
-import { useCoveredPlaces } from '@/hooks/alerts/useCoveredPlaces';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatNoticeAge, formatRequiredAction } from '@/i18n/alertText';
-import { formatPlaceLabel } from '@/i18n/noticeText';
 import { spacing } from '@/theme';
 import type { PublishedNotice } from '@/types/api';
 import type { NoticeState } from '@/types/notices';
 
-import { NoticeHeadline } from './NoticeHeadline';
-
-interface NoticeSummaryCardProps {
+interface NoticeLevelCardProps {
   notice: PublishedNotice;
   state: NoticeState;
   nowMs: number;
+  children: ReactNode;
 }
 
-/** The level, what it asks of people while the notice is active, the headline and the place. */
-export function NoticeSummaryCard({ notice, state, nowMs }: NoticeSummaryCardProps): ReactElement {
+/** A card headed by the level and, while the notice is active, by what the level asks of people. */
+export function NoticeLevelCard({
+  notice,
+  state,
+  nowMs,
+  children,
+}: NoticeLevelCardProps): ReactElement {
   const language = useLanguage();
-  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const noticeColors = useNoticeColors(notice, state);
-  const placeLabel = formatPlaceLabel(notice, useCoveredPlaces(notice), language);
   const requiredAction = state === 'active' ? formatRequiredAction(notice, language) : null;
   const textColor = { color: noticeColors.foreground };
 
@@ -36,12 +36,12 @@ export function NoticeSummaryCard({ notice, state, nowMs }: NoticeSummaryCardPro
     <>
       <View style={styles.facts}>
         <LevelPills notice={notice} surfaceColors={noticeColors} />
-        <Typography variant="caption" style={[styles.age, textColor]}>
+        <Typography variant="caption" style={textColor}>
           {formatNoticeAge(notice.issuedAt, language, nowMs)}
         </Typography>
       </View>
       {requiredAction !== null && (
-        <Typography variant={isLargeText ? 'subheading' : 'heading'} style={textColor}>
+        <Typography variant={isShortWindow ? 'subheading' : 'heading'} style={textColor}>
           {requiredAction}
         </Typography>
       )}
@@ -50,17 +50,11 @@ export function NoticeSummaryCard({ notice, state, nowMs }: NoticeSummaryCardPro
 
   return (
     <LevelCard noticeColors={noticeColors} header={header}>
-      <NoticeHeadline
-        role="heading"
-        notice={notice}
-        placeLabel={placeLabel}
-        hasEnded={hasNoticeEnded(state)}
-      />
+      {children}
     </LevelCard>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  age: { marginLeft: 'auto' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 });
