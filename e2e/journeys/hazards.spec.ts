@@ -43,7 +43,7 @@ test('keeps the base map around a position outside the city for use offline', as
   app,
   page,
 }) => {
-  const missingTilesNotice = page.getByText('No detailed map is saved here.');
+  const missingTilesNotice = page.getByText('No detailed map saved');
   await app.launchApp({
     device: { position: DEMO_POINTS.neighbouringTown, connectionType: 'none' },
   });

@@ -26,7 +26,7 @@ export function FloodDepthCard({ depthClass }: FloodDepthCardProps): ReactElemen
     <Card style={styles.card}>
       <View style={styles.caption}>
         <HazardSwatch color={depthClass.colour} />
-        <Typography role="heading" color="textSecondary">
+        <Typography role="heading" variant="caption" isBold color="textSecondary">
           {t('hazards.check.floodCaption')}
         </Typography>
       </View>

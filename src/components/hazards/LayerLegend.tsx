@@ -70,7 +70,7 @@ export function LayerLegend({ layerId, legend }: LayerLegendProps): ReactElement
 const styles = StyleSheet.create({
   singleColor: { flexDirection: 'row', alignItems: 'center', gap: 15, paddingLeft: 3 },
   scale: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  step: { flexGrow: 1, gap: 2, paddingTop: spacing.xs, paddingHorizontal: 1 },
+  step: { flexGrow: 1, gap: 2, paddingTop: spacing.xxs, paddingHorizontal: 1 },
   stepColor: { height: spacing.sm, borderRadius: 3 },
   stepLabel: { textAlign: 'center' },
 });

@@ -47,6 +47,7 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
           </Typography>
           <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
         </View>
+        <Divider />
         <ScrollView
           contentContainerStyle={{ paddingHorizontal: SCREEN_INSET, paddingBottom: insets.bottom }}>
           {HAZARD_LAYER_IDS.map((layerId) => (
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xxs,
     paddingLeft: SCREEN_INSET,
     paddingRight: spacing.xxs,
   },

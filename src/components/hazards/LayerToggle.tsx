@@ -56,6 +56,6 @@ export function LayerToggle({ layerId }: LayerToggleProps): ReactElement {
 
 const styles = StyleSheet.create({
   // Overlaps the row's bottom padding, and lets touches through to the switch.
-  details: { marginTop: -spacing.sm, paddingBottom: spacing.xxs, pointerEvents: 'none' },
+  details: { marginTop: -spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'none' },
   unavailableText: { marginLeft: 34 },
 });

@@ -68,9 +68,9 @@ it.each([
 });
 
 it.each([
-  ['inundation', '0.5-3', 'Show flood shelters', 'flood'],
-  ['sediment_special', 'landslide', 'Show landslide shelters', 'sediment'],
-  ['seismic_intensity', '6+', 'Show earthquake shelters', 'earthquake'],
+  ['inundation', '0.5-3', 'Flood shelters', 'flood'],
+  ['sediment_special', 'landslide', 'Landslide shelters', 'sediment'],
+  ['seismic_intensity', '6+', 'Earthquake shelters', 'earthquake'],
 ])(
   'lists the facilities for %s, measured from the point',
   async (layerId, value, name, hazardType) => {

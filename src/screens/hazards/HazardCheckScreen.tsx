@@ -10,10 +10,11 @@ import { DataPackUpdateStatus } from '@/components/dataPack/DataPackUpdateStatus
 import { HazardFacilitiesButton } from '@/components/hazards/HazardFacilitiesButton';
 import { HazardReportView } from '@/components/hazards/HazardReportView';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
 import { listHazardTypes } from '@/domain/hazards/hazardReport';
 import { useHazardReport } from '@/hooks/hazards/useHazardReport';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -21,6 +22,7 @@ export function HazardCheckScreen({ route }: RootScreenProps<'HazardCheck'>): Re
   const { t } = useTranslation();
   const { point, pointLabel = t('hazards.pointLabels.markedPoint') } = route.params;
   const state = useHazardReport(point);
+  const labelVariant = useIsLargeText() ? 'caption' : 'body';
   const footer = state.status === 'ready' && (
     <HazardFacilitiesButton
       variant="primary"
@@ -32,8 +34,8 @@ export function HazardCheckScreen({ route }: RootScreenProps<'HazardCheck'>): Re
   return (
     <StackScreenLayout title={t('hazards.check.title')} footer={footer}>
       <View style={styles.pointLabel}>
-        <Icon name="location" size={18} />
-        <Typography isBold language="ja">
+        <FirstLineIcon name="location" size={18} textVariant={labelVariant} />
+        <Typography variant={labelVariant} isBold language="ja">
           {pointLabel}
         </Typography>
       </View>
@@ -54,5 +56,5 @@ export function HazardCheckScreen({ route }: RootScreenProps<'HazardCheck'>): Re
 }
 
 const styles = StyleSheet.create({
-  pointLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  pointLabel: { flexDirection: 'row', gap: spacing.xxs },
 });

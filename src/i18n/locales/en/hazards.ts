@@ -78,24 +78,22 @@ export const hazards = {
   },
   check: {
     title: 'Hazard Check',
-    floodCaption: 'Predicted inundation depth',
+    floodCaption: 'Predicted flood depth',
     outsideZone: 'Outside the zone',
     noData: 'No data',
     noFault: 'None within 500 m',
     faultDistance: 'About {{distance}} away',
-    noDataMessage:
-      'The city’s hazard maps do not cover this location. There may still be danger, so check the local authority’s hazard map.',
-    errorMessage:
-      'The hazards here are unknown because the data on this phone is damaged. Please download it again.',
+    noDataMessage: 'There may still be danger. Check the local authority’s hazard map.',
+    errorMessage: 'The data on this phone is damaged. Please download it again.',
     predictionNote: 'These are predictions. Disasters can also happen outside the zones.',
     tsunamiNote: 'These maps do not cover tsunami or storm surge.',
     sourcesTitle: 'Data sources',
     sourceLayers: '{{layers}} ({{dataYear}})',
     showFacilities: {
-      flood: 'Show flood shelters',
-      sediment: 'Show landslide shelters',
-      earthquake: 'Show earthquake shelters',
-      any: 'Facilities near this point',
+      flood: 'Flood shelters',
+      sediment: 'Landslide shelters',
+      earthquake: 'Earthquake shelters',
+      any: 'Facilities nearby',
     },
     depthMeanings: {
       belowFloor: 'Water could reach an adult’s knees and make walking dangerous.',
@@ -109,9 +107,5 @@ export const hazards = {
       sediment_warning: 'In heavy rain, earth and rocks could reach this point. Leave early.',
       sediment_special: 'Earth and rocks could destroy buildings here. Leave early in heavy rain.',
     },
-  },
-  missingTiles: {
-    coarse: 'No detailed map is saved here.',
-    none: 'No map here. Nearby and Compass still work.',
   },
 } as const;

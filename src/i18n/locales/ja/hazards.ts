@@ -74,23 +74,21 @@ export const hazards: JapaneseTranslation<typeof english> = {
   },
   check: {
     title: 'ハザード確認',
-    floodCaption: '洪水 ・ 想定される浸水の深さ',
+    floodCaption: '洪水で想定される浸水',
     outsideZone: '区域外',
     noData: 'データなし',
     noFault: '500 m以内になし',
     faultDistance: '約{{distance}}',
-    noDataMessage:
-      '市のハザードマップの範囲外です。危険がないという意味ではありません。その地域の自治体のハザードマップをご確認ください。',
-    errorMessage:
-      '端末のデータが壊れているため、この場所の危険を確認できません。もう一度ダウンロードしてください。',
-    predictionNote: '想定にもとづく情報です。区域の外でも災害が起こることがあります。',
+    noDataMessage: '危険がないとは限りません。現地の自治体のハザードマップをご確認ください。',
+    errorMessage: '端末のデータが壊れています。もう一度ダウンロードしてください。',
+    predictionNote: '想定区域の外でも、災害が起こるおそれがあります。',
     tsunamiNote: '津波と高潮の想定は含みません。',
     sourcesTitle: 'データの出典',
     sourceLayers: '{{layers}}（{{dataYear}}年）',
     showFacilities: {
-      flood: '洪水に対応した避難先を見る',
-      sediment: '土砂災害時の避難先を見る',
-      earthquake: '地震に対応した避難先を見る',
+      flood: '洪水時の避難先',
+      sediment: '土砂災害時の避難先',
+      earthquake: '地震時の避難先',
       any: '周辺の施設を見る',
     },
     depthMeanings: {
@@ -107,9 +105,5 @@ export const hazards: JapaneseTranslation<typeof english> = {
       sediment_special:
         '土砂で建物が壊れるおそれがあります。大雨のときは、早めに避難してください。',
     },
-  },
-  missingTiles: {
-    coarse: '詳細地図は未保存です。',
-    none: '地図の範囲外です。\n施設の案内は使えます。',
   },
 };
