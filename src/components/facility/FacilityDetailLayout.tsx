@@ -29,7 +29,7 @@ export function FacilityDetailLayout({
   footer,
   children,
 }: FacilityDetailLayoutProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, shadows } = useTheme();
   const { top } = useSafeAreaInsets();
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const camera = useMemo(() => ({ center: facility, zoom: STREET_ZOOM }), [facility]);
@@ -41,7 +41,7 @@ export function FacilityDetailLayout({
         style={[
           styles.toolbar,
           { paddingTop: top + spacing.xs },
-          !isMapVisible && { backgroundColor: colors.surface },
+          !isMapVisible && { backgroundColor: colors.surface, boxShadow: shadows.card },
         ]}>
         {isMapVisible && <StatusBarScrim />}
         <BackButton isFloating={isMapVisible} />

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { HazardSummaryRow } from '@/components/hazards/HazardSummaryRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { useFacilityReading } from '@/hooks/facilities/useFacilityReading';
 import { useLanguage } from '@/hooks/useLanguage';
+import { formatAedHoursSummary } from '@/i18n/aedHoursFormat';
 import { formatInteger } from '@/i18n/numberFormat';
 import type { Facility } from '@/types/api';
 
@@ -18,7 +20,10 @@ export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactEl
   const { t } = useTranslation();
   const language = useLanguage();
   const { lat, lon, name, type, address, capacity, aedHours, notes } = facility;
+  const { reading, isNameLong } = useFacilityReading(facility);
   const point = useMemo(() => ({ lat, lon }), [lat, lon]);
+  const hoursSummary =
+    aedHours && language === 'en' ? formatAedHoursSummary(aedHours, language) : undefined;
   const capacityText =
     capacity === null
       ? t('facility.detail.notStated')
@@ -39,6 +44,7 @@ export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactEl
           icon="time-outline"
           label={t('facility.detail.aedHours')}
           text={aedHours}
+          translatedText={hoursSummary === aedHours ? undefined : hoursSummary}
         />
       ) : (
         <ListRow icon="people-outline" label={t('facility.detail.capacity')} value={capacityText} />
@@ -51,6 +57,14 @@ export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactEl
           text={notes}
         />
       )}
+      {isNameLong && reading !== '' && (
+        <ListRow icon="text-outline" label={t('facility.detail.reading')} description={reading} />
+      )}
+      <ListRow
+        icon="information-circle-outline"
+        label={t(`facility.types.${type}`)}
+        description={t(`facility.typeExplanations.${type}`)}
+      />
     </ListCard>
   );
 }

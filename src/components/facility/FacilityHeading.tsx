@@ -6,8 +6,9 @@ import { Pill } from '@/components/ui/Pill';
 import { Typography } from '@/components/ui/Typography';
 import { measureFacility } from '@/domain/facilities/facilityIndex';
 import { getCompassPoint } from '@/domain/geo/angles';
-import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
+import { useFacilityReading } from '@/hooks/facilities/useFacilityReading';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDistance } from '@/i18n/numberFormat';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectNearbyOrigin } from '@/redux/selectors/mapSelectors';
@@ -15,9 +16,6 @@ import { facilityColors, spacing } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
 
 import { OpenStatusPill } from './OpenStatusPill';
-
-/** A longer name would take more than two lines at the title size. */
-const MAX_TITLE_LENGTH = 20;
 
 interface FacilityHeadingProps {
   facility: Facility;
@@ -27,16 +25,18 @@ interface FacilityHeadingProps {
 export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const romanizedName = useRomanizedName(facility);
+  const isShortWindow = useIsShortWindow();
+  const { reading, isNameLong } = useFacilityReading(facility);
   const origin = useStoreSelector((state) => selectNearbyOrigin(state, cityHall));
   const { distanceM, bearingDeg } = measureFacility(origin.point, facility);
-  const reading = romanizedName || facility.nameKana;
+  const shortNameVariant = isLargeText ? 'heading' : 'title';
+  const longNameVariant = isLargeText ? 'body' : 'subheading';
 
   return (
     <View style={styles.heading}>
       <View style={styles.pills}>
         <Pill
-          label={t(`facility.types.${facility.type}`)}
+          label={t(`facility.${isShortWindow ? 'shortTypes' : 'types'}.${facility.type}`)}
           fixedColors={{
             foreground: facilityColors.symbol,
             background: facilityColors[facility.type],
@@ -49,12 +49,13 @@ export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): R
       </View>
       <Typography
         role="heading"
-        variant={isLargeText || facility.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isNameLong ? longNameVariant : shortNameVariant}
+        isBold
         language="ja">
         {facility.name}
       </Typography>
       <View style={styles.facts}>
-        {reading !== '' && (
+        {!isNameLong && reading !== '' && (
           <Typography variant="caption" color="textSecondary">
             {reading}
           </Typography>
@@ -66,9 +67,6 @@ export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): R
           })}
         </Typography>
       </View>
-      <Typography variant="caption" color="textSecondary">
-        {t(`facility.typeExplanations.${facility.type}`)}
-      </Typography>
     </View>
   );
 }

@@ -10,24 +10,30 @@ interface PublishedTextRowProps {
   icon: IconName;
   label: string;
   text: string | null;
+  /** Shown before `text` where the app can put it in the user's language. */
+  translatedText?: string;
 }
 
 /** Japanese free text from the city's list. It is selectable, so that it can be copied or translated. */
-export function PublishedTextRow({ icon, label, text }: PublishedTextRowProps): ReactElement {
+export function PublishedTextRow({
+  icon,
+  label,
+  text,
+  translatedText,
+}: PublishedTextRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <Icon name={icon} size={22} />
       <View style={styles.texts}>
-        <Typography variant="caption" color="textSecondary">
-          {label}
-        </Typography>
+        <Typography>{label}</Typography>
+        {translatedText ? <Typography isBold>{translatedText}</Typography> : null}
         {text ? (
-          <Typography selectable language="ja">
+          <Typography selectable isBold={!translatedText} language="ja">
             {text}
           </Typography>
         ) : (
-          <Typography>{t('facility.detail.notStated')}</Typography>
+          <Typography isBold>{t('facility.detail.notStated')}</Typography>
         )}
       </View>
     </View>
@@ -35,6 +41,13 @@ export function PublishedTextRow({ icon, label, text }: PublishedTextRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  texts: { flex: 1 },
+  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
 });

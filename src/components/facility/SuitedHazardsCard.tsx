@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { HAZARD_TYPES } from '@/domain/facilities/facilityFilter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing, TONE_COLORS } from '@/theme';
 import type { Facility, HazardType } from '@/types/api';
 import type { Language } from '@/types/device';
-
-import { FacilityConditions } from './FacilityConditions';
 
 /** Fits the longest hazard name at 100% text: three columns in Japanese, two in English. */
 const MIN_CELL_WIDTHS: Record<Language, number> = { ja: 78, en: 120 };
@@ -25,7 +24,9 @@ interface SuitedHazardsCardProps {
 export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const minWidth = MIN_CELL_WIDTHS[useLanguage()] * useWindowDimensions().fontScale;
+  const minWidth = MIN_CELL_WIDTHS[useLanguage()];
+  // With large text, equal columns would hold one English name a row.
+  const cellSize = useIsLargeText() ? null : { flexBasis: '30%' as const, minWidth };
 
   function renderHazard(hazardType: HazardType): ReactElement {
     const isListed = facility.hazards.includes(hazardType);
@@ -40,7 +41,7 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
           isListed ? 'facility.detail.listedHazard' : 'facility.detail.unlistedHazard',
           { hazard },
         )}
-        style={[styles.cell, { minWidth, backgroundColor: colors[background] }]}>
+        style={[styles.cell, cellSize, { backgroundColor: colors[background] }]}>
         <Icon name={isListed ? 'checkmark-circle' : 'close'} size={18} color={foreground} />
         <Typography color={foreground} isBold={isListed}>
           {hazard}
@@ -65,7 +66,6 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
           message={t('facility.detail.hazardsNotStated')}
         />
       )}
-      <FacilityConditions facility={facility} />
     </Card>
   );
 }
@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   cell: {
     flexGrow: 1,
-    flexBasis: '30%',
     minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',

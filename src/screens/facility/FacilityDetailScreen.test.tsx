@@ -32,12 +32,13 @@ describe('Facility Detail', () => {
     [{ capacity: 1200 }, '1,200 people'],
     [{ capacity: null }, 'Not stated'],
     [{ type: 'aed', aedHours: '24時間' }, '24時間'],
+    [{ type: 'aed', aedHours: '平日 9:00～17:00' }, 'Weekdays 9:00–17:00'],
     [{ notes: 'ペット同行可' }, 'ペット同行可'],
     [{ conditions: '洪水：2階以上\n津波：屋上' }, '津波：屋上'],
     [{ conditions: '洪水：2階以上' }, 'Flood: go to floor 2 (2F) or higher'],
     [{ isRestricted: true }, 'Restricted'],
     [{ isRestricted: true }, 'This facility accepts only certain people.'],
-    [{ updatedAt: '2027-04-01T00:00:00Z' }, 'Facility data updated 1 Apr 2027'],
+    [{ updatedAt: '2027-04-01T00:00:00Z' }, 'Updated 1 Apr 2027'],
   ])('with %j shows "%s"', async (fields, expectedText) => {
     await renderDetail(fields);
 
@@ -63,6 +64,22 @@ describe('Facility Detail', () => {
 
     expect(screen.getByText('Open')).toBeOnTheScreen();
     expect(screen.getByText('as of 14:05')).toBeOnTheScreen();
+  });
+
+  it('warns of a full facility before its name', async () => {
+    const facilityStatuses = [createFacilityStatus({ openStatus: 'full' })];
+    await renderDetail({}, { backend: { facilityStatuses } });
+
+    const [firstText] = screen.getAllByText(/is full|^東小学校$/);
+
+    expect(firstText).toHaveTextContent(/is full/);
+  });
+
+  it('lists the reading of a long name among the facts', async () => {
+    await renderDetail({ name: 'みなも市生涯学習・子育て支援複合センター多目的ホール' });
+
+    expect(screen.getByText('Pronunciation')).toBeOnTheScreen();
+    expect(screen.getByText('Higashi Shogakko')).toBeOnTheScreen();
   });
 
   it('says that the distance is from city hall when location is denied', async () => {

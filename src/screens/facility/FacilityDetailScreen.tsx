@@ -28,18 +28,16 @@ export function FacilityDetailScreen({ route }: RootScreenProps<'FacilityDetail'
         <FacilityDetailLayout
           facility={facility}
           footer={<FacilityActions facilityId={facility.id} />}>
-          <FacilityHeading facility={facility} cityHall={pack.manifest.cityHall} />
           <TargetWarning facility={facility} />
+          <FacilityHeading facility={facility} cityHall={pack.manifest.cityHall} />
+          <FacilityConditions facility={facility} />
           {facility.type === 'aed' ? (
-            <>
-              <Button
-                variant="danger"
-                icon="call"
-                label={t('common.call119')}
-                onPress={() => void callPhoneNumber(EMERGENCY_PHONE_NUMBER)}
-              />
-              <FacilityConditions facility={facility} />
-            </>
+            <Button
+              variant="danger"
+              icon="call"
+              label={t('common.call119')}
+              onPress={() => void callPhoneNumber(EMERGENCY_PHONE_NUMBER)}
+            />
           ) : (
             <SuitedHazardsCard facility={facility} />
           )}

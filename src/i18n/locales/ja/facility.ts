@@ -26,7 +26,7 @@ export const facility: JapaneseTranslation<typeof english> = {
   suitedHazards: '{{hazards}}に対応',
   unlisted: {
     title: '掲載が終了しました',
-    message: 'この施設は、市の最新のデータに載っていません。地図からほかの施設をお選びください。',
+    message: '市の最新の一覧にない施設です。地図でほかの施設をお選びください。',
   },
   favourite: {
     save: 'お気に入りに登録',
@@ -44,12 +44,13 @@ export const facility: JapaneseTranslation<typeof english> = {
     unlistedHazard: '{{hazard}}：指定なし',
     notStated: '記載なし',
     hazardsNotStated: 'どの災害に対応しているかは、市の一覧に記載されていません。',
+    reading: '読み方',
     address: '住所',
     capacity: '収容人数',
     capacityValue_other: '{{formattedCount}} 人',
     aedHours: '利用できる時間',
     notes: '備考',
-    updatedAt: '施設情報の更新日：{{date}}',
+    updatedAt: '更新日：{{date}}',
     route: 'ルート',
     compass: 'コンパス',
     ar: 'AR',
