@@ -140,12 +140,17 @@ export function resolveFacilityColumns(
   };
 }
 
-export function listIgnoredColumns(columns: FacilityColumns): number[] {
+export function listUsedColumns(columns: FacilityColumns): number[] {
   const usedIndexes = new Set([
     ...Object.values(columns.single),
     ...Object.values(columns.repeated).flat(),
     ...[...columns.hazardFlags.values()].flat(),
     ...columns.hazardExclusions.map(({ columnIndex }) => columnIndex),
   ]);
-  return [...columns.headers.keys()].filter((index) => !usedIndexes.has(index));
+  return [...columns.headers.keys()].filter((index) => usedIndexes.has(index));
+}
+
+export function listIgnoredColumns(columns: FacilityColumns): number[] {
+  const usedIndexes = listUsedColumns(columns);
+  return [...columns.headers.keys()].filter((index) => !usedIndexes.includes(index));
 }

@@ -1,4 +1,5 @@
 import { getDistanceM } from '../geo/distance.js';
+import { resolveDittoMarks } from '../tables/dittoMarks.js';
 import { getCell, readTable, type TableRow } from '../tables/readTable.js';
 import { TableError } from '../tables/tableError.js';
 import {
@@ -52,7 +53,9 @@ function listUnreadFlagWarnings(rows: TableRow[], columns: FacilityColumns): str
 export async function readFacilityFile(source: FacilitySource): Promise<FacilityFile> {
   const table = await readTable(source.file, REQUIRED_FACILITY_COLUMNS);
   const columns = resolveFacilityColumns(table, source);
-  const results = table.rows.map((row) => readFacilityRow(row, columns, source));
+  const results = resolveDittoMarks(table.rows, table.headers).map((row) =>
+    readFacilityRow(row, columns, source),
+  );
   const rows = results.filter((result) => 'name' in result);
   return {
     rows,

@@ -1,8 +1,9 @@
 import type { Coordinate } from '../geo/geo.schemas.js';
-import { parseNumberCell } from '../tables/cellText.js';
+import { isErrorValue, parseNumberCell } from '../tables/cellText.js';
+import { containsDittoMark } from '../tables/dittoMarks.js';
 import { describeRowOverflow, getCell, type TableRow } from '../tables/readTable.js';
 import type { Facility } from './facilities.schemas.js';
-import type { FacilityColumns } from './facilityColumns.js';
+import { listUsedColumns, type FacilityColumns } from './facilityColumns.js';
 import type { FacilitySource } from './facilitySource.schemas.js';
 import type { ListedHazard } from './hazardNames.js';
 import {
@@ -74,22 +75,46 @@ function parseCoordinate(latText: string, lonText: string): Coordinate | { reaso
   return { lat, lon };
 }
 
+const ERROR_VALUE_PROBLEM = 'is a spreadsheet error value';
+const DITTO_MARK_PROBLEM = 'has an ambiguous ditto mark; write the value in full';
+
+function describeInvalidName(name: string): string | undefined {
+  if (name === '') return 'name is missing';
+  if (isErrorValue(name)) return `name ${JSON.stringify(name)} ${ERROR_VALUE_PROBLEM}`;
+  if (containsDittoMark(name)) return `name ${JSON.stringify(name)} ${DITTO_MARK_PROBLEM}`;
+  return undefined;
+}
+
+function listCellWarnings(row: TableRow, columns: FacilityColumns): string[] {
+  return listUsedColumns(columns).flatMap((columnIndex) => {
+    const text = getCell(row, columnIndex);
+    const subject = `${JSON.stringify(text)} in column "${columns.headers[columnIndex]}"`;
+    if (isErrorValue(text)) return `${subject} ${ERROR_VALUE_PROBLEM}; it is read as empty`;
+    return containsDittoMark(text) ? `${subject} ${DITTO_MARK_PROBLEM}` : [];
+  });
+}
+
 export function readFacilityRow(
-  row: TableRow,
+  rawRow: TableRow,
   columns: FacilityColumns,
   source: FacilitySource,
 ): FacilityRow | RejectedRow {
-  const { rowNumber } = row;
+  const { rowNumber } = rawRow;
   const { single } = columns;
-  const name = readLine(row, single.name);
-  if (name === '') return { rowNumber, reason: 'name is missing' };
+  const name = readLine(rawRow, single.name);
+  const nameProblem = describeInvalidName(name);
+  if (nameProblem) return { rowNumber, reason: nameProblem };
 
-  const overflow = describeRowOverflow(row, columns.headers);
+  const overflow = describeRowOverflow(rawRow, columns.headers);
   if (overflow) return { rowNumber, reason: `${name}: ${overflow}` };
 
-  const coordinate = parseCoordinate(getCell(row, single.latitude), getCell(row, single.longitude));
+  const coordinate = parseCoordinate(
+    getCell(rawRow, single.latitude),
+    getCell(rawRow, single.longitude),
+  );
   if ('reason' in coordinate) return { rowNumber, reason: `${name}: ${coordinate.reason}` };
 
+  const row = { rowNumber, cells: rawRow.cells.map((text) => (isErrorValue(text) ? '' : text)) };
   const isAed = source.type === 'aed';
   const rowHazards = readRowHazards(row, columns);
   const rowCapacity = readCapacity(row, columns);
@@ -114,6 +139,10 @@ export function readFacilityRow(
       ...readConditions(row, columns),
     ],
     isRestricted: restriction !== undefined,
-    warnings: [...rowHazards.warnings, ...rowCapacity.warnings],
+    warnings: [
+      ...listCellWarnings(rawRow, columns),
+      ...rowHazards.warnings,
+      ...rowCapacity.warnings,
+    ],
   };
 }

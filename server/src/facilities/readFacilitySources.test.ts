@@ -103,6 +103,87 @@ describe('rejected rows', () => {
   });
 });
 
+describe('spreadsheet error values', () => {
+  it.each([
+    '#N/A',
+    '#REF!',
+    '#VALUE!',
+    '#DIV/0!',
+    '#NAME?',
+    '#SPILL!',
+    '＃Ｎ／Ａ',
+    '####',
+    'Err:502',
+  ])('rejects the name %s', async (name) => {
+    const { rejectedRows } = await importLines([HEADER, ROW, `${name},34.5,138.03`]);
+    expect(rejectedRows).toMatchObject([
+      { rowNumber: 3, reason: `name "${name}" is a spreadsheet error value` },
+    ]);
+  });
+
+  it.each(['住所', 'フリガナ', '備考', '収容人数', '利用条件', '洪水'])(
+    'reads one under %s as empty, with a warning',
+    async (header) => {
+      expect(await importRow({ [header]: '#N/A' })).toEqual({
+        ...(await importRow({ [header]: '' })),
+        warnings: [
+          `list.csv row 2: 第1小学校: "#N/A" in column "${header}" is a spreadsheet error value; it is read as empty`,
+        ],
+      });
+    },
+  );
+
+  it('ignores one in a column that is not read', async () => {
+    expect((await importRow({ 管理番号: '#REF!' })).warnings).toEqual([]);
+  });
+
+  it('accepts a name that only starts with #', async () => {
+    const { facilities } = await importLines([HEADER, '#1倉庫,34.42,138.03']);
+    expect(facilities).toMatchObject([{ name: '#1倉庫' }]);
+  });
+});
+
+describe('ditto marks', () => {
+  it.each(['〃', '同上', '（同上）', '″', '”', '上に同じ'])(
+    'reads %s as the value above',
+    async (mark) => {
+      const header = `${HEADER},住所,洪水,設置位置`;
+      const fullRow = `${ROW},本町1,○`;
+      const dittoRow = Array(5).fill(mark).join(',');
+      const importRows = (row: string) =>
+        importLines([header, `${fullRow},1階`, `${row},2階`, `${row},3階`], { type: 'aed' });
+      expect(await importRows(dittoRow)).toEqual(await importRows(fullRow));
+    },
+  );
+
+  it.each([
+    ['in the first row', ['〃,34.5,138.03', ROW], 2],
+    ['below an empty row', [ROW, '', '〃,34.5,138.03'], 4],
+    ['below an empty cell', [ROW, ',34.5,138.03', '〃,34.5,138.03'], 4],
+    ['below a shifted row', [ROW, '港,北,34.5,138.03', '〃,34.5,138.03'], 4],
+    ['with more text', [ROW, '〃 体育館,34.5,138.03'], 3],
+    ['with a remark', [ROW, '同上（体育館）,34.5,138.03'], 3],
+  ])('rejects a name that is a ditto mark %s', async (_, lines, rowNumber) => {
+    const { rejectedRows } = await importLines([HEADER, ...lines]);
+    expect(rejectedRows).toContainEqual({
+      fileName: 'list.csv',
+      rowNumber,
+      reason: expect.stringMatching(/^name ".+" has an ambiguous ditto mark/),
+    });
+  });
+
+  it('warns of an ambiguous ditto mark in an address', async () => {
+    expect((await importRow({ 住所: '〃 2-3' })).warnings).toEqual([
+      'list.csv row 2: 第1小学校: "〃 2-3" in column "住所" has an ambiguous ditto mark; write the value in full',
+    ]);
+  });
+
+  it('accepts a name that contains 同上 inside a word', async () => {
+    const { facilities } = await importLines([HEADER, '協同上町会館,34.42,138.03']);
+    expect(facilities).toMatchObject([{ name: '協同上町会館' }]);
+  });
+});
+
 describe('merging', () => {
   it.each([
     ['a name that differs in width and spacing', '第１　小学校,34.42,138.03', 1],

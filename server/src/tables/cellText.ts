@@ -1,5 +1,7 @@
 const DECIMAL_NUMBER_PATTERN = /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i;
 const DASHES_PATTERN = /^[\p{Dash}ーｰ─]*$/u;
+/** `#N/A`, the `#REF!` and `#NAME?` forms, a too narrow column, and LibreOffice's numbered errors. */
+const ERROR_VALUE_PATTERN = /^(#N\/A|#[\p{L}\d/]+[!?]|#{3,}|(Err|エラー):\d{3})$/u;
 
 /** Composes kana that macOS decomposed, and removes invisible characters and outer spaces. */
 export function cleanCellText(text: string): string {
@@ -19,6 +21,11 @@ export function normalizeText(text: string): string {
 /** Whether the cell is empty or holds only dashes, which officers type for "none". */
 export function isBlankCell(text: string): boolean {
   return DASHES_PATTERN.test(text);
+}
+
+/** Whether the cell holds what a spreadsheet shows for a failed formula. */
+export function isErrorValue(text: string): boolean {
+  return ERROR_VALUE_PATTERN.test(normalizeText(text));
 }
 
 /** Unlike `Number`, reads full-width digits and refuses an empty or hexadecimal `text`. */
