@@ -1,6 +1,20 @@
 import { setSliceFault } from '@/redux/slices/storageFaultsSlice';
+import { getSliceKeys } from '@/services/sliceStorage.service';
 
+import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
+
+async function relaunchWithCorruptSlice(app: AppDriver, sliceName: string): Promise<void> {
+  await app.page.evaluate(
+    async (keys) => {
+      const { fakes, store } = window.shirubePreview;
+      await store.persistence.flushWrites();
+      for (const key of keys) await fakes.storage.setItem(key, '{');
+    },
+    Object.values(getSliceKeys(sliceName)),
+  );
+  await app.relaunchApp();
+}
 
 test('Storage faults and the crash screen', async ({ app, page, t }) => {
   await app.launchApp();
@@ -23,4 +37,21 @@ test('Storage faults and the crash screen', async ({ app, page, t }) => {
   await app.openScreen('About');
   await expect(app.getByText(t('common.crash.title'))).toBeVisible();
   await app.captureScene('crash');
+});
+
+test('Corrupt storage', async ({ app, t }) => {
+  const title = app.getByText(t('common.storageReset.title')).filter({ visible: true }).last();
+  await app.launchApp();
+
+  await relaunchWithCorruptSlice(app, 'family');
+  await expect(title).toBeVisible();
+  await app.captureScene('storage-reset-map');
+
+  await app.openScreen('Tabs', { screen: 'Safety' });
+  await app.captureScene('storage-reset');
+
+  await app.page.getByRole('button', { name: t('common.close') }).click();
+  await relaunchWithCorruptSlice(app, 'settings');
+  await expect(title).toBeVisible();
+  await app.captureScene('storage-reset-onboarding');
 });

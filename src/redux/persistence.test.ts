@@ -138,6 +138,47 @@ describe('a corrupt read', () => {
   });
 });
 
+describe('two corrupt copies', () => {
+  async function createCorruptPhone() {
+    const phone = await createPhone();
+    await phone.fakes.storage.setItem('slice:family', '{"version":1,"sta');
+    await phone.fakes.storage.setItem('slice:family:backup', '{"ver');
+    return phone;
+  }
+
+  it('do not block a save', async () => {
+    const phone = await createCorruptPhone();
+    const store = await openStore(phone);
+
+    await store.dispatch(saveContact(NEW_CONTACT));
+
+    expect(await readContactsAfterRestart(phone)).toEqual([NEW_CONTACT]);
+  });
+
+  it('are still reported after a process that showed nothing', async () => {
+    const phone = await createCorruptPhone();
+    await openStore(phone);
+
+    expect((await openStore(phone)).getState().resetSliceNames).toEqual(['family']);
+  });
+
+  it('are not reported after an acknowledgement and a restart', async () => {
+    const phone = await createCorruptPhone();
+
+    await (await openStore(phone)).persistence.acknowledgeResets();
+
+    expect((await openStore(phone)).getState().resetSliceNames).toEqual([]);
+  });
+
+  it('are not reported after the deletion of all data', async () => {
+    const store = await openStore(await createCorruptPhone());
+
+    await store.persistence.deleteAllSlices();
+
+    expect(store.getState().resetSliceNames).toEqual([]);
+  });
+});
+
 describe('one bad record', () => {
   it.each([
     ['contact', { contacts: [CONTACT, { id: 7 }, NEW_CONTACT] }],

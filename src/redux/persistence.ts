@@ -5,6 +5,7 @@ import { type Persistor, persistStore, REHYDRATE } from 'redux-persist';
 import type { SliceStorage } from '@/services/sliceStorage.service';
 
 import type { RootState } from './rootReducer';
+import { clearResetSliceNames } from './slices/resetSliceNamesSlice';
 import { updateSettings } from './slices/settingsSlice';
 import { resetUserState } from './storedReducer';
 import {
@@ -23,6 +24,8 @@ export interface Persistence {
   saveChange(sliceName: StoredSliceName, action: UnknownAction): Promise<void>;
   /** Repeats the failed read or write of each slice in `storageFaults`. */
   retryFailedSlices(): Promise<void>;
+  /** Empties `resetSliceNames`. After a failed write, the next launch reports them again. */
+  acknowledgeResets(): Promise<void>;
   /** Resets and removes every slice, keeping only the language. Rejects after trying them all. */
   deleteAllSlices(): Promise<void>;
 }
@@ -83,9 +86,16 @@ export function createPersistence(
     await Promise.allSettled(STORED_SLICE_NAMES.map(retrySlice));
   }
 
+  async function acknowledgeResets(): Promise<void> {
+    const { resetSliceNames } = store.getState();
+    store.dispatch(clearResetSliceNames());
+    await Promise.allSettled(resetSliceNames.map(sliceStorage.acknowledgeReset));
+  }
+
   async function resetAndRemoveSlices(): Promise<void> {
     const { language } = store.getState().settings;
     store.dispatch(resetUserState());
+    store.dispatch(clearResetSliceNames());
     store.dispatch(updateSettings({ language }));
     // Without this flush, redux-persist would recreate the rows after their removal.
     await flushWrites();
@@ -104,6 +114,7 @@ export function createPersistence(
   }
 
   return {
+    acknowledgeResets,
     flushWrites,
 
     waitForRehydration: () => rehydration,

@@ -12,6 +12,7 @@ import { locationSlice } from './slices/locationSlice';
 import { mapSlice } from './slices/mapSlice';
 import { noticesSlice } from './slices/noticesSlice';
 import { pushSlice } from './slices/pushSlice';
+import { resetSliceNamesSlice } from './slices/resetSliceNamesSlice';
 import { safetyStatusesSlice } from './slices/safetyStatusesSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { storageFaultsSlice } from './slices/storageFaultsSlice';
@@ -30,6 +31,7 @@ type AppSlice =
   | typeof mapSlice
   | typeof noticesSlice
   | typeof pushSlice
+  | typeof resetSliceNamesSlice
   | typeof safetyStatusesSlice
   | typeof settingsSlice
   | typeof storageFaultsSlice
@@ -43,6 +45,7 @@ export function createRootReducer(sliceStorage: SliceStorage): Reducer<RootState
     device: deviceSlice.reducer,
     location: locationSlice.reducer,
     map: mapSlice.reducer,
+    resetSliceNames: resetSliceNamesSlice.reducer,
     storageFaults: storageFaultsSlice.reducer,
 
     dataPack: createStoredReducer(dataPackSlice, sliceStorage),

@@ -11,6 +11,7 @@ import { createSliceStorage } from '@/services/sliceStorage.service';
 
 import { createPersistence, type Persistence } from './persistence';
 import { createRootReducer, type RootState } from './rootReducer';
+import { addResetSliceName } from './slices/resetSliceNamesSlice';
 import { updateSettings } from './slices/settingsSlice';
 import { setSliceFault } from './slices/storageFaultsSlice';
 
@@ -33,9 +34,14 @@ export interface AppStore extends Store<RootState> {
 
 /** Creates the store and starts reading its stored slices. A process has one store. */
 export function createAppStore(services: AppServices): AppStore {
-  const sliceStorage = createSliceStorage(services.storage, (sliceName, fault) => {
-    const previousFault = store.getState().storageFaults[sliceName] ?? null;
-    if (fault !== previousFault) store.dispatch(setSliceFault({ sliceName, fault }));
+  const sliceStorage = createSliceStorage(services.storage, {
+    onFaultChange(sliceName, fault) {
+      const previousFault = store.getState().storageFaults[sliceName] ?? null;
+      if (fault !== previousFault) store.dispatch(setSliceFault({ sliceName, fault }));
+    },
+    onReset(sliceName) {
+      store.dispatch(addResetSliceName(sliceName));
+    },
   });
   const thunkServices: ThunkServices = { ...services, getPersistence: () => persistence };
 

@@ -14,12 +14,14 @@ async function createStoredSlice({ primary = STORED_JSON, backup = STORED_JSON }
   await storage.setItem(primaryKey, primary);
   await storage.setItem(backupKey, backup);
   const onFaultChange = jest.fn();
-  return { storage, onFaultChange, sliceStorage: createSliceStorage(storage, onFaultChange) };
+  const sliceStorage = createSliceStorage(storage, { onFaultChange, onReset: jest.fn() });
+  return { storage, onFaultChange, sliceStorage };
 }
 
 describe('readSlice', () => {
   it('resolves to undefined when nothing is stored', async () => {
-    const sliceStorage = createSliceStorage(createFakeStorage(), jest.fn());
+    const listeners = { onFaultChange: jest.fn(), onReset: jest.fn() };
+    const sliceStorage = createSliceStorage(createFakeStorage(), listeners);
 
     expect(await sliceStorage.readSlice('people', schema)).toBeUndefined();
   });
@@ -51,6 +53,52 @@ describe('readSlice', () => {
     await expect(sliceStorage.readSlice('people', schema)).rejects.toThrow();
 
     expect(onFaultChange).toHaveBeenLastCalledWith('people', 'read');
+  });
+});
+
+describe('readSlice without a valid copy', () => {
+  it.each(['{"version":1,"sta', '', 'null', '{"version":1,"state":{"names":7}}'])(
+    'moves the corrupt text %j to keys of its own',
+    async (primary) => {
+      const { sliceStorage, storage } = await createStoredSlice({ primary, backup: '{' });
+
+      await sliceStorage.readSlice('people', schema);
+
+      expect(await storage.getItem(primaryKey)).toBeNull();
+      expect(await storage.getItem('slice:people:corrupt')).toBe(primary);
+      expect(await storage.getItem('slice:people:backup:corrupt')).toBe('{');
+    },
+  );
+
+  it('resolves to undefined when the only copy is corrupt', async () => {
+    const { sliceStorage, storage } = await createStoredSlice({ backup: '{' });
+    await storage.multiRemove([primaryKey]);
+
+    expect(await sliceStorage.readSlice('people', schema)).toBeUndefined();
+  });
+
+  it.each([
+    ['has a newer format version', '{"version":2,"records":[]}', () => undefined],
+    ['cannot be read', STORED_JSON, (storage) => storage.failReads(/backup$/)],
+    ['cannot be moved', '{', (storage) => storage.failWrites(/backup:corrupt$/)],
+  ])('leaves both copies when the backup %s', async (_description, backup, injectFault) => {
+    const { sliceStorage, storage } = await createStoredSlice({ primary: '{', backup });
+    const removeFault = injectFault(storage);
+
+    await expect(sliceStorage.readSlice('people', schema)).rejects.toThrow();
+
+    removeFault?.();
+    expect(await storage.getItem(primaryKey)).toBe('{');
+    expect(await storage.getItem(backupKey)).toBe(backup);
+  });
+
+  it('leaves intact copies that only one read returned corrupt', async () => {
+    const { sliceStorage, storage } = await createStoredSlice();
+    jest.spyOn(storage, 'getItem').mockResolvedValueOnce('{').mockResolvedValueOnce('{');
+
+    await expect(sliceStorage.readSlice('people', schema)).rejects.toThrow();
+
+    expect(await storage.getItem(primaryKey)).toBe(STORED_JSON);
   });
 });
 
@@ -99,8 +147,18 @@ describe('removeSlice', () => {
     expect(await storage.getAllKeys()).toEqual([]);
   });
 
+  it('removes the corrupt copies and the reset marker', async () => {
+    const { sliceStorage, storage } = await createStoredSlice({ primary: '{', backup: '{' });
+    await sliceStorage.readSlice('people', schema);
+
+    await sliceStorage.removeSlice('people');
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
   it('makes an unreadable slice writable', async () => {
-    const { sliceStorage } = await createStoredSlice({ primary: '{', backup: '{' });
+    const { sliceStorage, storage } = await createStoredSlice();
+    storage.failReads(/people/);
     await expect(sliceStorage.readSlice('people', schema)).rejects.toThrow();
 
     await sliceStorage.removeSlice('people');

@@ -3,13 +3,14 @@ import { z } from 'zod';
 
 import type { StorageService } from './storage.service';
 
-/** Raising this needs a migration in `readCopy` from every released version. */
+/** Raising this needs a migration in `parseCopy` from every released version. */
 export const STORAGE_FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'slice:';
 /** Android writes a row that exceeds its 2 MiB cursor window, but can never read it again. */
 const MAX_ROW_BYTES = 2_000_000;
 
+const newerCopySchema = z.object({ version: z.number().gt(STORAGE_FORMAT_VERSION) });
 const storedCopySchema = z.object({
   version: z.literal(STORAGE_FORMAT_VERSION),
   state: z.unknown(),
@@ -22,13 +23,24 @@ export type SliceFault = 'read' | 'write';
  * write a slice until it has been read, so that initial state never replaces stored records.
  */
 export interface SliceStorage {
-  /** Resolves to undefined when nothing is stored. Rejects when neither copy can be read. */
+  /**
+   * Resolves to undefined when nothing is stored, or after resetting a slice whose every copy is
+   * corrupt. Rejects when no copy is usable for another reason.
+   */
   readSlice(sliceName: string, schema: z.ZodObject): Promise<object | undefined>;
   writeSlice(sliceName: string, state: object): Promise<void>;
   /** Settles like the latest `writeSlice` call for `sliceName`. */
   waitForWrite(sliceName: string): Promise<void>;
-  /** Removes both copies and makes the slice writable, even if it was unreadable. */
+  /** Stops later reads from calling `onReset`. The corrupt text stays. */
+  acknowledgeReset(sliceName: string): Promise<void>;
+  /** Removes every key of the slice and makes it writable, even if it was unreadable. */
   removeSlice(sliceName: string): Promise<void>;
+}
+
+interface SliceStorageListeners {
+  onFaultChange(sliceName: string, fault: SliceFault | null): void;
+  /** Called at each read until `acknowledgeReset`, because a background process shows nothing. */
+  onReset(sliceName: string): void;
 }
 
 export function getSliceKeys(sliceName: string): { primaryKey: string; backupKey: string } {
@@ -36,9 +48,36 @@ export function getSliceKeys(sliceName: string): { primaryKey: string; backupKey
   return { primaryKey, backupKey: `${primaryKey}:backup` };
 }
 
+function getCorruptCopyKey(copyKey: string): string {
+  return `${copyKey}:corrupt`;
+}
+
+function getResetMarkerKey(sliceName: string): string {
+  return `${KEY_PREFIX}${sliceName}:reset`;
+}
+
+class NewerFormatError extends Error {}
+
+function parseCopy(json: string, schema: z.ZodObject): object {
+  const copy: unknown = JSON.parse(json);
+  if (newerCopySchema.safeParse(copy).success) {
+    throw new NewerFormatError(`stored format version is newer than ${STORAGE_FORMAT_VERSION}`);
+  }
+  return schema.parse(storedCopySchema.parse(copy).state);
+}
+
+function isCorruptCopy(json: string, schema: z.ZodObject): boolean {
+  try {
+    parseCopy(json, schema);
+    return false;
+  } catch (error) {
+    return !(error instanceof NewerFormatError);
+  }
+}
+
 export function createSliceStorage(
   storage: StorageService,
-  onFaultChange: (sliceName: string, fault: SliceFault | null) => void,
+  { onFaultChange, onReset }: SliceStorageListeners,
 ): SliceStorage {
   const writableSliceNames = new Set<string>();
   const latestWrites = new Map<string, Promise<void>>();
@@ -60,7 +99,7 @@ export function createSliceStorage(
 
   async function readCopy(key: string, schema: z.ZodObject): Promise<object | undefined> {
     const json = await storage.getItem(key);
-    return json === null ? undefined : schema.parse(storedCopySchema.parse(JSON.parse(json)).state);
+    return json === null ? undefined : parseCopy(json, schema);
   }
 
   async function readEitherCopy(
@@ -74,6 +113,35 @@ export function createSliceStorage(
       const backupState = await readCopy(backupKey, schema);
       if (backupState === undefined) throw error;
       return backupState;
+    }
+  }
+
+  async function readRawCopies(sliceName: string): Promise<{ key: string; json: string }[]> {
+    const copies = [];
+    for (const key of Object.values(getSliceKeys(sliceName))) {
+      const json = await storage.getItem(key);
+      if (json !== null) copies.push({ key, json });
+    }
+    return copies;
+  }
+
+  /** Reads the copies again, so that one bad read of intact rows resets nothing. */
+  async function readOrResetSlice(
+    sliceName: string,
+    schema: z.ZodObject,
+  ): Promise<object | undefined> {
+    try {
+      return await readEitherCopy(sliceName, schema);
+    } catch (error) {
+      const copies = await readRawCopies(sliceName);
+      if (copies.length === 0 || !copies.every(({ json }) => isCorruptCopy(json, schema))) {
+        throw error;
+      }
+      // The copies are removed last, so the next read repeats an interrupted reset.
+      for (const { key, json } of copies) await storage.setItem(getCorruptCopyKey(key), json);
+      await storage.setItem(getResetMarkerKey(sliceName), 'true');
+      await storage.multiRemove(copies.map(({ key }) => key));
+      return undefined;
     }
   }
 
@@ -104,7 +172,9 @@ export function createSliceStorage(
     waitForWrite,
 
     async readSlice(sliceName, schema) {
-      const state = await reportFault(sliceName, 'read', readEitherCopy(sliceName, schema));
+      const state = await reportFault(sliceName, 'read', readOrResetSlice(sliceName, schema));
+      const resetMarker = await storage.getItem(getResetMarkerKey(sliceName)).catch(() => null);
+      if (resetMarker !== null) onReset(sliceName);
       writableSliceNames.add(sliceName);
       return state;
     },
@@ -118,9 +188,12 @@ export function createSliceStorage(
       });
     },
 
+    acknowledgeReset: (sliceName) => storage.multiRemove([getResetMarkerKey(sliceName)]),
+
     removeSlice(sliceName) {
       writableSliceNames.add(sliceName);
-      const keys = Object.values(getSliceKeys(sliceName));
+      const copyKeys = Object.values(getSliceKeys(sliceName));
+      const keys = [...copyKeys, ...copyKeys.map(getCorruptCopyKey), getResetMarkerKey(sliceName)];
       return enqueueWrite(sliceName, () =>
         reportFault(sliceName, 'write', storage.multiRemove(keys)),
       );

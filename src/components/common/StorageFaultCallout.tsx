@@ -5,18 +5,45 @@ import { Callout } from '@/components/ui/Callout';
 import { useAppStore, useStoreSelector } from '@/redux/hooks';
 import { selectHasStorageFault } from '@/redux/slices/storageFaultsSlice';
 
+/** The slices that hold what the user entered. The others refill or have usable defaults. */
+const USER_SLICE_NAMES = [
+  'family',
+  'safetyStatuses',
+  'favourites',
+  'watchAreas',
+  'settings',
+] as const;
+
 export function StorageFaultCallout(): ReactElement | null {
   const { t } = useTranslation();
   const { persistence } = useAppStore();
   const hasReadFault = useStoreSelector((state) => selectHasStorageFault(state, 'read'));
   const hasWriteFault = useStoreSelector((state) => selectHasStorageFault(state, 'write'));
+  const resetSliceNames = useStoreSelector((state) => state.resetSliceNames);
+  const lostDataNames = USER_SLICE_NAMES.filter((name) => resetSliceNames.includes(name)).map(
+    (name) => t(`common.storageReset.names.${name}`),
+  );
 
-  if (!hasReadFault && !hasWriteFault) return null;
+  if (hasReadFault || hasWriteFault) {
+    const fault = hasReadFault ? 'read' : 'write';
+    return (
+      <Callout
+        tone="danger"
+        title={t(`common.storageFault.${fault}.title`)}
+        message={t(`common.storageFault.${fault}.message`)}
+        action={{ label: t('common.retry'), onPress: () => void persistence.retryFailedSlices() }}
+      />
+    );
+  }
+  if (lostDataNames.length === 0) return null;
   return (
     <Callout
       tone="danger"
-      message={t(hasReadFault ? 'common.storageFault.read' : 'common.storageFault.write')}
-      action={{ label: t('common.retry'), onPress: () => void persistence.retryFailedSlices() }}
+      title={t('common.storageReset.title')}
+      message={t('common.storageReset.message', {
+        names: lostDataNames.join(t('common.listSeparator')),
+      })}
+      action={{ label: t('common.close'), onPress: () => void persistence.acknowledgeResets() }}
     />
   );
 }

@@ -46,12 +46,23 @@ export const common = {
     confirm: 'Discard',
   },
   storageFault: {
-    read: 'Some saved records could not be read. They have not been changed or deleted.',
-    write: 'Your latest changes could not be saved. Check the free space on your phone.',
+    read: { title: 'Cannot read some records', message: 'Nothing was deleted.' },
+    write: { title: 'Changes not saved', message: 'Free up space on your phone.' },
+  },
+  storageReset: {
+    title: 'Data was damaged',
+    message: 'Please enter again: {{names}}.',
+    names: {
+      family: 'family contacts',
+      safetyStatuses: 'status history',
+      favourites: 'favourites',
+      watchAreas: 'saved places',
+      settings: 'settings',
+    },
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Everything you saved is still on this phone.',
+    message: 'Your saved data is still here.',
     restart: 'Restart',
   },
 } as const;

@@ -51,8 +51,19 @@ export const common: JapaneseTranslation<typeof english> = {
     confirm: '破棄する',
   },
   storageFault: {
-    read: '保存した記録の一部を読み込めませんでした。記録は変更も削除もされていません。',
-    write: '変更を保存できませんでした。端末の空き容量をご確認ください。',
+    read: { title: '記録の一部を読み込めません', message: '記録は残っています。' },
+    write: { title: '変更を保存できません', message: '端末の空き容量をご確認ください。' },
+  },
+  storageReset: {
+    title: 'データが破損しました',
+    message: '{{names}}の再登録が必要です。',
+    names: {
+      family: '家族の連絡先',
+      safetyStatuses: '安否の履歴',
+      favourites: 'お気に入り',
+      watchAreas: '登録した場所',
+      settings: '設定',
+    },
   },
   crash: {
     title: '問題が起きました',
