@@ -46,8 +46,8 @@ export const common: JapaneseTranslation<typeof english> = {
     pointOutsideJapan: '日本国内の位置を選んでください。',
   },
   discard: {
-    title: '入力を破棄しますか？',
-    message: '入力した内容はまだ保存されていません。',
+    title: '保存せずに戻りますか？',
+    message: '入力した内容は失われます。',
     confirm: '破棄する',
   },
   storageFault: {
