@@ -12,12 +12,12 @@ test('acceptance check 10: a message saves at 100 characters and not at 101', as
   await page.getByRole('tab', { name: 'Safety' }).click();
   await page.getByRole('radio', { name: 'Safe' }).click();
 
-  await fillField(page, 'Message (optional)', 'あ'.repeat(101));
+  await fillField(page, 'Message', 'あ'.repeat(101));
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Use 100 characters or fewer.');
   await expect(page.getByText('Last saved')).toBeHidden();
 
-  await fillField(page, 'Message (optional)', 'あ'.repeat(100));
+  await fillField(page, 'Message', 'あ'.repeat(100));
   await pressButton(page, 'Save');
   await expect(page.getByText('Status saved on this phone')).toBeVisible();
 
@@ -95,7 +95,7 @@ test('an IME composition that passes the length limit is converted whole', async
 }) => {
   await app.launchApp();
   await page.getByRole('tab', { name: 'Safety' }).click();
-  await fillField(page, 'Message (optional)', 'あ'.repeat(97));
+  await fillField(page, 'Message', 'あ'.repeat(97));
   const session = await page.context().newCDPSession(page);
 
   await session.send('Input.imeSetComposition', {

@@ -1,3 +1,6 @@
+import type { Language } from '@/types/device';
+import type { FamilyContact } from '@/types/safety';
+
 import type { StoredState } from '../../dev/fakes/storedRows';
 import { createCheckLog, createContact, createSafetyStatus } from '../../test/factories/safety';
 import { fillField, pressButton } from '../support/controls';
@@ -6,67 +9,93 @@ import { test } from '../support/fixtures';
 import { getRelativeTimestamp } from '../support/sceneNotices';
 import { createScrollOptions } from '../support/scrolling';
 
-const LONG_MESSAGE =
-  '家族3人と犬1匹で体育館の2階にいます。水と食料は3日分あります。祖母の薬が明日でなくなるので、届けられる人がいたら連絡してください。';
-
-const SHORT_MESSAGES = {
-  ja: '家族3人、自宅の2階にいます。',
-  en: 'The three of us are upstairs at home.',
-};
-
-const FULL_CONTACT_LIST = ['山田', '佐藤', '鈴木', '高橋'].flatMap((familyName) =>
-  ['花子', '太郎', '美咲', '健一', 'さくら'].map((givenName) => {
-    const name = `${familyName} ${givenName}`;
-    return createContact({ id: name, name, relation: '' });
-  }),
-);
-
-const STORED_STATE: StoredState = {
-  family: {
-    contacts: [
-      createContact(),
-      createContact({
-        id: 'contact-2',
-        name: '勅使河原 エリザベス 真理子アレクサンドラ',
-        relation: '義理の姉（東京に単身赴任中）',
-      }),
-      createContact({ id: 'contact-3', name: 'Ken Yamada', relation: '', phone: '0541234567' }),
-    ],
-    checkLogs: [
-      createCheckLog({ checkedAt: getRelativeTimestamp(-40), note: '近所の方と体育館にいる。' }),
-      createCheckLog({
-        id: 'check-2',
-        contactId: 'contact-2',
-        result: 'need_help',
-        checkedAt: getRelativeTimestamp(-50),
-      }),
-      createCheckLog({
-        id: 'check-3',
-        result: 'unreachable',
-        checkedAt: getRelativeTimestamp(-95),
-      }),
-    ],
+/** What the user has typed, in each language. */
+const USER_TEXTS = {
+  ja: {
+    shortMessage: '自宅の2階にいます',
+    longMessage:
+      '家族3人と犬1匹で体育館の2階にいます。水と食料は3日分あります。祖母の薬が明日でなくなるので、届けられる人がいたら連絡してください。',
+    postscript: '携帯電話の電池が少ないので、返事は夜になります。心配しないでください。',
+    note: '近所の方と体育館にいる。',
+    mother: { name: '山田 花子', relation: '母' },
+    sisterInLaw: { name: '勅使河原 エリザベス 真理子', relation: '義理の姉（東京に単身赴任中）' },
+    friend: { name: '佐藤 健', relation: '' },
+    familyNames: ['山田', '佐藤', '鈴木', '高橋'],
+    givenNames: ['花子', '太郎', '美咲', '健一', 'さくら'],
   },
-  safetyStatuses: {
-    records: [
-      createSafetyStatus({
-        status: 'evacuated',
-        facilityId: 'shelter-1',
-        facilityName: 'みなも市立総合福祉会館ふれあい交流センター多目的ホール',
-        message: LONG_MESSAGE,
-        createdAt: getRelativeTimestamp(-20),
-        sharedAt: getRelativeTimestamp(-19),
-      }),
-      createSafetyStatus({
-        id: 'status-2',
-        status: 'injured',
-        message: '',
-        createdAt: getRelativeTimestamp(-80),
-      }),
-      createSafetyStatus({ id: 'status-3', createdAt: getRelativeTimestamp(-1500) }),
-    ],
+  en: {
+    shortMessage: 'Upstairs at home',
+    longMessage:
+      'All three of us are in the gym. Grandma’s medicine runs out tomorrow. Call if you can bring some.',
+    postscript: ' Thank you!',
+    note: 'At the gym with a neighbour.',
+    mother: { name: 'Mary Clark', relation: 'Mother' },
+    sisterInLaw: { name: 'Alexandra Elizabeth Montgomery', relation: 'Sister-in-law, Tokyo' },
+    friend: { name: 'Ken Sato', relation: '' },
+    familyNames: ['Clark', 'Sato', 'Silva', 'Nguyen'],
+    givenNames: ['Mary', 'Tom', 'Emma', 'Ken', 'Sara'],
   },
 };
+
+function createFullContactList(language: Language): FamilyContact[] {
+  const { familyNames, givenNames } = USER_TEXTS[language];
+  return familyNames.flatMap((familyName) =>
+    givenNames.map((givenName) => {
+      const name = language === 'ja' ? `${familyName} ${givenName}` : `${givenName} ${familyName}`;
+      return createContact({ id: name, name, relation: '' });
+    }),
+  );
+}
+
+function createStoredState(language: Language): StoredState {
+  const { shortMessage, longMessage, note, mother, sisterInLaw, friend } = USER_TEXTS[language];
+  return {
+    family: {
+      contacts: [
+        createContact(mother),
+        createContact({ id: 'contact-2', ...sisterInLaw }),
+        createContact({ id: 'contact-3', ...friend, phone: '0541234567' }),
+      ],
+      checkLogs: [
+        createCheckLog({ checkedAt: getRelativeTimestamp(-40), note }),
+        createCheckLog({
+          id: 'check-2',
+          contactId: 'contact-2',
+          result: 'need_help',
+          checkedAt: getRelativeTimestamp(-50),
+        }),
+        createCheckLog({
+          id: 'check-3',
+          result: 'unreachable',
+          checkedAt: getRelativeTimestamp(-95),
+        }),
+      ],
+    },
+    safetyStatuses: {
+      records: [
+        createSafetyStatus({
+          status: 'evacuated',
+          facilityId: 'shelter-1',
+          facilityName: 'みなも市立総合福祉会館ふれあい交流センター多目的ホール',
+          message: longMessage,
+          createdAt: getRelativeTimestamp(-20),
+          sharedAt: getRelativeTimestamp(-19),
+        }),
+        createSafetyStatus({
+          id: 'status-2',
+          status: 'injured',
+          message: '',
+          createdAt: getRelativeTimestamp(-80),
+        }),
+        createSafetyStatus({
+          id: 'status-3',
+          message: shortMessage,
+          createdAt: getRelativeTimestamp(-1500),
+        }),
+      ],
+    },
+  };
+}
 
 test('My status', async ({ app, language, page, t }) => {
   const atCard = createScrollOptions(
@@ -80,11 +109,18 @@ test('My status', async ({ app, language, page, t }) => {
     createScrollOptions(page.getByRole('heading', { name: t('safety.family.title'), exact: true })),
   );
 
-  await fillField(page, t('safety.myStatus.message'), LONG_MESSAGE.repeat(2));
   await pressButton(page, t('common.save'));
-  await app.captureScene('status-errors', atCard);
+  await app.captureScene('status-required', atCard);
 
-  await fillField(page, t('safety.myStatus.message'), SHORT_MESSAGES[language]);
+  const { shortMessage, longMessage, postscript } = USER_TEXTS[language];
+  await page.getByRole('radio', { name: t('safety.statuses.safe') }).click();
+  await fillField(page, t('safety.myStatus.message'), `${longMessage}${postscript}`);
+  await app.captureScene('status-too-long', {
+    prepareVariant: () =>
+      page.getByRole('alert').evaluate((element) => element.scrollIntoView({ block: 'center' })),
+  });
+
+  await fillField(page, t('safety.myStatus.message'), shortMessage);
   await page.getByRole('radio', { name: t('safety.statuses.need_help') }).click();
   await app.captureScene('status-need-help', atCard);
 
@@ -104,9 +140,9 @@ test('My status', async ({ app, language, page, t }) => {
 });
 
 test('Family and history', async ({ app, language, page, t }) => {
-  await app.launchApp({ storedState: STORED_STATE });
+  await app.launchApp({ storedState: createStoredState(language) });
   await app.openScreen('Tabs', { screen: 'Safety' });
-  await fillField(page, t('safety.myStatus.message'), SHORT_MESSAGES[language]);
+  await fillField(page, t('safety.myStatus.message'), USER_TEXTS[language].shortMessage);
   await page.getByRole('radio', { name: t('safety.statuses.safe') }).click();
   await app.captureScene('main');
   await app.captureScene(
@@ -114,7 +150,10 @@ test('Family and history', async ({ app, language, page, t }) => {
     createScrollOptions(page.getByRole('button', { name: t('safety.family.addContact') })),
   );
 
-  await pressButton(page, t('safety.family.boardContact', { name: '山田 花子' }));
+  await pressButton(
+    page,
+    t('safety.family.boardContact', { name: USER_TEXTS[language].mother.name }),
+  );
   await app.captureScene('message-board');
   await pressButton(page, t('common.cancel'));
 
@@ -148,14 +187,20 @@ test('Family and history', async ({ app, language, page, t }) => {
 test('Toast', async ({ app, page, t }) => {
   await app.launchApp();
   await app.openScreen('Tabs', { screen: 'Safety' });
+  const exportButton = page.getByRole('button', { name: t('safety.export.action') });
   // The toast has a timeout, so each variant shows it again.
   await app.captureScene('export-empty', {
-    prepareVariant: () => page.getByRole('button', { name: t('safety.export.action') }).click(),
+    prepareVariant: async () => {
+      await exportButton.evaluate((element) => element.scrollIntoView());
+      await exportButton.click();
+    },
   });
 });
 
-test('Full contact list', async ({ app, page, t }) => {
-  await app.launchApp({ storedState: { family: { contacts: FULL_CONTACT_LIST, checkLogs: [] } } });
+test('Full contact list', async ({ app, language, page, t }) => {
+  await app.launchApp({
+    storedState: { family: { contacts: createFullContactList(language), checkLogs: [] } },
+  });
   await app.openScreen('Tabs', { screen: 'Safety' });
   await app.captureScene(
     'family-full',

@@ -7,7 +7,7 @@ export async function fillStatusForm(
   message: string,
 ): Promise<void> {
   await pressControl(app, 'radio', status);
-  await fillField(app, 'Message (optional)', message);
+  await fillField(app, 'Message', message);
 }
 
 /** Starts on the Safety tab. */

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 80, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 72, textAlignVertical: 'top' },
 });

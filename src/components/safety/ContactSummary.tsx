@@ -6,6 +6,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Typography } from '@/components/ui/Typography';
 import { getContactInitial } from '@/domain/safety/contactInitial';
 import { formatPhoneNumber } from '@/domain/safety/phoneNumber';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
 import type { CheckResult, FamilyContact } from '@/types/safety';
@@ -28,24 +29,34 @@ export function ContactSummary({
 }: ContactSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.summary}>
-      <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryTint }]}>
-        <Typography color="primary" isBold language="ja">
-          {getContactInitial(contact.name)}
-        </Typography>
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryTint }]}>
+          <Typography color="primary" isBold language="ja">
+            {getContactInitial(contact.name)}
+          </Typography>
+        </View>
+      )}
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
+        <View style={styles.wrappingRow}>
           <Typography variant="subheading" language="ja">
             {contact.name}
           </Typography>
           {result && <Pill {...RESULT_APPEARANCE[result]} label={t(`safety.results.${result}`)} />}
         </View>
-        <Typography variant="caption" color="textSecondary">
-          {[contact.relation, detail].filter(Boolean).join(t('common.factSeparator'))}
-        </Typography>
+        <View style={styles.wrappingRow}>
+          {contact.relation ? (
+            <Typography variant="caption" color="textSecondary" isBold>
+              {contact.relation}
+            </Typography>
+          ) : null}
+          <Typography variant="caption" color="textSecondary">
+            {detail}
+          </Typography>
+        </View>
       </View>
     </View>
   );
@@ -67,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   texts: { flex: 1, gap: 2 },
-  nameRow: {
+  wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

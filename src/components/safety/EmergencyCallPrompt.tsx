@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
+import { Typography } from '@/components/ui/Typography';
 import { EMERGENCY_PHONE_NUMBER } from '@/constants/publicServices';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
 
@@ -19,11 +19,9 @@ export function EmergencyCallPrompt(): ReactElement {
         label={t('common.call119')}
         onPress={() => callPhoneNumber(EMERGENCY_PHONE_NUMBER)}
       />
-      <Callout
-        tone="danger"
-        title={t('safety.emergency.title')}
-        message={t('safety.emergency.message')}
-      />
+      <Typography variant="caption" color="danger" isBold>
+        {t('safety.emergencyWarning')}
+      </Typography>
     </>
   );
 }

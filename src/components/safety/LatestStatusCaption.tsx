@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -7,6 +8,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { formatRecentTime } from '@/i18n/dateFormat';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectLatestStatus } from '@/redux/slices/safetyStatusesSlice';
+import { spacing } from '@/theme';
 
 export function LatestStatusCaption(): ReactElement | null {
   const { t } = useTranslation();
@@ -19,10 +21,14 @@ export function LatestStatusCaption(): ReactElement | null {
     time: formatRecentTime(record.createdAt, language, nowMs),
     status: t(`safety.statuses.${record.status}`),
   });
+  const facts = [savedText, record.sharedAt === null && t('safety.history.notShared')];
   return (
-    <Typography variant="caption" color="textSecondary">
-      {savedText}
-      {record.sharedAt === null && t('common.factSeparator') + t('safety.history.notShared')}
+    <Typography variant="caption" color="textSecondary" style={styles.caption}>
+      {facts.filter(Boolean).join(t('common.factSeparator'))}
     </Typography>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginTop: spacing.xs, textAlign: 'center' },
+});

@@ -60,8 +60,6 @@ export function MyStatusCard(): ReactElement {
         hasCounter
         multiline
       />
-      {/* The store holds the record before its write has succeeded. */}
-      {!isSubmitting && <LatestStatusCaption />}
       <View>
         <ButtonRow>
           <Button
@@ -79,6 +77,8 @@ export function MyStatusCard(): ReactElement {
             style={styles.submitButton}
           />
         </ButtonRow>
+        {/* The store holds the record before its write has succeeded. */}
+        {!isSubmitting && <LatestStatusCaption />}
         <Button
           variant="text"
           icon="open-outline"

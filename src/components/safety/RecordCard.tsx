@@ -6,6 +6,7 @@ import { DeleteButton } from '@/components/form/DeleteButton';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useStoredChange } from '@/hooks/useStoredChange';
 import { useTheme } from '@/hooks/useTheme';
 import type { AppThunk } from '@/redux/store';
@@ -36,6 +37,7 @@ export function RecordCard({
 }: RecordCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const applyChange = useStoredChange();
   const { icon, tone } = RESULT_APPEARANCE[result];
   const { foreground, background } = TONE_COLORS[tone];
@@ -43,9 +45,11 @@ export function RecordCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-          <Icon name={icon} size={22} color={foreground} />
-        </View>
+        {!isLargeText && (
+          <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+            <Icon name={icon} size={22} color={foreground} />
+          </View>
+        )}
         <View style={styles.texts}>
           <Typography variant="subheading">{title}</Typography>
           <Typography variant="caption" color="textSecondary">

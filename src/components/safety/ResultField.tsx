@@ -12,6 +12,8 @@ import type { CheckResult } from '@/types/safety';
 import { EmergencyCallPrompt } from './EmergencyCallPrompt';
 import { ResultOption } from './ResultOption';
 
+const COLUMN_INDEXES = [0, 1];
+
 interface ResultFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
@@ -33,14 +35,20 @@ export function ResultField<Input extends FieldValues, Output>({
   return (
     <View style={styles.field}>
       <View role="radiogroup" aria-label={accessibilityLabel} style={styles.options}>
-        {options.map(({ result, label }) => (
-          <ResultOption
-            key={result}
-            result={result}
-            label={label}
-            isSelected={field.value === result}
-            onPress={() => field.onChange(result)}
-          />
+        {COLUMN_INDEXES.map((columnIndex) => (
+          <View key={columnIndex} style={styles.column}>
+            {options
+              .filter((_, index) => index % COLUMN_INDEXES.length === columnIndex)
+              .map(({ result, label }) => (
+                <ResultOption
+                  key={result}
+                  result={result}
+                  label={label}
+                  isSelected={field.value === result}
+                  onPress={() => field.onChange(result)}
+                />
+              ))}
+          </View>
         ))}
       </View>
       <FieldError message={errorKey && t(errorKey)} />
@@ -52,4 +60,6 @@ export function ResultField<Input extends FieldValues, Output>({
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  // A column fits its longest label. The two stack when large text needs more than the row.
+  column: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
 });

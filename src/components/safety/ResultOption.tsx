@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing, TONE_COLORS } from '@/theme';
 import type { CheckResult } from '@/types/safety';
 
 import { RESULT_APPEARANCE } from './resultAppearance';
-
-/** Below this window width, two options share a row only with the icon above the label. */
-const MIN_INLINE_WINDOW_WIDTH = 360;
-/** Multiplied by the font scale, so that with large text each option takes a row. */
-const BASE_WIDTHS = { inline: 140, stacked: 112 };
 
 interface ResultOptionProps {
   result: CheckResult;
@@ -29,8 +25,7 @@ export function ResultOption({
   onPress,
 }: ResultOptionProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale, width } = useWindowDimensions();
-  const layout = width < MIN_INLINE_WINDOW_WIDTH ? 'stacked' : 'inline';
+  const isLargeText = useIsLargeText();
   const { icon, tone } = RESULT_APPEARANCE[result];
   const { foreground, background } = TONE_COLORS[tone];
 
@@ -42,13 +37,12 @@ export function ResultOption({
       onPress={() => onPress()}
       style={[
         styles.option,
-        styles[layout],
-        { flexBasis: BASE_WIDTHS[layout] * Math.max(fontScale, 1) },
+        isLargeText && styles.labelOnly,
         { backgroundColor: colors.surface, borderColor: colors.controlBorder },
         isSelected && styles.selected,
         isSelected && { backgroundColor: colors[background], borderColor: colors[foreground] },
       ]}>
-      <Icon name={icon} size={22} color={isSelected ? foreground : 'textSecondary'} />
+      {!isLargeText && <Icon name={icon} color={isSelected ? foreground : 'textSecondary'} />}
       <Typography isBold color={isSelected ? foreground : 'text'}>
         {label}
       </Typography>
@@ -58,16 +52,17 @@ export function ResultOption({
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: 56,
-    flexGrow: 1,
-    flexShrink: 1,
+    // Wider than any label at the default text size, so that the two columns are equal.
+    minWidth: 122,
+    minHeight: 52,
+    flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.xs + 2,
+    gap: spacing.xxs,
+    padding: spacing.xs,
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  inline: { flexDirection: 'row', gap: 6 },
-  stacked: { justifyContent: 'center' },
+  labelOnly: { justifyContent: 'center' },
   // The thicker border marks the choice without colour, and takes its width from the padding.
-  selected: { borderWidth: 3, padding: spacing.xs },
+  selected: { borderWidth: 3, padding: spacing.xs - 2 },
 });

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Typography } from '@/components/ui/Typography';
 import { useStatusSharing } from '@/hooks/safety/useStatusSharing';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatDateTime } from '@/i18n/dateFormat';
+import { formatDateTime, formatRecentTime } from '@/i18n/dateFormat';
 import { deleteStatus } from '@/redux/thunks/safetyThunks';
 import { spacing } from '@/theme';
 import type { SafetyStatus } from '@/types/safety';
@@ -20,6 +21,7 @@ interface StatusRecordCardProps {
 export function StatusRecordCard({ record }: StatusRecordCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const nowMs = useCurrentTime();
   const shareStatus = useStatusSharing();
   const { id, status, facilityName, message, createdAt, sharedAt } = record;
   const time = formatDateTime(createdAt, language);
@@ -39,7 +41,7 @@ export function StatusRecordCard({ record }: StatusRecordCardProps): ReactElemen
       <View style={styles.footer}>
         <Typography variant="caption" color="textSecondary">
           {sharedAt
-            ? t('safety.history.sharedAt', { time: formatDateTime(sharedAt, language) })
+            ? t('safety.history.sharedAt', { time: formatRecentTime(sharedAt, language, nowMs) })
             : t('safety.history.notShared')}
         </Typography>
         <Button

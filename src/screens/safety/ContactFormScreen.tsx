@@ -16,7 +16,7 @@ export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): Re
 
   return (
     <StackScreenLayout
-      title={t(contactId ? 'safety.contact.editTitle' : 'safety.family.addContact')}
+      title={t(contactId ? 'safety.contact.editTitle' : 'safety.contact.addTitle')}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}>
       <ControlledTextField
         control={control}
