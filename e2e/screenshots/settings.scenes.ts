@@ -43,7 +43,10 @@ test('Settings with nothing set up', async ({ app, page, t }) => {
   await app.captureScene('unready');
 
   await app.openScreen('About');
-  await app.captureScene('about-no-pack');
+  await app.captureScene(
+    'about-no-pack',
+    createScrollOptions(page.getByRole('heading', { name: t('settings.about.dataTitle') })),
+  );
   await pressButton(page, t('common.back'));
 
   await page.evaluate(() => {

@@ -71,11 +71,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.xs,
   },
-  problem: { flexGrow: 1, flexShrink: 1 },
-  fixButton: { minWidth: 76, marginVertical: spacing.xs, borderRadius: radius.full },
+  // The texts take the free width of a shared row; the button fills a row of its own.
+  problem: { flexGrow: 100, flexShrink: 1 },
+  fixButton: { flexGrow: 1, minWidth: 76, marginVertical: spacing.xs, borderRadius: radius.full },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -4,8 +4,8 @@ export const settings = {
     checking: 'Checking your setup',
     fixCount_one: 'One thing to fix',
     fixCount_other: '{{count}} things to fix',
-    lastContactAt: 'Last reached the city at {{time}}',
-    noContact: 'No contact with the city yet',
+    lastContactAt: 'Last contact at {{time}}',
+    noContact: 'City not reached yet',
     items: {
       offlineData: 'Offline data',
       notifications: 'Notifications',
@@ -59,7 +59,7 @@ export const settings = {
     dataVersion: 'Data version',
     baseMap: 'Map and walking routes',
     facilities: 'Shelters and AEDs',
-    sampleData: 'This is sample data. Do not use it to evacuate.',
+    sampleData: 'This is sample data. Never use it for a real evacuation.',
     noPack: 'The credits appear once the offline data has been downloaded.',
     fontsTitle: 'Fonts and icons',
   },
@@ -74,15 +74,15 @@ export const settings = {
         body: 'A random code for delivering alerts. It is not linked to your name or phone number.',
       },
       meshes: {
-        title: '1 km squares (mesh codes)',
+        title: '1 km map squares',
         body: 'The squares of your watch areas and of alerts still in force for you. The city keeps them with the token. Outside the city, your square is also used to download the map.',
       },
       weather: {
-        title: 'For weather, the centre of a square',
+        title: 'Weather: a square’s centre',
         body: 'The forecast is requested for the centre of your 1 km square, not for your exact position.',
       },
       route: {
-        title: 'For a route, its two ends',
+        title: 'Route: its two ends',
         body: 'Your exact position and destination are sent only while Route is open. They go without the token and are never logged or stored.',
       },
     },
@@ -93,7 +93,7 @@ export const settings = {
         body: 'Statuses, family contacts, check logs, favourites and place names. They are left out of backups, and leave the phone only when you share or export them.',
       },
       position: {
-        title: 'Searches, compass and camera',
+        title: 'Search, compass, camera',
         body: 'Nearby, hazard checks and the compass work on the phone. Nothing that the camera sees is saved or sent.',
       },
       categories: {
@@ -121,7 +121,7 @@ export const settings = {
     action: 'Delete all data',
     title: 'Delete all data?',
     message:
-      'Your statuses, family contacts, check logs, favourites, watch areas, notices and offline data will be deleted. Alerts stop until you set the app up again. This cannot be undone.',
+      'Your safety records, contacts, favourites, places, notices and maps will be deleted. Alerts stop until you set up again. This cannot be undone.',
     progress: 'Deleting your data…',
     succeeded: 'All data deleted',
     failed: 'Some data could not be deleted. Please use Delete all data in Settings again.',

@@ -27,9 +27,9 @@ export const settings: JapaneseTranslation<typeof english> = {
       offlineData: '地図と避難所の表示に必要です。',
       notifications: '許可されていません。',
       evacuationOff: '避難情報の通知がオフです。',
-      backgroundLocation: '許可すると、アプリを閉じても移動先の情報が届きます。',
+      backgroundLocation: 'アプリを閉じても移動先の情報が届きます。',
       pushConnection: '市に接続できていません。',
-      offline: 'Wi-Fiかモバイル通信に接続してください。',
+      offline: '通信状況をご確認ください。',
       lastContact: '未受信の可能性があります。',
     },
     enabled: 'オン',
@@ -40,7 +40,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     contactFailed: '市に接続できませんでした。通信状況をご確認ください。',
     fixFailed: '変更できませんでした。端末の設定から変更してください。',
     backgroundDelay:
-      'アプリを終了したときや省電力中は、15分以上遅れる場合があります。端末の「緊急速報メール」はオンのままにしてください。',
+      'アプリを終了したときや省電力中は、15分以上遅れる場合があります。緊急速報メールもオンにしてください。',
   },
   testNotification: {
     action: 'テスト通知を送る',
@@ -55,13 +55,13 @@ export const settings: JapaneseTranslation<typeof english> = {
     version: 'バージョン {{version}}',
     summary: '市の防災アプリです。避難所やハザードマップは圏外でも使えます。',
     disclaimer:
-      'ハザードマップは想定であり、それを超える災害が起こることもあります。市の指示と周囲の状況に従って行動してください。',
+      '想定を超える災害も起こります。ハザードマップだけに頼らず、市の指示と周囲の状況に従ってください。',
     dataTitle: '地図と施設のデータ',
     city: '自治体',
     dataVersion: 'データの版',
     baseMap: '地図・徒歩ルート',
     facilities: '避難所・AED',
-    sampleData: 'サンプルデータです。実際の避難には使用しないでください。',
+    sampleData: 'サンプルデータです。実際の避難には使えません。',
     noPack: 'オフラインデータをダウンロードすると、出典が表示されます。',
     fontsTitle: 'フォントとアイコン',
   },
@@ -73,7 +73,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     sent: {
       token: {
         title: '通知用の識別番号（トークン）',
-        body: '通知を届けるための無作為な番号です。お名前や電話番号とは結び付きません。',
+        body: '通知を届けるための無作為な番号です。お名前や電話番号とは無関係です。',
       },
       meshes: {
         title: '約1km四方の区画（メッシュ）',
@@ -123,7 +123,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     action: '全データを削除',
     title: '全データを削除しますか？',
     message:
-      '安否の履歴、家族の連絡先、確認の記録、お気に入り、登録した場所、お知らせ、オフラインデータを削除します。もう一度設定するまで通知は届きません。元に戻すことはできません。',
+      '安否の記録、連絡先、お気に入り、場所、お知らせ、地図を削除します。元には戻せません。再設定するまで通知も届きません。',
     progress: 'データを削除中…',
     succeeded: 'すべてのデータを削除しました',
     failed: '一部のデータを削除できませんでした。設定から、もう一度削除してください。',
