@@ -3,15 +3,23 @@ import { DEMO_POINTS } from '../support/demoCity';
 import { expect, test } from '../support/fixtures';
 import { createScrollOptions } from '../support/scrolling';
 
-const PLACES = [
-  createWatchPlace({ id: 'home', label: '自宅', ...DEMO_POINTS.deepFlood }),
-  createWatchPlace({
-    id: 'relatives',
-    label: '城山のおじいちゃんとおばあちゃんが住む家',
-    ...DEMO_POINTS.sedimentSpecial,
-  }),
-  createWatchPlace({ id: 'work', label: '職場', ...DEMO_POINTS.tokyoStation }),
-];
+/** What the user has typed, in each language. */
+const USER_TEXTS = {
+  ja: {
+    home: '自宅',
+    relatives: '城山の祖父母が住む家（母方の実家）',
+    work: '職場',
+    query: 'センター',
+    unmatchedQuery: '空港',
+  },
+  en: {
+    home: 'Home',
+    relatives: 'Grandparents’ house',
+    work: 'Work',
+    query: 'senta',
+    unmatchedQuery: 'airport',
+  },
+};
 
 test('Alert Setup', async ({ app, page, t }) => {
   const atSection = createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') }));
@@ -36,8 +44,14 @@ test('Alert Setup', async ({ app, page, t }) => {
   await app.captureScene('areas-none', atSection);
 });
 
-test('saved places', async ({ app, page, t }) => {
-  await app.launchApp({ storedState: { watchAreas: { places: PLACES } } });
+test('saved places', async ({ app, language, page, t }) => {
+  const { home, relatives, work } = USER_TEXTS[language];
+  const places = [
+    createWatchPlace({ id: 'home', label: home, ...DEMO_POINTS.deepFlood }),
+    createWatchPlace({ id: 'relatives', label: relatives, ...DEMO_POINTS.sedimentSpecial }),
+    createWatchPlace({ id: 'work', label: work, ...DEMO_POINTS.tokyoStation }),
+  ];
+  await app.launchApp({ storedState: { watchAreas: { places } } });
   await app.openScreen('AlertSetup');
   await app.captureScene(
     'areas-full',
@@ -53,16 +67,19 @@ test('saved places', async ({ app, page, t }) => {
   await app.captureScene('form-delete');
 });
 
-test('new place', async ({ app, page, t }) => {
+test('new place', async ({ app, language, page, t }) => {
+  const atLocation = createScrollOptions(
+    page.getByRole('heading', { name: t('watchAreas.form.location'), exact: true }),
+  );
   await app.launchApp();
   await app.openScreen('WatchPlaceForm', {});
   await app.captureScene('form-empty');
 
   const searchBox = page.getByRole('searchbox', { name: t('watchAreas.form.search') });
-  await searchBox.fill('センター');
-  await app.captureScene('form-search');
-  await searchBox.fill('該当なし');
-  await app.captureScene('form-no-results');
+  await searchBox.fill(USER_TEXTS[language].query);
+  await app.captureScene('form-search', atLocation);
+  await searchBox.fill(USER_TEXTS[language].unmatchedQuery);
+  await app.captureScene('form-no-results', atLocation);
   await searchBox.clear();
 
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();

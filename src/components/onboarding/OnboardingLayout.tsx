@@ -63,7 +63,7 @@ export function OnboardingLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
   texts: { gap: spacing.sm },
   actions: { gap: spacing.xxs, paddingTop: spacing.xs },
 });

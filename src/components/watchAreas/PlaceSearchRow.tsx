@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
@@ -22,22 +21,18 @@ export function PlaceSearchRow({ facility, onPress }: PlaceSearchRowProps): Reac
       accessibilityLabel={[facility.name, ...details].join(', ')}
       onPress={() => onPress(facility)}
       style={styles.row}>
-      <Icon name="location-outline" size={22} />
-      <View style={styles.texts}>
-        <Typography language="ja" isBold>
-          {facility.name}
+      <Typography language="ja" isBold>
+        {facility.name}
+      </Typography>
+      {details.map((detail) => (
+        <Typography key={detail} language="ja" variant="caption" color="textSecondary">
+          {detail}
         </Typography>
-        {details.map((detail) => (
-          <Typography key={detail} language="ja" variant="caption" color="textSecondary">
-            {detail}
-          </Typography>
-        ))}
-      </View>
+      ))}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  texts: { flex: 1 },
+  row: { paddingVertical: spacing.sm },
 });

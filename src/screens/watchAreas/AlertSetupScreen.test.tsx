@@ -80,7 +80,7 @@ describe('the current position', () => {
     [/No area is being watched/, { permissions: { location: 'denied' as const } }],
     [/Waiting for your position/, { position: null }],
     [/Turn on your phone’s location services/, { isPositioningEnabled: false }],
-    [/You are outside Japan/, { position: { lat: 51.5, lon: -0.12 } }],
+    [/Not available outside Japan/, { position: { lat: 51.5, lon: -0.12 } }],
   ])('shows %s when it cannot be watched', async (expectedText, device) => {
     await renderAlertSetup(device);
 

@@ -62,7 +62,7 @@ describe('adding a place', () => {
 
   it('takes the current position without a data pack', async () => {
     const app = await openNewPlace({ isPackInstalled: false, device: { connectionType: 'none' } });
-    await pressButton(app, 'Use my current position');
+    await pressButton(app, 'Use my position');
 
     await pressButton(app, 'Save');
 

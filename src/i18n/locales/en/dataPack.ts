@@ -1,11 +1,11 @@
 export const dataPack = {
   missing: {
     title: 'Offline data is needed',
-    message: 'Download it to see the map, shelters and hazards, even with no signal.',
+    message: 'It shows the map and shelters with no signal.',
   },
   damaged: {
     title: 'Offline data cannot be read',
-    message: 'The data on this phone may be damaged. Please download it again.',
+    message: 'Please download it again.',
   },
   download: 'Download',
   downloadWhenOnline: 'Download when online',
@@ -17,21 +17,21 @@ export const dataPack = {
   receivedSize: '{{received}} of {{total}}',
   waitingForWifi: {
     title: 'Waiting for Wi-Fi',
-    message: 'On Wi-Fi, the download starts by itself while this app is open.',
+    message: 'It starts by itself while the app is open.',
   },
   offline: {
     title: 'No connection',
     message: 'Connect to Wi-Fi or mobile data.',
-    pendingMessage: 'The download starts by itself when you are back online.',
+    pendingMessage: 'The download starts once you are online.',
   },
   failures: {
     network: {
       title: 'Could not reach the city',
-      message: 'Check your connection. The app will also try again by itself.',
+      message: 'Check your connection. The app will retry.',
     },
     storage: {
       title: 'Not enough free space',
-      message: 'Remove photos or apps that you do not need, then try again.',
+      message: 'Remove some photos or apps, then try again.',
     },
     corrupt: {
       title: 'The download was damaged',
@@ -52,9 +52,9 @@ export const dataPack = {
     checking: 'Checking…',
     upToDate: 'Up to date',
     updateNow: 'Update now',
-    newRelease: 'New data from {{date}} ({{size}})',
+    newRelease: '{{date}} data ({{size}})',
     wifiOnly: 'Update on Wi-Fi only',
     wifiOnlyDescription: 'Small maps outside the city still use mobile data.',
-    currentDataKept: 'You can keep using the current data until the update is complete.',
+    currentDataKept: 'The current data works until the update is complete.',
   },
 } as const;

@@ -11,20 +11,20 @@ export const onboarding = {
     allow: 'Allow location',
   },
   camera: {
-    title: 'See the way through your camera',
+    title: 'See the way with your camera',
     message: 'Hold up your phone to see the direction and distance of nearby shelters.',
     note: 'Camera images are never saved or sent.',
     allow: 'Allow camera',
   },
   notifications: {
     title: 'Know when it is time to evacuate',
-    message: 'Get evacuation information, weather warnings and landslide alerts from the city.',
+    message: 'Get the city’s evacuation, weather and landslide alerts.',
     note: 'While the app is closed, alerts can be 15 minutes late or more. Also follow TV, radio and emergency alerts.',
     allow: 'Allow notifications',
   },
   download: {
     title: 'Find your way with no signal',
-    message: 'Save the map, shelters and hazard maps to this phone.',
+    message: 'Save the map, shelters and hazard maps now.',
   },
   ready: {
     title: 'You are ready',

@@ -1,7 +1,6 @@
 export const watchAreas = {
   title: 'Watch areas',
-  footnote:
-    'You get the alerts for the 1 km square that each place is in. Notices for the whole city arrive wherever you are.',
+  footnote: 'You get alerts for each place’s 1 km square, and all citywide notices.',
   currentPosition: 'Where I am',
   addPlace: 'Add a place',
   placeCount: '{{placeCount}} of {{maxCount}}',
@@ -12,7 +11,7 @@ export const watchAreas = {
   currentPositionStatus: {
     searching: 'Waiting for your position',
     unavailable: 'Turn on your phone’s location services',
-    outsideJapan: 'You are outside Japan, so only saved places are watched',
+    outsideJapan: 'Not available outside Japan',
   },
   location: {
     label: 'Location is not allowed',
@@ -20,8 +19,7 @@ export const watchAreas = {
   },
   backgroundLocation: {
     label: 'Background location',
-    reason:
-      'While the app is closed, alerts follow you and arrive sooner. This sends the city only your 1 km square.',
+    reason: 'Alerts follow you and arrive sooner. The city gets only your 1 km square.',
     settingsHint: 'In your phone’s settings, allow location at all times.',
     action: 'Allow background location',
     enabled: 'Background location is on',
@@ -37,10 +35,10 @@ export const watchAreas = {
   },
   setup: {
     title: 'Set up alerts',
-    introduction: 'Add your home or a relative’s home to get its alerts.',
+    introduction: 'Get alerts for your home and your family’s.',
     delayTitle: 'Alerts can be late',
     delayMessage:
-      'While the app is closed, an alert can take 15 minutes or much longer to arrive. Keep your phone’s own emergency alerts turned on\n(緊急速報メール).',
+      'With the app closed, an alert can take 15 minutes or much longer. Keep your phone’s emergency alerts on\n(緊急速報メール).',
     done: 'Done',
   },
   form: {
@@ -48,17 +46,17 @@ export const watchAreas = {
     editTitle: 'Edit place',
     label: 'Name',
     labelPlaceholder: 'e.g. Home',
-    suggestions: { home: 'Home', parents: 'Parents’ home', work: 'Work', school: 'School' },
+    suggestions: { home: 'Home', parents: 'Parents', work: 'Work', school: 'School' },
     location: 'Location',
     search: 'Search by facility or district',
     searchPlaceholder: 'Facility or district',
-    searchHint: 'Choose a facility close to your place.',
-    noResults: 'No facility matches. Try a school or a district name, or choose on the map.',
-    mapHint: 'Search, or tap the map',
+    searchHint: 'Choose one near your place.',
+    noResults: 'No facility matches. Try a school, a district or the map.',
+    mapHint: 'Tap the map to choose',
     noPack: 'The map and search need the offline data. You can download it in Settings.',
-    useCurrentPosition: 'Use my current position',
+    useCurrentPosition: 'Use my position',
     chosen: 'Location chosen',
-    nearFacility: 'About {{distance}} from {{facilityName}}',
+    nearFacility: '{{facilityName}} is about {{distance}} away',
     atFacility: 'At {{facilityName}}',
     saved: 'Place saved',
     deleted: 'Place deleted',

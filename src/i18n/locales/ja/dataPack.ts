@@ -4,11 +4,11 @@ import type { dataPack as english } from '../en/dataPack';
 export const dataPack: JapaneseTranslation<typeof english> = {
   missing: {
     title: 'オフラインデータが必要です',
-    message: 'ダウンロードすると、電波がなくても地図や避難所、危険な場所を確認できます。',
+    message: '電波がなくても、地図と避難所を確認できます。',
   },
   damaged: {
     title: 'オフラインデータを読み込めません',
-    message: '端末のデータが壊れている可能性があります。もう一度ダウンロードしてください。',
+    message: '再取得が必要です。',
   },
   download: 'ダウンロードする',
   downloadWhenOnline: 'ダウンロードを予約',
@@ -19,25 +19,25 @@ export const dataPack: JapaneseTranslation<typeof english> = {
   stages: { downloading: 'ダウンロード中…', unpacking: '端末に保存中…' },
   receivedSize: '{{received}} / {{total}}',
   waitingForWifi: {
-    title: 'Wi-Fiを待っています',
-    message: 'アプリを開いている間にWi-Fiにつながると、自動で始まります。',
+    title: 'Wi-Fiの接続待ち',
+    message: 'アプリの使用中につながると、自動で始まります。',
   },
   offline: {
     title: '通信できません',
-    message: 'Wi-Fiかモバイル通信に接続してください。',
-    pendingMessage: '通信が戻ると、自動でダウンロードが始まります。',
+    message: 'Wi-Fiや電波の状況をご確認ください。',
+    pendingMessage: '通信が戻り次第、自動で取得します。',
   },
   failures: {
     network: {
-      title: '受信できませんでした',
-      message: '通信状況をご確認ください。しばらくすると自動でやり直します。',
+      title: '受信できません',
+      message: '通信状況をご確認ください。自動でも再試行します。',
     },
     storage: {
-      title: '端末の空き容量が足りません',
-      message: '不要な写真やアプリを削除して、もう一度お試しください。',
+      title: '空き容量の不足',
+      message: '不要な写真やアプリを削除してください。',
     },
     corrupt: {
-      title: '正しく受信できませんでした',
+      title: '正しく受信できません',
       message: '受信したデータは使わず、しばらくすると自動でやり直します。',
     },
     unsupportedFormat: {
@@ -55,9 +55,9 @@ export const dataPack: JapaneseTranslation<typeof english> = {
     checking: '確認中…',
     upToDate: '最新です',
     updateNow: '今すぐ更新する',
-    newRelease: '{{date}}公開の新しいデータ（{{size}}）',
-    wifiOnly: 'Wi-Fi接続時のみ更新',
-    wifiOnlyDescription: '市外の周辺地図（少量）は、モバイル通信でも受信します。',
-    currentDataKept: '更新が終わるまでは、いまのデータをそのまま使えます。',
+    newRelease: '{{date}}版（{{size}}）',
+    wifiOnly: 'Wi-Fiでのみ更新',
+    wifiOnlyDescription: '市外の地図（少量）は対象外です。',
+    currentDataKept: '更新が終わるまで、いまのデータを使えます。',
   },
 };

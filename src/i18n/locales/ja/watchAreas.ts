@@ -3,18 +3,17 @@ import type { watchAreas as english } from '../en/watchAreas';
 
 export const watchAreas: JapaneseTranslation<typeof english> = {
   title: '通知を受け取る場所',
-  footnote:
-    'それぞれの場所を含む約1km四方の情報をお届けします。市内全域へのお知らせは、場所にかかわらず届きます。',
+  footnote: '各場所の約1km四方の情報と、市内全域へのお知らせが届きます。',
   currentPosition: '現在地',
   addPlace: '場所を追加',
   placeCount: '{{placeCount}} / {{maxCount}}か所',
   allPlacesSaved: '{{maxCount}}か所すべて登録済みです',
   limitReached: '追加には1か所の削除が必要です。',
-  nothingWatched: '通知を受け取る場所がないため、土砂災害など地域ごとの情報が届きません。',
+  nothingWatched: '場所が未設定のため、土砂災害などの地域の情報が届きません。',
   currentPositionStatus: {
     searching: '現在地を確認しています',
     unavailable: '端末の位置情報サービスをオンにしてください',
-    outsideJapan: '日本国外では、登録した場所の情報だけが届きます',
+    outsideJapan: '日本国外では使えません',
   },
   location: {
     label: '位置情報が許可されていません',
@@ -22,7 +21,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   },
   backgroundLocation: {
     label: 'アプリを閉じても現在地を使う',
-    reason: '移動先の情報も、より早く届きます。この機能で市に送るのは約1km四方の区画だけです。',
+    reason: '移動先の情報も早く届きます。市に送るのは約1km四方の区画だけです。',
     settingsHint: '端末の設定で「常に許可」を選びます。',
     action: '位置情報を常に許可',
     enabled: '位置情報の常時利用はオンです',
@@ -41,7 +40,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     introduction: '登録したご自宅やご実家の防災情報をお届けします。',
     delayTitle: '通知は遅れることがあります',
     delayMessage:
-      'アプリを閉じている間は、15分以上遅れる場合があります。端末の「緊急速報メール」はオンのままにしてください。',
+      'アプリを閉じると、15分以上遅れる場合があります。緊急速報メールもオンにしてください。',
     done: '完了',
   },
   form: {
@@ -53,10 +52,10 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     location: '位置',
     search: '施設名・町名で検索',
     searchPlaceholder: '施設名・町名で検索',
-    searchHint: '登録したい場所に近い施設を選んでください。',
-    noResults: '該当する施設がありません。学校名や町名で検索するか、地図から選んでください。',
+    searchHint: '近くの施設を選びます。',
+    noResults: '見つかりません。学校名や町名、地図でお探しください。',
     mapHint: '地図をタップして選択',
-    noPack: '地図と検索には、オフラインデータが必要です。「設定」からダウンロードできます。',
+    noPack: '地図と検索には、オフラインデータが必要です。設定から取得できます。',
     useCurrentPosition: '現在地を使う',
     chosen: '位置を選びました',
     nearFacility: '約{{distance}}先に{{facilityName}}',
