@@ -4,11 +4,11 @@ import { openGuidanceScreen } from '../support/guidance';
 test('avoiding floods halves the walk through flood zones', async ({ app, page }) => {
   await app.launchApp();
   await openGuidanceScreen(app, 'Route');
-  await expect(page.getByText('Crosses 420 m of flood zone')).toBeVisible();
+  await expect(page.getByText('420 m in a flood zone')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Avoid flood' }).click();
 
-  await expect(page.getByText('Crosses 210 m of flood zone')).toBeVisible();
+  await expect(page.getByText('210 m in a flood zone')).toBeVisible();
 });
 
 test('the Compass follows a loaded route after the network drops', async ({ app, page }) => {
@@ -30,7 +30,7 @@ test('offline, a straight line with its hazard zones is shown until the network 
   await app.launchApp({ device: { connectionType: 'none' } });
   await openGuidanceScreen(app, 'Route');
   await expect(page.getByText(/^Follow the compass\..+may cross rivers/)).toBeVisible();
-  await expect(page.getByText(/^Crosses \d+\sm of flood zone$/)).toBeVisible();
+  await expect(page.getByText(/^\d+\sm in a flood zone$/)).toBeVisible();
 
   await app.updateDevice({ connectionType: 'cellular' });
 

@@ -19,7 +19,7 @@ test('compass guidance', async ({ app, t }) => {
   await captureSceneWithText(app, 'on-route', t('guidance.compass.directions.ahead'));
 
   await app.updateDevice({ position: computeDestination(DEMO_POINTS.start, 300, 80) });
-  await captureSceneWithText(app, 'off-route', t('guidance.compass.offRoute'));
+  await captureSceneWithText(app, 'off-route', t('guidance.compass.offRoute.title'));
 
   const library = await openGuidanceScreen(app, 'Compass', CONDITIONAL_SHELTER_NAME);
   await app.updateDevice({ position: computeDestination(library, 260, 12) });

@@ -58,7 +58,7 @@ test('route outside the hazard zones', async ({ app, t }) => {
 test('route fallbacks', async ({ app, t }) => {
   await app.launchApp({ device: { connectionType: 'none' }, responses: { '/route': 503 } });
   await openGuidanceScreen(app, 'Route');
-  await captureSceneWithText(app, 'offline', app.language === 'ja' ? '通ります' : 'Crosses');
+  await captureSceneWithText(app, 'offline', app.language === 'ja' ? '通ります' : 'flood zone');
 
   await app.updateDevice({ connectionType: 'wifi' });
   await captureSceneWithText(app, 'failed', t('guidance.route.failures.requestFailed'));

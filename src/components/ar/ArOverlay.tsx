@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
+import { GuidanceNotes } from '@/components/guidance/GuidanceNotes';
 import { BackButton } from '@/components/layout/BackButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useArView } from '@/hooks/guidance/useArView';
 import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
+import { useWarningNotes } from '@/hooks/guidance/useWarningNotes';
 import { ThemeContext } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 import { arColors, guidanceTheme } from '@/theme/guidanceColors';
@@ -37,7 +38,7 @@ export function ArOverlay({ pack, fix, positionStatus, target }: ArOverlayProps)
     fix,
     target,
   );
-  const warnings = listGuidanceWarnings(fix, positionStatus, sensorWarning);
+  const notes = useWarningNotes(listGuidanceWarnings(fix, positionStatus, sensorWarning), fix);
   useScreenWakeLock();
 
   return (
@@ -57,7 +58,7 @@ export function ArOverlay({ pack, fix, positionStatus, target }: ArOverlayProps)
           <HeadingStrip headingDeg={animatedHeadingDeg} compassPoint={content?.compassPoint} />
         </ThemeContext>
       </View>
-      <GuidanceWarnings warnings={warnings} fix={fix} />
+      <GuidanceNotes notes={notes} />
       <ArLabelField
         sites={content?.sites ?? []}
         headingDeg={animatedHeadingDeg}

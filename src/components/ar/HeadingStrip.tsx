@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Typography } from '@/components/ui/Typography';
 import { COMPASS_POINTS, type CompassPoint, normalizeAngle } from '@/domain/geo/angles';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
-import { arColors } from '@/theme/guidanceColors';
 
 const SECTOR_DEG = 360 / COMPASS_POINTS.length;
 const BASE_SECTOR_WIDTH = 96;
@@ -19,6 +19,8 @@ const STRIP_POINTS = [
 ];
 /** The bearing of the middle entry of `STRIP_POINTS`. */
 const STRIP_CENTER_DEG = 180;
+/** The points fade out toward both ends, where the strip would otherwise cut a letter. */
+const FADE_LOCATIONS = [0.03, 0.22, 0.78, 0.97] as const;
 
 interface HeadingStripProps {
   headingDeg: SharedValue<number>;
@@ -33,6 +35,7 @@ export const HeadingStrip = memo(function HeadingStrip({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const sectorWidth = BASE_SECTOR_WIDTH * useWindowDimensions().fontScale;
+  const stripStyle = [styles.strip, { backgroundColor: colors.background }];
   const slidingStyle = useAnimatedStyle(() => {
     const offsetDeg = STRIP_CENTER_DEG - normalizeAngle(headingDeg.get());
     return { transform: [{ translateX: (offsetDeg / SECTOR_DEG) * sectorWidth }] };
@@ -40,7 +43,7 @@ export const HeadingStrip = memo(function HeadingStrip({
 
   if (!compassPoint) {
     return (
-      <View style={styles.strip}>
+      <View style={stripStyle}>
         <Typography role="heading" variant="subheading">
           {t('guidance.ar.title')}
         </Typography>
@@ -51,10 +54,11 @@ export const HeadingStrip = memo(function HeadingStrip({
   const label = t('guidance.ar.facing', {
     compassPoint: t(`common.compassPoints.${compassPoint}`),
   });
+  const transparentColor = `${colors.background}00`;
   const tick = <View style={[styles.tick, { backgroundColor: colors.textSecondary }]} />;
 
   return (
-    <View accessible role="heading" aria-label={label} style={styles.strip}>
+    <View accessible role="heading" aria-label={label} style={stripStyle}>
       <Animated.View aria-hidden style={[styles.sectors, slidingStyle]}>
         {STRIP_POINTS.map((point, index) => (
           <View key={index} style={[styles.sector, { width: sectorWidth }]}>
@@ -70,6 +74,13 @@ export const HeadingStrip = memo(function HeadingStrip({
           </View>
         ))}
       </Animated.View>
+      <LinearGradient
+        colors={[colors.background, transparentColor, transparentColor, colors.background]}
+        locations={FADE_LOCATIONS}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={[styles.centerMark, { backgroundColor: colors.primary }]} />
     </View>
   );
@@ -83,7 +94,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
-    backgroundColor: arColors.panel,
   },
   sectors: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xxs },
   sector: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xxs },

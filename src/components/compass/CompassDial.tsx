@@ -5,6 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
+import { spacing } from '@/theme';
 
 import { CompassRose, DIAL_VIEW_BOX } from './CompassRose';
 
@@ -82,7 +83,14 @@ export function CompassDial({
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_DIAL_SIZE, alignItems: 'center', justifyContent: 'center' },
+  area: {
+    flexGrow: 1,
+    minWidth: MIN_DIAL_SIZE,
+    minHeight: MIN_DIAL_SIZE,
+    marginVertical: spacing.xxs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // Out of the flow, so that the dial's size does not feed back into the measured area.
   dial: { position: 'absolute', overflow: 'hidden' },
 });

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ArrivalConditions } from '@/components/guidance/ArrivalConditions';
-import { Callout } from '@/components/ui/Callout';
+import { GuidanceNotes } from '@/components/guidance/GuidanceNotes';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { computeCompassCourse } from '@/domain/guidance/compassCourse';
 import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
 import { useCompassPointer } from '@/hooks/guidance/useCompassPointer';
+import { useWarningNotes } from '@/hooks/guidance/useWarningNotes';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -19,8 +20,8 @@ import type { Coordinate, Facility } from '@/types/api';
 import type { PositionFix } from '@/types/device';
 
 import { CompassDial } from './CompassDial';
+import { CompassDistance } from './CompassDistance';
 import { CompassReadout } from './CompassReadout';
-import { CompassWarnings } from './CompassWarnings';
 
 interface CompassGuidanceProps {
   facility: Facility;
@@ -54,40 +55,46 @@ export function CompassGuidance({
   );
   const warnings = listGuidanceWarnings(fix, positionStatus, sensorWarning);
   const hasArrived = course.mode === 'arrived';
-  const isOffRoute = course.mode === 'offRoute';
-  const warningCount = [...warnings, isOffRoute, targetWarning].filter(Boolean).length;
-  // Several warnings would push a readout under the dial out of view. Large text needs the width.
-  const isRowLayout = isShortWindow && !isLargeText && !hasArrived && warningCount > 1;
+  const warningNotes = useWarningNotes(warnings, fix);
+  const offRouteNote = {
+    icon: 'warning',
+    isWarning: true,
+    title: t('guidance.compass.offRoute.title'),
+    message: t('guidance.compass.offRoute.message'),
+  } as const;
+  const notes = course.mode === 'offRoute' ? [offRouteNote, ...warningNotes] : warningNotes;
+  const warningCount = notes.length + (targetWarning === null ? 0 : 1);
+  // Several warnings would push a distance under the dial out of view.
+  const isRowLayout = isShortWindow && warningCount > 1;
   useAnnouncements(
     composeCompassCue(t, language, { facility, course, direction, warnings, targetWarning }),
   );
 
   return (
-    <CompassWarnings warnings={warnings} fix={fix}>
-      {isOffRoute && <Callout tone="caution" message={t('guidance.compass.offRoute')} />}
-      <View style={isRowLayout ? styles.row : styles.column}>
-        <CompassDial
-          headingDeg={animatedHeadingDeg}
-          bearingDeg={animatedBearingDeg}
-          hasArrived={hasArrived}
-        />
-        <View style={isRowLayout && styles.readoutCell}>
-          <CompassReadout
-            course={course}
-            direction={direction}
-            accuracyM={fix.accuracyM}
-            isCompact={isLargeText || (isShortWindow && warningCount > 0)}
-            isNarrow={isLargeText || isRowLayout}
+    <>
+      <GuidanceNotes notes={notes} />
+      <View style={styles.pointer}>
+        <View style={[styles.pointer, isRowLayout && styles.row]}>
+          <CompassDial
+            headingDeg={animatedHeadingDeg}
+            bearingDeg={animatedBearingDeg}
+            hasArrived={hasArrived}
           />
+          {!hasArrived && (
+            <CompassDistance
+              distanceM={course.distanceM}
+              isCompact={isLargeText || (isShortWindow && warningCount > 0)}
+            />
+          )}
         </View>
+        <CompassReadout course={course} direction={direction} accuracyM={fix.accuracyM} />
       </View>
       {hasArrived && <ArrivalConditions facility={facility} />}
-    </CompassWarnings>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, gap: spacing.sm },
-  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
-  readoutCell: { width: '50%', justifyContent: 'center' },
+  pointer: { flexGrow: 1, gap: spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
-import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ThemeContext } from '@/hooks/useTheme';
 import { SCREEN_INSET, spacing } from '@/theme';
 import { compassColors, guidanceTheme } from '@/theme/guidanceColors';
 
 import { VoiceSwitch } from './VoiceSwitch';
+
+/** The gradient ends above the footer, so that the content can fade into one flat colour. */
+const GRADIENT_LOCATIONS = [0, 0.85] as const;
 
 interface CompassLayoutProps {
   footer: ReactNode;
@@ -25,9 +28,17 @@ export function CompassLayout({ footer, children }: CompassLayoutProps): ReactEl
   return (
     <ThemeContext value={guidanceTheme}>
       <FocusedStatusBar contentColor="light" />
-      <LinearGradient colors={compassColors.backgroundGradient} style={styles.screen}>
+      <LinearGradient
+        colors={compassColors.backgroundGradient}
+        locations={GRADIENT_LOCATIONS}
+        style={styles.screen}>
         <StackHeader title={t('guidance.compass.title')} action={<VoiceSwitch />} />
-        <ScrollContent bottomInset={0}>{children}</ScrollContent>
+        <GuidanceScrollView
+          fadeColor={compassColors.backgroundGradient[1]}
+          gap={spacing.sm}
+          isFullHeight>
+          {children}
+        </GuidanceScrollView>
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
           {footer}
         </View>

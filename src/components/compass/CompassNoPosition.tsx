@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { NoPositionMessage } from '@/components/guidance/NoPositionMessage';
 import { useAnnouncements } from '@/hooks/guidance/useAnnouncements';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNoPositionReason } from '@/hooks/guidance/useNoPositionReason';
 import { formatSentence } from '@/i18n/guidanceFormat';
 
@@ -11,7 +10,6 @@ import { formatSentence } from '@/i18n/guidanceFormat';
 export function CompassNoPosition(): ReactElement {
   const { t } = useTranslation();
   const reason = useNoPositionReason();
-  const isShortWindow = useIsShortWindow();
   useAnnouncements({
     actionKey: reason,
     isFinal: true,
@@ -19,5 +17,5 @@ export function CompassNoPosition(): ReactElement {
     instructions: [t(`guidance.location.${reason}.message`)],
   });
 
-  return <NoPositionMessage isCompact={isShortWindow} />;
+  return <NoPositionMessage />;
 }

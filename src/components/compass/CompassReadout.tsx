@@ -5,31 +5,29 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import type { CompassCourse } from '@/domain/guidance/compassCourse';
 import type { RelativeDirection } from '@/domain/guidance/relativeDirection';
-import { formatDirection, formatSpokenDistance } from '@/i18n/guidanceFormat';
-import { formatDistance, getDistanceParts } from '@/i18n/numberFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { formatDirection } from '@/i18n/guidanceFormat';
+import { formatDistance } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
 
 interface CompassReadoutProps {
   course: CompassCourse;
   direction: RelativeDirection | null;
   accuracyM: number | null;
-  /** Uses smaller numerals, which leave more height for the dial. */
-  isCompact: boolean;
-  /** Puts each fact on its own line, where one line would break inside a fact. */
-  isNarrow: boolean;
 }
 
+/** The words under the dial and the distance. */
 export function CompassReadout({
   course,
   direction,
   accuracyM,
-  isCompact,
-  isNarrow,
 }: CompassReadoutProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { mode, bearingDeg, distanceM, nextTurn } = course;
   const directionText = formatDirection(t, direction, bearingDeg);
-  const factSeparator = isNarrow ? '\n' : t('common.factSeparator');
+  // With large text, one line would break inside a fact.
+  const factSeparator = isLargeText ? '\n' : t('common.factSeparator');
 
   if (mode === 'arrived') {
     return (
@@ -44,7 +42,6 @@ export function CompassReadout({
     );
   }
 
-  const { value, unit } = getDistanceParts(distanceM);
   const facts: string[] = [t(`guidance.compass.modes.${mode}`)];
   if (accuracyM !== null) {
     facts.push(t('guidance.compass.accuracy', { distance: formatDistance(accuracyM) }));
@@ -52,19 +49,7 @@ export function CompassReadout({
 
   return (
     <View style={styles.readout}>
-      <View
-        accessible
-        role="summary"
-        aria-label={formatSpokenDistance(t, distanceM)}
-        style={styles.distance}>
-        <Typography variant={isCompact ? 'title' : 'display'} language="en">
-          {value}
-        </Typography>
-        <Typography
-          variant={isCompact ? 'heading' : 'title'}
-          language="en">{` ${unit}`}</Typography>
-      </View>
-      <Typography variant={isNarrow ? 'subheading' : 'heading'} style={styles.text}>
+      <Typography variant={isLargeText ? 'subheading' : 'heading'} style={styles.text}>
         {directionText}
       </Typography>
       {nextTurn && (
@@ -84,10 +69,4 @@ export function CompassReadout({
 const styles = StyleSheet.create({
   readout: { gap: spacing.xxs },
   text: { textAlign: 'center' },
-  distance: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-  },
 });

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
 import { OpenStatusPill } from '@/components/facility/OpenStatusPill';
 import { Typography } from '@/components/ui/Typography';
+import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -24,6 +25,9 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const romanizedName = useRomanizedName(facility);
   const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
+  const targetWarning = useTargetWarning(facility);
+  // The warning reports closed and full. With large text, the pill would take a line of its own.
+  const hasStatusPill = targetWarning === null && !isLargeText;
 
   return (
     <View
@@ -41,16 +45,16 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
             variant={isCompact ? 'body' : 'subheading'}
             isBold
             language="ja"
-            numberOfLines={isShortWindow ? 1 : 2}>
+            numberOfLines={isShortWindow ? 2 : undefined}>
             {facility.name}
           </Typography>
           {!isCompact && (
-            <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+            <Typography variant="caption" color="textSecondary">
               {romanizedName || t(`facility.types.${facility.type}`)}
             </Typography>
           )}
         </View>
-        <OpenStatusPill facility={facility} />
+        {hasStatusPill && <OpenStatusPill facility={facility} />}
       </View>
     </View>
   );
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.card,
   },
-  compact: { gap: spacing.xs, padding: spacing.xs },
+  compact: { gap: spacing.xs, paddingVertical: spacing.xs },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TargetWarning } from '@/components/alerts/TargetWarning';
-import { GuidanceWarnings } from '@/components/guidance/GuidanceWarnings';
+import { GuidanceNotes } from '@/components/guidance/GuidanceNotes';
 import { Button } from '@/components/ui/Button';
 import type { PositionStatus } from '@/domain/geo/positionStatus';
 import { hasArrivedAt } from '@/domain/guidance/arrival';
@@ -13,6 +13,7 @@ import { listGuidanceWarnings } from '@/domain/guidance/warnings';
 import { useRouteAnnouncement } from '@/hooks/guidance/useRouteAnnouncement';
 import { useStraightLine } from '@/hooks/guidance/useStraightLine';
 import { type RouteOption, useWalkingRoute } from '@/hooks/guidance/useWalkingRoute';
+import { useWarningNotes } from '@/hooks/guidance/useWarningNotes';
 import { useMapNavigation } from '@/hooks/map/useMapNavigation';
 import type { Facility } from '@/types/api';
 import type { DataPack } from '@/types/dataPack';
@@ -21,6 +22,7 @@ import type { PositionFix } from '@/types/device';
 import { RouteArrival } from './RouteArrival';
 import { RouteDetails } from './RouteDetails';
 import { RouteLayout } from './RouteLayout';
+import { listRouteNotes } from './routeNotes';
 
 interface RouteGuidanceProps {
   facility: Facility;
@@ -51,6 +53,7 @@ export function RouteGuidance({
   // The Compass keeps the path that it is given, which must not be the one just deselected.
   const isChangingOption = state.isLoading && route !== null && route.option !== option;
   const hasArrived = hasArrivedAt(facility, fix, positionStatus);
+  const positionNotes = useWarningNotes(listGuidanceWarnings(fix, positionStatus), fix);
   useRouteAnnouncement(state, hasArrived);
 
   function openCompass(): void {
@@ -77,18 +80,24 @@ export function RouteGuidance({
       }>
       <TargetWarning facility={facility} />
       {hasArrived ? (
-        <RouteArrival facility={facility} />
+        <>
+          <RouteArrival facility={facility} />
+          <GuidanceNotes notes={positionNotes} />
+        </>
       ) : (
         <RouteDetails
           state={state}
-          hazardSegments={route ? listSegmentsAhead(route, fix) : straightLine.hazardSegments}
-          hasUncheckedPart={routeHasGap ?? straightLine.hasUncheckedPart}
-          isCheckingZones={route === null && !straightLine.isTraced}
+          notes={listRouteNotes(t, {
+            state,
+            hazardSegments: route ? listSegmentsAhead(route, fix) : straightLine.hazardSegments,
+            hasUncheckedPart: routeHasGap ?? straightLine.hasUncheckedPart,
+            isCheckingZones: route === null && !straightLine.isTraced,
+            positionNotes,
+          })}
           requestedOption={option}
           onSelectOption={setOption}
         />
       )}
-      <GuidanceWarnings warnings={listGuidanceWarnings(fix, positionStatus)} fix={fix} />
     </RouteLayout>
   );
 }

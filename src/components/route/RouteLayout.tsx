@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
 import { TargetCard } from '@/components/guidance/TargetCard';
 import { BackButton } from '@/components/layout/BackButton';
 import { CityMap } from '@/components/map/CityMap';
@@ -73,12 +74,9 @@ export function RouteLayout({
       <View
         style={[styles.panel, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          contentContainerStyle={styles.content}>
+        <GuidanceScrollView fadeColor={colors.surface} gap={spacing.xs}>
           {children}
-        </ScrollView>
+        </GuidanceScrollView>
         <View style={[styles.footer, { paddingBottom: Math.max(safeArea.bottom, spacing.sm) }]}>
           {footer}
         </View>
@@ -98,11 +96,10 @@ const styles = StyleSheet.create({
   },
   target: { flex: 1 },
   panel: {
-    maxHeight: '60%',
+    maxHeight: '66%',
     paddingTop: spacing.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  content: { gap: spacing.xs, paddingHorizontal: SCREEN_INSET, paddingVertical: spacing.xxs },
-  footer: { paddingHorizontal: SCREEN_INSET, paddingTop: spacing.xs },
+  footer: { paddingHorizontal: SCREEN_INSET },
 });

@@ -2,49 +2,66 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
 import type { RouteOption } from '@/hooks/guidance/useWalkingRoute';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useLanguage } from '@/hooks/useLanguage';
-import { spacing } from '@/theme';
-import type { Language } from '@/types/device';
+import { useTheme } from '@/hooks/useTheme';
+import { radius, spacing } from '@/theme';
 
 const ROUTE_OPTIONS: RouteOption[] = ['shortest', 'flood', 'sediment'];
-/** Below this width at 100% text, icons would push the last chip off the screen. */
-const MIN_WIDTH_FOR_ICONS: Record<Language, number> = { ja: 375, en: 410 };
+/** Below this width at 100% text, three labels of body size do not fit in one row. */
+const MIN_WIDTH_FOR_BODY_TEXT = 350;
 
 interface RouteOptionsProps {
   selectedOption: RouteOption;
   onSelect: (option: RouteOption) => void;
 }
 
+/** The options share one row. With large text they wrap, so that none is out of view. */
 export function RouteOptions({ selectedOption, onSelect }: RouteOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const isLargeText = useIsLargeText();
+  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS[language];
+  const variant = width / fontScale < MIN_WIDTH_FOR_BODY_TEXT ? 'caption' : 'body';
+  const selectedStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
 
-  const group = (
+  return (
     <View role="radiogroup" aria-label={t('guidance.route.optionsLabel')} style={styles.group}>
-      {ROUTE_OPTIONS.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          icon={hasIcons && option !== 'shortest' ? option : undefined}
-          label={t(`guidance.route.options.${option}`)}
-          isSelected={option === selectedOption}
-          onPress={() => onSelect(option)}
-        />
-      ))}
+      {ROUTE_OPTIONS.map((option) => {
+        const label = t(`guidance.route.options.${option}`);
+        const isSelected = option === selectedOption;
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            accessibilityLabel={label}
+            aria-checked={isSelected}
+            onPress={() => onSelect(option)}
+            style={[
+              styles.option,
+              isSelected ? selectedStyle : { borderColor: colors.controlBorder },
+            ]}>
+            <Typography
+              variant={variant}
+              color={isSelected ? 'primary' : 'text'}
+              isBold={isSelected}>
+              {label}
+            </Typography>
+          </Touchable>
+        );
+      })}
     </View>
   );
-
-  // Large chips wrap, because a scrolling row would hide the last one even when it is selected.
-  return isLargeText ? group : <ChipRow>{group}</ChipRow>;
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  option: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
 });

@@ -5,6 +5,7 @@ import { CompassDial } from '@/components/compass/CompassDial';
 
 import {
   createFacility,
+  createFacilityStatus,
   createPoint,
   createWalkingRoute,
   TEST_POSITION,
@@ -51,6 +52,21 @@ describe('the Compass arrow', () => {
   it('says that it points in a straight line', async () => {
     await renderCompass();
     expect(screen.getByText('Straight line · Accuracy ±8 m')).toBeOnTheScreen();
+  });
+});
+
+describe('the status pill of the target', () => {
+  it('is shown for an open facility', async () => {
+    const facilityStatuses = [createFacilityStatus({ openStatus: 'open' })];
+    await renderCompass({ backend: { facilityStatuses } });
+    expect(screen.getByText('Open')).toBeOnTheScreen();
+  });
+
+  it('is omitted when a warning says that the facility is full', async () => {
+    const facilityStatuses = [createFacilityStatus({ openStatus: 'full' })];
+    await renderCompass({ backend: { facilityStatuses } });
+    expect(screen.getByRole('alert')).toHaveTextContent(/full/i);
+    expect(screen.queryByText('Full')).toBeNull();
   });
 });
 
@@ -122,7 +138,7 @@ describe('the Compass with a degraded position or sensor', () => {
     [{ headingAccuracyGrade: 1 }, 'Calibrate sensor'],
     [{ hasMagnetometer: false }, 'No compass sensor'],
     [{ hasMagnetometer: false }, 'North of you'],
-    [{ fixAgeMs: 600_000 }, 'Using your position from 14:10.'],
+    [{ fixAgeMs: 600_000 }, 'Last updated 14:10.'],
     [{ position: null }, 'Finding your position'],
     [{ isPositioningEnabled: false }, 'Location is unavailable'],
     [{ permissions: { location: 'denied' } }, 'Your location is needed'],
@@ -161,13 +177,13 @@ describe('the Compass at 200% text', () => {
   beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
   afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
 
-  it('puts only the title of a warning before the direction', async () => {
+  it('puts a warning and its advice before the direction', async () => {
     await renderCompass({ device: { accuracyM: 80 } });
-    const texts = screen.getAllByText(/^(Low accuracy|Straight ahead|Check the signs)/);
+    const texts = screen.getAllByText(/^(Low accuracy|Straight ahead|Check the street)/);
     expect(texts.map(({ props }) => props.children)).toEqual([
       'Low accuracy',
+      'Check the street signs too.',
       'Straight ahead',
-      'Check the signs and streets around you too.',
     ]);
   });
 });

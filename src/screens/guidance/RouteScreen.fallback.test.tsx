@@ -77,7 +77,14 @@ describe('the straight-line fallback', () => {
   it('names the pack’s hazard zones that it crosses', async () => {
     const hazardZones = [createHazardZone({ geometry: createSquare(createPoint(150), 60) })];
     await renderRoute({ ...OFFLINE, pack: { hazardZones } });
-    expect(screen.getByText('Crosses 120 m of flood zone')).toBeOnTheScreen();
+    expect(screen.getByText('120 m in a flood zone')).toBeOnTheScreen();
+  });
+
+  it('names the hazard zones before the reason for the failure', async () => {
+    const hazardZones = [createHazardZone({ geometry: createSquare(createPoint(150), 60) })];
+    await renderRoute({ ...OFFLINE, pack: { hazardZones } });
+    const [firstNote] = screen.getAllByText(/flood zone$|^Follow the compass/);
+    expect(firstNote).toHaveTextContent('120 m in a flood zone');
   });
 
   it('says that its zones are being checked until the tiles are read', async () => {
@@ -89,7 +96,7 @@ describe('the straight-line fallback', () => {
 
   it('says when part of it has no hazard data', async () => {
     await renderRoute({ device: { connectionType: 'none', position: createPoint(2_300) } });
-    expect(screen.getByText('Some hazard data is missing along the way.')).toBeOnTheScreen();
+    expect(screen.getByText('Hazard data is incomplete.')).toBeOnTheScreen();
   });
 
   it.each([

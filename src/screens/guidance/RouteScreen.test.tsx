@@ -17,7 +17,7 @@ import { getMapRegion, getPolylines } from '../../../test/support/nativeMap';
 
 const OFFLINE = { device: { connectionType: 'none' } };
 const ROUTE_SUMMARY = '7 min, 420 m on foot';
-const MISSING_DATA_NOTE = 'Some hazard data is missing along the way.';
+const MISSING_DATA_NOTE = 'Hazard data is incomplete.';
 const FLOOD_DETOUR = createWalkingRoute({
   distanceM: 900,
   durationS: 900,
@@ -65,19 +65,19 @@ describe('a loaded route', () => {
 
   it('gives the exposed length in words', async () => {
     await renderRoute({ backend: { routes: { shortest: EXPOSED_ROUTE } } });
-    expect(screen.getByText('Crosses 210 m of flood zone')).toBeOnTheScreen();
+    expect(screen.getByText('210 m in a flood zone')).toBeOnTheScreen();
   });
 
   it('counts only the exposed length that lies ahead', async () => {
     const app = await renderRoute({ backend: { routes: { shortest: ROUTE_OUT_OF_ZONE } } });
     await updateDeviceAndRefresh(app, { position: createPoint(152, 45) });
-    expect(screen.getByText('Crosses 60 m of flood zone')).toBeOnTheScreen();
+    expect(screen.getByText('60 m in a flood zone')).toBeOnTheScreen();
   });
 
   it('stops naming a zone that the user has left behind', async () => {
     const app = await renderRoute({ backend: { routes: { shortest: ROUTE_OUT_OF_ZONE } } });
     await updateDeviceAndRefresh(app, { position: createPoint(260, 10) });
-    expect(screen.queryByText(/^Crosses/)).toBeNull();
+    expect(screen.queryByText(/flood zone$/)).toBeNull();
   });
 
   it('has no missing-data note inside the hazard coverage', async () => {
@@ -197,10 +197,7 @@ describe('Route at 200% text', () => {
 
   it('puts the exposed length before the route options', async () => {
     await renderRoute({ backend: { routes: { shortest: EXPOSED_ROUTE } } });
-    const texts = screen.getAllByText(/^(Shortest|Crosses)/);
-    expect(texts.map(({ props }) => props.children)).toEqual([
-      'Crosses 210 m of flood zone',
-      'Shortest',
-    ]);
+    const texts = screen.getAllByText(/^Shortest|flood zone$/);
+    expect(texts.map(({ props }) => props.children)).toEqual(['210 m in a flood zone', 'Shortest']);
   });
 });

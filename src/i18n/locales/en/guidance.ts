@@ -18,19 +18,19 @@ export const guidance = {
   warnings: {
     staleFix: {
       title: 'Position out of date',
-      message: 'Using your position from {{time}}.',
+      message: 'Last updated {{time}}.',
     },
     lowAccuracy: {
       title: 'Low accuracy',
-      message: 'Check the signs and streets around you too.',
+      message: 'Check the street signs too.',
     },
     calibrateSensor: {
       title: 'Calibrate sensor',
-      message: 'Move the phone in a figure of eight, away from metal.',
+      message: 'Move the phone in a figure of 8, away from metal.',
     },
     noSensor: {
       title: 'No compass sensor',
-      message: 'North is up until you start walking.',
+      message: 'North is up until you walk.',
     },
   },
   compass: {
@@ -55,7 +55,7 @@ export const guidance = {
       offRoute: 'Back to the route',
     },
     accuracy: 'Accuracy ±{{distance}}',
-    offRoute: 'You have left the route. The arrow leads back to it.',
+    offRoute: { title: 'You have left the route', message: 'The arrow leads back to it.' },
   },
   speech: {
     sentence: '{{text}}.',
@@ -84,19 +84,19 @@ export const guidance = {
     optionsLabel: 'Kind of route',
     options: { shortest: 'Shortest', flood: 'Avoid flood', sediment: 'Avoid landslide' },
     exposure: {
-      inundation: 'Crosses {{distance}} of flood zone',
-      sediment_warning: 'Crosses {{distance}} of landslide warning area',
-      sediment_special: 'Crosses {{distance}} of landslide special warning area',
+      inundation: '{{distance}} in a flood zone',
+      sediment_warning: '{{distance}} in a landslide warning area',
+      sediment_special: '{{distance}} in a landslide special warning area',
     },
-    actualConditions: 'Roads may be flooded or blocked. Watch the way ahead.',
+    actualConditions: 'Watch for flooded or blocked roads.',
     failures: {
       offline: 'You are offline',
       notFound: 'No walking route found',
       requestFailed: 'Could not get a route',
     },
-    straightLineWarning: 'Follow the compass. This line may cross rivers or railways.',
+    straightLineWarning: 'Follow the compass. The line may cross rivers or railways.',
     checkingZones: 'Checking for hazard zones…',
-    uncheckedPart: 'Some hazard data is missing along the way.',
+    uncheckedPart: 'Hazard data is incomplete.',
     previousRoute: 'Still showing the “{{option}}” route.',
     offRoute: 'You have left the route. The compass leads back to it.',
   },
@@ -114,7 +114,7 @@ export const guidance = {
     allowCamera: 'Allow camera',
     cameraDenied: {
       title: 'Camera access is needed',
-      message: 'AR shows nearby facilities over the camera’s view. Nothing is recorded or sent.',
+      message: 'AR shows facilities through the camera. Nothing is recorded or sent.',
     },
     cameraFailed: {
       title: 'The camera did not start',
@@ -122,7 +122,7 @@ export const guidance = {
     },
     noSensor: {
       title: 'AR is not available on this phone',
-      message: 'It has no compass sensor, so it cannot tell which way the camera faces.',
+      message: 'It has no compass sensor to tell which way the camera faces.',
     },
   },
 } as const;

@@ -7,7 +7,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
   location: {
     denied: {
       title: '位置情報の許可が必要です',
-      message: '現在地からのご案内には、位置情報を使います。',
+      message: '現在地からのご案内に使います。',
     },
     unavailable: {
       title: '現在地が不明です',
@@ -21,11 +21,11 @@ export const guidance: JapaneseTranslation<typeof english> = {
   warnings: {
     staleFix: {
       title: '現在地が未更新です',
-      message: '{{time}} の位置をもとにご案内しています。',
+      message: '{{time}} 時点の位置です。',
     },
     lowAccuracy: {
       title: '位置の精度が低下中',
-      message: '標識や道もご確認ください。',
+      message: '標識や道も見てください。',
     },
     calibrateSensor: {
       title: 'センサーの調整が必要',
@@ -33,7 +33,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     },
     noSensor: {
       title: '方位を測定できません',
-      message: '歩き始めるまでは、北が上になります。',
+      message: '歩き出すまで北が上です。',
     },
   },
   compass: {
@@ -58,7 +58,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
       offRoute: 'ルートへ戻る方向',
     },
     accuracy: '誤差 ±{{distance}}',
-    offRoute: 'ルートから外れています。矢印の方向へ進むと戻れます。',
+    offRoute: { title: 'ルートを外れています', message: '矢印に従うと戻れます。' },
   },
   speech: {
     sentence: '{{text}}。',
@@ -85,21 +85,21 @@ export const guidance: JapaneseTranslation<typeof english> = {
     optionsLabel: 'ルートの種類',
     options: { shortest: '最短', flood: '浸水を避ける', sediment: '土砂を避ける' },
     exposure: {
-      inundation: '浸水想定区域を {{distance}} 通ります',
-      sediment_warning: '土砂災害警戒区域を {{distance}} 通ります',
-      sediment_special: '土砂災害特別警戒区域を {{distance}} 通ります',
+      inundation: '浸水想定区域を {{distance}}\u00a0通ります',
+      sediment_warning: '土砂災害警戒区域を {{distance}}\u00a0通ります',
+      sediment_special: '土砂災害特別警戒区域を {{distance}}\u00a0通ります',
     },
     actualConditions: '冠水や通行止めに注意して進んでください。',
     failures: {
       offline: 'オフラインです',
-      notFound: '徒歩ルートが見つかりません',
-      requestFailed: 'ルートを取得できませんでした',
+      notFound: 'ルートが見つかりません',
+      requestFailed: 'ルートを取得できません',
     },
-    straightLineWarning: 'コンパスで進んでください。直線上の川や線路にご注意ください。',
+    straightLineWarning: '川や線路に注意して、\nコンパスで進みましょう。',
     checkingZones: '危険な区域を通るか確認しています…',
-    uncheckedPart: '浸水や土砂災害の情報を確認できない区間があります。',
+    uncheckedPart: '危険度が不明な区間があります。',
     previousRoute: '「{{option}}」のルートを表示しています。',
-    offRoute: 'ルートから外れています。コンパスで戻る方向を確認できます。',
+    offRoute: 'ルートを外れています。\nコンパスで戻れます。',
   },
   ar: {
     title: 'AR表示',
@@ -108,19 +108,18 @@ export const guidance: JapaneseTranslation<typeof english> = {
     hints: {
       standStill: '立ち止まって周囲をご確認ください',
       holdUpright: '端末を立てて、前に向けてください',
-      emptyDirection: 'この方向に施設はありません。ゆっくり向きを変えてください。',
+      emptyDirection: '施設のない方向です。\n周りを映してください。',
       emptyRange: '1 km 以内に施設はありません',
       moreFacilities: 'この先に、ほか{{facilityCount}}件',
     },
     allowCamera: 'カメラを許可する',
     cameraDenied: {
       title: 'カメラの許可が必要です',
-      message:
-        'カメラの映像に重ねて、近くの施設を表示します。映像を保存・送信することはありません。',
+      message: '映像に近くの施設を重ねて表示します。\n保存や送信はしません。',
     },
     cameraFailed: {
       title: 'カメラを起動できません',
-      message: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
+      message: 'カメラを使用中のアプリを閉じてから、お試しください。',
     },
     noSensor: {
       title: 'この端末ではARを使えません',

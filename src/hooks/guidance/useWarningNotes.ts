@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { GuidanceNote } from '@/components/guidance/GuidanceNoteRow';
 import type { IconName } from '@/components/ui/Icon';
 import type { GuidanceWarning } from '@/domain/guidance/warnings';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -14,18 +15,13 @@ const WARNING_ICONS: Record<GuidanceWarning, IconName> = {
   noSensor: 'compass',
 };
 
-interface WarningText {
-  icon: IconName;
-  title: string;
-  message: string;
-}
-
-export function useWarningTexts(warnings: GuidanceWarning[], fix: PositionFix): WarningText[] {
+export function useWarningNotes(warnings: GuidanceWarning[], fix: PositionFix): GuidanceNote[] {
   const { t } = useTranslation();
   const time = formatRecentTime(fix.timestampMs, useLanguage(), useCurrentTime());
 
   return warnings.map((warning) => ({
     icon: WARNING_ICONS[warning],
+    isWarning: true,
     title: t(`guidance.warnings.${warning}.title`),
     message: t(`guidance.warnings.${warning}.message`, { time }),
   }));
