@@ -5,7 +5,7 @@ import { joinJapanesePhrases, joinMeasurements } from '@/i18n/lineBreaks';
 import type { Language } from '@/types/device';
 
 /** Text beside an icon in a card gets about this share of the window's width. */
-const LINE_WIDTH_RATIO = 0.7;
+const LINE_WIDTH_RATIO = 0.72;
 
 /** Adds the invisible characters that control where a string wraps. Other content is unchanged. */
 export function useWrappedText(

@@ -43,7 +43,11 @@ export function StorageFaultCallout(): ReactElement | null {
       message={t('common.storageReset.message', {
         names: lostDataNames.join(t('common.listSeparator')),
       })}
-      action={{ label: t('common.close'), onPress: () => void persistence.acknowledgeResets() }}
+      action={{
+        label: t('common.close'),
+        icon: 'close',
+        onPress: () => void persistence.acknowledgeResets(),
+      }}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 interface TitleRowProps {
@@ -12,9 +13,12 @@ interface TitleRowProps {
 
 /** The heading of a tab, sheet or card, with an optional caption or action at its end. */
 export function TitleRow({ title, variant, accessory }: TitleRowProps): ReactElement {
+  // With large text, a full-size title would push the accessory onto a second line.
+  const isReduced = useIsLargeText() && variant === 'title';
+
   return (
     <View style={styles.row}>
-      <Typography variant={variant} role="heading">
+      <Typography variant={isReduced ? 'heading' : variant} role="heading">
         {title}
       </Typography>
       {accessory}

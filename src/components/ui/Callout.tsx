@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing, type Tone, TONE_COLORS } from '@/theme';
 
@@ -21,8 +22,9 @@ interface CalloutProps {
   tone: Tone;
   message: string;
   title?: string;
+  /** Omitted with large text, where the message needs the width. */
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; icon?: IconName };
 }
 
 export function Callout({
@@ -33,11 +35,12 @@ export function Callout({
   action,
 }: CalloutProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
     <View style={[styles.callout, { backgroundColor: colors[background] }]}>
-      <FirstLineIcon name={icon} color={foreground} />
+      {!isLargeText && <FirstLineIcon name={icon} color={foreground} />}
       <View style={styles.texts}>
         {title ? (
           <Typography color={foreground} isBold>
@@ -53,7 +56,7 @@ export function Callout({
             <Typography color={foreground} isBold>
               {action.label}
             </Typography>
-            <Icon name="chevron-forward" size={16} color={foreground} />
+            <Icon name={action.icon ?? 'chevron-forward'} size={16} color={foreground} />
           </Touchable>
         )}
       </View>

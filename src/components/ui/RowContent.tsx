@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -8,6 +9,7 @@ import { Typography } from './Typography';
 
 export interface RowContentProps {
   label: string;
+  /** Omitted with large text, where the label needs the width. */
   icon?: IconName;
   /** Drawn where the icon would be. */
   leading?: ReactNode;
@@ -25,10 +27,12 @@ export function RowContent({
   value,
   trailing,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
       {leading}
-      {icon && <Icon name={icon} size={22} color="primary" />}
+      {icon && !isLargeText && <Icon name={icon} size={22} color="primary" />}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
           <Typography>{label}</Typography>
