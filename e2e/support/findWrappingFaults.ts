@@ -17,7 +17,7 @@ export function findWrappingFaults(): string[] {
       if (isNewLine) lineBottom = bottom;
       lines.push(isNewLine ? character : (lines.pop() ?? '') + character);
     }
-    return lines;
+    return lines.filter((line) => line.trim() !== '');
   }
 
   function isWrappedBadly(lines: string[]): boolean {
