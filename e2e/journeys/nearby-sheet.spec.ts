@@ -1,5 +1,15 @@
+import type { AppDriver } from '../support/appDriver';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { createNoticePage, ORDER } from '../support/sceneNotices';
+
+async function launchOnSmallPhone(app: AppDriver, alertLevel: number) {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.launchApp({
+    storedNotices: [{ ...ORDER, alertLevel }],
+    responses: { '/notices': createNoticePage([]) },
+  });
+}
 
 // Jest replaces the sheet with a mock, so its gestures are tested here.
 test('dragging and scrolling the sheet reaches the weather below the last row', async ({
@@ -32,4 +42,37 @@ test('the expanded sheet shows the type chips and the hazard chips on a small ph
 
   await expect(page.getByRole('checkbox', { name: 'Flood' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('checkbox', { name: 'AED' })).toBeInViewport({ ratio: 1 });
+});
+
+for (const alertLevel of [3, 4, 5]) {
+  test(`level ${alertLevel} advice opens above the tab bar on a small phone`, async ({
+    app,
+    page,
+  }) => {
+    await launchOnSmallPhone(app, alertLevel);
+
+    const tabBarTop = (await page.getByRole('tablist').boundingBox())!.y;
+    for (const element of [
+      page.getByText(/upper floor/),
+      page.getByRole('button', { name: /^Route/ }),
+    ]) {
+      await expect
+        .poll(() => element.evaluate((node) => node.getBoundingClientRect().bottom))
+        .toBeLessThan(tabBarTop);
+    }
+  });
+}
+
+test('collapsing the sheet restores the hazard banner that an order replaced', async ({
+  app,
+  page,
+}) => {
+  await launchOnSmallPhone(app, 4);
+
+  await page.getByRole('heading', { name: /^Everyone/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(160, 490, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: /^Risks where you are/ })).toBeInViewport();
 });

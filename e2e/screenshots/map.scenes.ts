@@ -83,7 +83,7 @@ test('map selections', async ({ app, page, t }) => {
 
   await dispatchAction('map/showFacilitiesForHazard', { hazardType: null, point: null });
   await dispatchAction('map/highlightArea', {
-    name: '栄町・紺屋町',
+    name: app.language === 'ja' ? '栄町・紺屋町' : 'Sakaemachi',
     geometry: createSquare(DEMO_POINTS.start, 700),
   });
   await app.captureScene('notice-area-and-clusters');
@@ -109,10 +109,11 @@ test('facility search', async ({ app, page, t }) => {
   await app.openScreen('FacilitySearch');
   await app.captureScene('search-prompt');
 
-  await page.getByRole('searchbox').fill('センター');
+  await page.getByRole('searchbox').fill(app.language === 'ja' ? 'センター' : 'senta');
+  await expect(app.getByText(t('map.search.promptTitle'))).toBeHidden();
   await app.captureScene('search-results');
 
-  await page.getByRole('searchbox').fill('動物園');
+  await page.getByRole('searchbox').fill(app.language === 'ja' ? '動物園' : 'aquarium');
   await expect(app.getByText(t('map.search.noResultsTitle'))).toBeVisible();
   await app.captureScene('search-no-results');
 });

@@ -23,10 +23,10 @@ export function formatAdviceHazard(
     state.status === 'ready'
       ? { ...state, report: narrowHazardReport(state.report, hazardTypes) }
       : state;
-  return t('alerts.advice.placeHazard', {
-    placeName: place.useCurrent ? t('hazards.pointLabels.currentPosition') : place.label,
-    hazard: formatHazardSummary(t, narrowedState),
-  });
+  const hazard = formatHazardSummary(t, narrowedState);
+  return place.useCurrent
+    ? t('alerts.advice.positionHazard', { hazard })
+    : t('alerts.advice.placeHazard', { placeName: place.label, hazard });
 }
 
 export function formatDestinationCaption(

@@ -58,6 +58,12 @@ function formatPlaceName(place: UserPlace, language: Language): string {
   return place.useCurrent ? getTranslator(language)('notices.places.currentPosition') : place.label;
 }
 
+export function formatPlaceNames(places: UserPlace[], language: Language): string {
+  return places
+    .map((place) => formatPlaceName(place, language))
+    .join(getTranslator(language)('common.listSeparator'));
+}
+
 /** Names `coveredPlaces` for an evacuation notice or a sediment alert, and otherwise the area. */
 export function formatPlaceLabel(
   notice: PublishedNotice,
@@ -67,9 +73,7 @@ export function formatPlaceLabel(
   const t = getTranslator(language);
   const { areaName } = getPublishedText(notice, language);
   if (coveredPlaces.length === 0) return areaName;
-  const placeNames = coveredPlaces
-    .map((place) => formatPlaceName(place, language))
-    .join(t('common.listSeparator'));
+  const placeNames = formatPlaceNames(coveredPlaces, language);
   switch (notice.category) {
     case 'evacuation':
       return t('notices.places.aroundWithArea', { placeNames, areaName });

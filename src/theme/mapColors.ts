@@ -16,6 +16,6 @@ export const mapColors = {
   fullBadge: '#A34E00',
   offlineBadge: { foreground: '#FFFFFF', background: '#16283B', border: '#FFFFFF' },
   labelText: '#3D5066',
-  labelBackground: 'rgba(255, 255, 255, 0.82)',
-  statusBarScrim: ['rgba(255, 255, 255, 0.92)', 'rgba(255, 255, 255, 0)'],
+  labelBackground: '#FFFFFF',
+  statusBarScrim: ['#FFFFFF', 'rgba(255, 255, 255, 0)'],
 } as const;

@@ -1,21 +1,26 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import type { LocalAlert } from '@/types/alerts';
 
 import { BannerToggle } from './BannerToggle';
 import { NoticeBanner } from './NoticeBanner';
 
-/** Most urgent first. Those that would cover the map are behind a toggle that counts them. */
-export function ActiveNoticeBanners(): ReactElement | null {
-  const alerts = useLocalAlerts(useCurrentTime());
-  const isShortWindow = useIsShortWindow();
-  const [isExpanded, setIsExpanded] = useState(false);
-  if (alerts.length === 0) return null;
+interface ActiveNoticeBannersProps {
+  /** Most urgent first. */
+  alerts: LocalAlert[];
+  /** The alerts beyond this count are behind a toggle that counts them. */
+  collapsedCount: number;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
 
-  const collapsedCount = isShortWindow ? 1 : 2;
+export function ActiveNoticeBanners({
+  alerts,
+  collapsedCount,
+  isExpanded,
+  onToggle,
+}: ActiveNoticeBannersProps): ReactElement {
   const hiddenCount = alerts.length - collapsedCount;
   const visibleAlerts = isExpanded ? alerts : alerts.slice(0, collapsedCount);
 
@@ -25,11 +30,7 @@ export function ActiveNoticeBanners(): ReactElement | null {
         <View key={alert.notice.id} style={styles.row}>
           <NoticeBanner {...alert} style={styles.banner} />
           {hiddenCount > 0 && index === collapsedCount - 1 && (
-            <BannerToggle
-              hiddenCount={hiddenCount}
-              isExpanded={isExpanded}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
+            <BannerToggle hiddenCount={hiddenCount} isExpanded={isExpanded} onPress={onToggle} />
           )}
         </View>
       ))}

@@ -56,7 +56,9 @@ export function DestinationRow({
       accessibilityLabel={spokenFacts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('FacilityDetail', { facilityId: facility.id })}
       style={styles.row}>
-      <FacilityTypeIcon type={facility.type} />
+      <View style={isInline && styles.firstLineIcon}>
+        <FacilityTypeIcon type={facility.type} />
+      </View>
       <View style={styles.texts}>
         <Typography variant="subheading" language="ja">
           {facility.name}
@@ -76,6 +78,7 @@ export function DestinationRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  firstLineIcon: { alignSelf: 'flex-start', marginTop: spacing.xs },
   texts: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 });

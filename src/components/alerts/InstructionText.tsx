@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 import type { AdviceInstruction } from '@/types/alerts';
 
@@ -16,13 +17,14 @@ interface InstructionTextProps {
 export function InstructionText({ instruction }: InstructionTextProps): ReactElement | null {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   if (instruction === 'highGround') return null;
 
   const isUrgent = instruction === 'upperFloorNow';
-  const variant = isUrgent && !isLargeText ? 'subheading' : 'body';
+  const variant = isUrgent && !isShortWindow ? 'subheading' : 'body';
   return (
     <View style={styles.row}>
-      <FirstLineIcon name="business" color="text" textVariant={variant} />
+      {!isLargeText && <FirstLineIcon name="business" color="text" textVariant={variant} />}
       <Typography variant={variant} isBold={isUrgent}>
         {t(`alerts.advice.instructions.${instruction}`)}
       </Typography>

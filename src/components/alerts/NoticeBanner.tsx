@@ -9,7 +9,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatBannerSubject } from '@/i18n/alertText';
-import { formatLevelLabel, formatPlaceLabel } from '@/i18n/noticeText';
+import { formatLevelLabel, formatPlaceLabel, formatPlaceNames } from '@/i18n/noticeText';
 import { spacing } from '@/theme';
 import type { LocalAlert } from '@/types/alerts';
 
@@ -27,6 +27,11 @@ export function NoticeBanner({ notice, coveredPlaces, style }: NoticeBannerProps
   const textColor = { color: noticeColors.foreground };
   const subject = formatBannerSubject(notice, language);
   const placeLabel = formatPlaceLabel(notice, coveredPlaces, language);
+  // The name of the area would wrap the banner; Notice Detail and the spoken label have it.
+  const shownPlaceLabel =
+    coveredPlaces.length > 0
+      ? t('notices.places.around', { placeNames: formatPlaceNames(coveredPlaces, language) })
+      : placeLabel;
   const spokenFacts = [
     notice.isDrill && t('notices.drill'),
     formatLevelLabel(notice, language),
@@ -44,8 +49,8 @@ export function NoticeBanner({ notice, coveredPlaces, style }: NoticeBannerProps
         <Typography isBold style={textColor}>
           {subject}
         </Typography>
-        <Typography variant="caption" isBold numberOfLines={1} style={textColor}>
-          {placeLabel}
+        <Typography variant="caption" isBold style={textColor}>
+          {shownPlaceLabel}
         </Typography>
       </View>
       <Icon name="chevron-forward" style={textColor} />

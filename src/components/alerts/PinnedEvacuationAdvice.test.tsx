@@ -50,7 +50,7 @@ function getDestination() {
 
 it.each([
   ['action', 'Everyone: evacuate from dangerous places'],
-  ['hazard at the position', 'Where you are (predicted): Inundation 0.5–3.0 m'],
+  ['hazard at the position', 'Predicted here: Inundation 0.5–3.0 m'],
   ['conditions of the facility', '洪水：2階以上'],
 ])('shows the %s', async (_name, text) => {
   await renderWithOrder();

@@ -15,12 +15,15 @@ async function renderTarget(screenName, options) {
 }
 
 describe.each(['FacilityDetail', 'Route', 'Compass'])('%s', (screenName) => {
-  it.each(['closed', 'full'])('warns when the target is %s', async (openStatus) => {
+  it.each([
+    ['closed', 'Closed (as of 14:05)'],
+    ['full', 'Full (as of 14:05)'],
+  ])('warns when the target is %s', async (openStatus, expectedText) => {
     await renderTarget(screenName, {
       backend: { facilityStatuses: [createFacilityStatus({ openStatus })] },
     });
 
-    expect(screen.getByText(`This facility is ${openStatus} (as of 14:05).`)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('warns when the target is not listed for the active hazard', async () => {
@@ -56,7 +59,7 @@ it('keeps the warning when the connection drops', async () => {
 
   await app.updateDevice({ connectionType: 'none' });
 
-  expect(screen.getByText('This facility is full (as of 14:05).')).toBeOnTheScreen();
+  expect(screen.getByText('Full (as of 14:05)')).toBeOnTheScreen();
 });
 
 it('tells a screen reader once when the target fills during the walk', async () => {
@@ -66,7 +69,7 @@ it('tells a screen reader once when the target fills during the walk', async () 
 
   await advanceTime(60_000);
 
-  expect(app.fakes.feedback.announcements.filter((text) => text.includes('full'))).toEqual([
-    'This facility is full (as of 14:05).',
+  expect(app.fakes.feedback.announcements.filter((text) => text.includes('Full'))).toEqual([
+    'Full (as of 14:05)',
   ]);
 });

@@ -10,6 +10,8 @@ import { getCompassPoint } from '@/domain/geo/angles';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useOpenStatusLabels } from '@/hooks/facilityStatuses/useOpenStatusLabels';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatAedHoursSummary } from '@/i18n/aedHoursFormat';
 import { formatSuitedHazards } from '@/i18n/facilityFormat';
 import { formatDistance } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
@@ -30,11 +32,16 @@ export const FacilityRow = memo(function FacilityRow({
   onPress,
 }: FacilityRowProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   // With large text, a distance column would leave the name only a few characters a line.
   const isSingleColumn = useIsLargeText();
   const romanizedName = useRomanizedName(facility);
   const statusLabels = useOpenStatusLabels(facility);
   const suitedHazards = formatSuitedHazards(facility, t);
+  const typeFacts = [
+    t(`facility.shortTypes.${facility.type}`),
+    facility.aedHours && formatAedHoursSummary(facility.aedHours, language),
+  ];
   const distance = (
     <FacilityDistance distanceM={distanceM} bearingDeg={bearingDeg} isInline={isSingleColumn} />
   );
@@ -68,12 +75,8 @@ export const FacilityRow = memo(function FacilityRow({
             {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
             {isSingleColumn && distance}
             <View style={styles.facts}>
-              <Typography
-                variant="caption"
-                color="textSecondary"
-                language={facility.aedHours ? 'ja' : undefined}>
-                {t(`facility.shortTypes.${facility.type}`)}
-                {facility.aedHours ? t('common.factSeparator') + facility.aedHours : null}
+              <Typography variant="caption" color="textSecondary">
+                {typeFacts.filter(Boolean).join(t('common.factSeparator'))}
               </Typography>
               <OpenStatusPill facility={facility} hasTime />
               {facility.isRestricted && (

@@ -56,6 +56,8 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
   const items = listSummaryItems(t, state);
   const shownItems = items.slice(0, width / fontScale >= TWO_ZONE_MIN_WIDTH ? 2 : 1);
   const zoneCount = items.length - shownItems.length;
+  // With large text, the count of the other zones would take a line of its own.
+  const hasCountInCaption = isLargeText && zoneCount > 0;
 
   return (
     <Touchable
@@ -70,7 +72,7 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
       {!isLargeText && <Icon name={icon} size={24} color={iconColor} />}
       <View style={styles.texts}>
         <Typography variant="caption" color="textSecondary">
-          {caption}
+          {hasCountInCaption ? `${caption} (${items.length})` : caption}
         </Typography>
         {/* Separate texts wrap between zones; one Japanese text would wrap inside a value. */}
         <View style={styles.items}>
@@ -79,7 +81,7 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
               {item}
             </Typography>
           ))}
-          {zoneCount > 0 && (
+          {zoneCount > 0 && !hasCountInCaption && (
             <Typography variant="caption" color="textSecondary">
               {t('hazards.summary.moreZones', { zoneCount })}
             </Typography>
@@ -102,5 +104,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // The glyph fills only the middle of its box.
   chevron: { marginHorizontal: -spacing.xxs },
-  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

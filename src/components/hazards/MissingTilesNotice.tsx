@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Typography } from '@/components/ui/Typography';
+import { MapLabel } from '@/components/map/MapLabel';
 import { useBaseMapCoverage } from '@/hooks/dataPack/useBaseMapCoverage';
-import { spacing } from '@/theme';
 import type { Coordinate } from '@/types/api';
 
 interface MissingTilesNoticeProps {
@@ -18,19 +15,5 @@ export function MissingTilesNotice({ point }: MissingTilesNoticeProps): ReactEle
   const coverage = useBaseMapCoverage(point);
   if (coverage === null || coverage === 'detailed') return null;
 
-  return (
-    <Card style={styles.notice}>
-      <Typography variant="caption">{t(`hazards.missingTiles.${coverage}`)}</Typography>
-    </Card>
-  );
+  return <MapLabel isBold>{t(`map.missingTiles.${coverage}`)}</MapLabel>;
 }
-
-const styles = StyleSheet.create({
-  notice: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.xxs,
-    pointerEvents: 'none',
-  },
-});

@@ -21,8 +21,10 @@ export function HighlightedAreaRow(): ReactElement | null {
     <View style={[styles.row, { backgroundColor: colors.primaryTint }]}>
       <Icon name="scan-outline" size={24} />
       <View style={styles.label}>
-        <Typography color="primary">{t('map.highlightedArea')}</Typography>
-        <Typography color="primary" isBold language="ja">
+        <Typography variant="caption" color="primary">
+          {t('map.highlightedArea')}
+        </Typography>
+        <Typography variant="caption" color="primary" isBold>
           {area.name}
         </Typography>
       </View>

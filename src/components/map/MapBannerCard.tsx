@@ -1,8 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActiveNoticeBanners } from '@/components/alerts/ActiveNoticeBanners';
+import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectHighlightedArea } from '@/redux/slices/mapSlice';
 import { radius } from '@/theme';
 
 import { HighlightedAreaRow } from './HighlightedAreaRow';
@@ -11,15 +16,38 @@ import { OriginHazardBanner } from './OriginHazardBanner';
 interface MapBannerCardProps {
   /** Many active orders, or large text, scroll within this height. */
   maxHeight?: number;
+  /** The hazard banner yields its row to notices, to leave the map in view. */
+  isRowCountLimited?: boolean;
+  onExpandedChange?: (isExpanded: boolean) => void;
 }
 
-export function MapBannerCard({ maxHeight }: MapBannerCardProps): ReactElement {
+export function MapBannerCard({
+  maxHeight,
+  isRowCountLimited = false,
+  onExpandedChange,
+}: MapBannerCardProps): ReactElement {
   const { colors, shadows } = useTheme();
+  const alerts = useLocalAlerts(useCurrentTime());
+  const area = useStoreSelector(selectHighlightedArea);
+  const maxRowCount = useIsShortWindow() ? 1 : 2;
+  const [isToggledOn, setIsToggledOn] = useState(false);
+  const isExpanded = isToggledOn && alerts.length > maxRowCount;
+  const noticeRowCount = alerts.length + (area ? 1 : 0);
+
+  useEffect(() => {
+    onExpandedChange?.(isExpanded);
+  }, [isExpanded, onExpandedChange]);
+
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}>
       <ScrollView alwaysBounceVertical={false} persistentScrollbar style={{ maxHeight }}>
-        <ActiveNoticeBanners />
-        <OriginHazardBanner />
+        <ActiveNoticeBanners
+          alerts={alerts}
+          collapsedCount={maxRowCount}
+          isExpanded={isExpanded}
+          onToggle={() => setIsToggledOn(!isExpanded)}
+        />
+        {(!isRowCountLimited || noticeRowCount < maxRowCount) && <OriginHazardBanner />}
         <HighlightedAreaRow />
       </ScrollView>
     </View>

@@ -1,15 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
 import { selectHasPosition } from '@/redux/selectors/mapSelectors';
 import { recenterMap } from '@/redux/slices/mapSlice';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-export const MAP_CONTROLS_LENGTH = 3 * MIN_TOUCH_SIZE + 2 * spacing.xs;
+import { ArButton } from './ArButton';
+
+/** The height of the column of controls. */
+export function useMapControlsHeight(): number {
+  const controlCount = useIsShortWindow() ? 2 : 3;
+  return controlCount * (MIN_TOUCH_SIZE + spacing.xs) - spacing.xs;
+}
 
 interface MapControlsProps {
   direction: 'row' | 'column';
@@ -23,18 +29,14 @@ export function MapControls({
   onLayersPress,
 }: MapControlsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const dispatch = useStoreDispatch();
   const hasPosition = useStoreSelector(selectHasPosition);
 
   return (
     <View style={[styles.controls, { flexDirection: direction }]}>
-      <IconButton
-        isFloating
-        icon="camera-outline"
-        accessibilityLabel={t('map.controls.ar')}
-        onPress={() => navigation.navigate('Ar', {})}
-      />
+      {/* A short window has it beside the Nearby title instead. */}
+      {!isShortWindow && <ArButton isFloating />}
       <IconButton
         isFloating
         icon="layers-outline"

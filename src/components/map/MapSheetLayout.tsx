@@ -1,4 +1,3 @@
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -6,20 +5,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LayerPicker } from '@/components/hazards/LayerPicker';
 import { NearbySheet } from '@/components/nearby/NearbySheet';
-import { SHEET_HANDLE_HEIGHT } from '@/components/nearby/SheetHandle';
+import { useSheetLayout } from '@/hooks/map/useSheetLayout';
 import { useViewSize } from '@/hooks/useViewSize';
-import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectHighlightedArea } from '@/redux/slices/mapSlice';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { DataPack } from '@/types/dataPack';
 
 import { FacilityMap } from './FacilityMap';
 import { MapBannerCard } from './MapBannerCard';
-import { MAP_CONTROLS_LENGTH, MapControls } from './MapControls';
+import { MapControls, useMapControlsHeight } from './MapControls';
 import { OfflineBadge } from './OfflineBadge';
 import { StatusBarScrim } from './StatusBarScrim';
 
 const OVERLAY_MARGIN = spacing.sm;
-/** The handle, the title, the chips, an origin note and two lines of the first row, at 100% text. */
-const MIN_HALF_CONTENT_HEIGHT = 226;
+/** The offline badge and the captions, with the position between them, at 100% text. */
+const MAP_LABELS_HEIGHT = 84;
 
 interface MapSheetLayoutProps {
   pack: DataPack;
@@ -28,30 +29,32 @@ interface MapSheetLayoutProps {
 /** The map under its banners, its controls and the Nearby sheet. */
 export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const [{ height }, handleLayout] = useViewSize();
-  const { fontScale } = useWindowDimensions();
-  const tabBarHeight = useBottomTabBarHeight();
   const bannerTop = useSafeAreaInsets().top + spacing.xs;
+  const { fontScale } = useWindowDimensions();
+  const controlsHeight = useMapControlsHeight() + 2 * spacing.xs;
+  const minMapHeight = Math.max(controlsHeight, MAP_LABELS_HEIGHT * fontScale);
   const [bannerHeight, setBannerHeight] = useState(0);
-  const [bannerCardHeight, setBannerCardHeight] = useState(0);
-  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const [limitedCardHeight, setLimitedCardHeight] = useState(0);
+  const [areBannersExpanded, setAreBannersExpanded] = useState(false);
+  const hasHighlightedArea = useStoreSelector(selectHighlightedArea) !== null;
+  const [isSheetCollapsed, setIsSheetCollapsed] = useState(hasHighlightedArea);
   const [isLayerPickerVisible, setIsLayerPickerVisible] = useState(false);
-  const titleHeight = Math.max(MIN_TOUCH_SIZE, textSizes.heading.lineHeight * fontScale);
-  const collapsedHeight = tabBarHeight + SHEET_HANDLE_HEIGHT + titleHeight;
-  const halfHeight = Math.max(Math.round(height / 2), tabBarHeight + MIN_HALF_CONTENT_HEIGHT);
+
+  const { initialPosition, ...sheetLayout } = useSheetLayout(
+    height,
+    height - bannerTop - limitedCardHeight - minMapHeight,
+  );
+  const { collapsedHeight, halfHeight } = sheetLayout;
   const halfSheetTop = height - halfHeight;
   const sheetTop = useSharedValue(halfSheetTop);
-
-  const overlayHeight = halfSheetTop - bannerTop - 2 * OVERLAY_MARGIN;
-  // The banners and the map share the height that a collapsed sheet frees.
-  const freedHeight = isSheetCollapsed ? halfHeight - collapsedHeight : 0;
-  const maxBannerHeight = overlayHeight - MIN_TOUCH_SIZE + freedHeight / 2;
-  // The offline badge is at the left edge, so only the card limits the column of controls.
-  const doesColumnFit = bannerCardHeight + MAP_CONTROLS_LENGTH <= overlayHeight;
+  const needsCollapsedSheet = hasHighlightedArea || areBannersExpanded;
+  const isRowCountLimited = !isSheetCollapsed || needsCollapsedSheet;
+  const maxCardHeight =
+    height - bannerTop - controlsHeight - (isSheetCollapsed ? collapsedHeight : height / 2);
   const mapInsets = {
     top: bannerTop + bannerHeight,
     bottom: isSheetCollapsed ? collapsedHeight : halfHeight,
-    right: (doesColumnFit ? MIN_TOUCH_SIZE : MAP_CONTROLS_LENGTH) + spacing.xxs,
-    controlRowHeight: doesColumnFit ? 0 : MIN_TOUCH_SIZE + OVERLAY_MARGIN,
+    right: MIN_TOUCH_SIZE + spacing.xxs,
   };
   // The controls follow the sheet down, and stay behind it when it expands.
   const controlsOffset = useAnimatedStyle(() => ({
@@ -65,22 +68,27 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
       <View
         style={[styles.banners, { top: bannerTop }, isLayerPickerVisible && styles.hidden]}
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-        <View onLayout={({ nativeEvent }) => setBannerCardHeight(nativeEvent.layout.height)}>
-          <MapBannerCard maxHeight={maxBannerHeight} />
+        <View
+          onLayout={({ nativeEvent }) => {
+            // A row that appears because the sheet collapsed must not move the sheet again.
+            if (isRowCountLimited) setLimitedCardHeight(nativeEvent.layout.height);
+          }}>
+          <MapBannerCard
+            maxHeight={maxCardHeight}
+            isRowCountLimited={isRowCountLimited}
+            onExpandedChange={setAreBannersExpanded}
+          />
         </View>
         <OfflineBadge />
       </View>
       <Animated.View
         style={[styles.controls, controlsOffset, isLayerPickerVisible && styles.hidden]}>
-        <MapControls
-          direction={doesColumnFit ? 'column' : 'row'}
-          onLayersPress={() => setIsLayerPickerVisible(true)}
-        />
+        <MapControls direction="column" onLayersPress={() => setIsLayerPickerVisible(true)} />
       </Animated.View>
       <NearbySheet
         pack={pack}
-        collapsedHeight={collapsedHeight}
-        halfHeight={halfHeight}
+        {...sheetLayout}
+        restingPosition={needsCollapsedSheet ? 'collapsed' : initialPosition}
         expandedHeight={height - bannerTop + spacing.xxs}
         animatedTop={sheetTop}
         onCollapsedChange={setIsSheetCollapsed}
@@ -104,5 +112,5 @@ const styles = StyleSheet.create({
   },
   // The Layer Picker leaves only the map behind the banners to show the effect of a toggle.
   hidden: { opacity: 0 },
-  controls: { position: 'absolute', right: OVERLAY_MARGIN, bottom: OVERLAY_MARGIN },
+  controls: { position: 'absolute', right: OVERLAY_MARGIN, bottom: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import { spacing } from '@/theme';
 import { mapColors } from '@/theme/mapColors';
 
-/** Keeps the status bar legible over the labels of a map that reaches the top of the screen. */
+/** Keeps the status bar legible over the labels and pins of a map that reaches the top of the screen. */
 export function StatusBarScrim(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -15,7 +15,7 @@ export function StatusBarScrim(): ReactElement {
       <FocusedStatusBar contentColor="dark" />
       <LinearGradient
         colors={mapColors.statusBarScrim}
-        locations={[0.35, 1]}
+        locations={[0.6, 1]}
         style={[styles.scrim, { height: insets.top + spacing.md }]}
       />
     </>

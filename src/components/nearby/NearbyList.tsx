@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { PinnedEvacuationAdvice } from '@/components/alerts/PinnedEvacuationAdvice';
 import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
 import { FacilityList } from '@/components/facility/FacilityList';
-import { Callout } from '@/components/ui/Callout';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useSheetItems } from '@/hooks/facilities/useSheetItems';
 import { useStoreSelector } from '@/redux/hooks';
@@ -16,6 +15,7 @@ import type { DataPack } from '@/types/dataPack';
 
 import { EmptyListMessage } from './EmptyListMessage';
 import { FilterChips } from './FilterChips';
+import { ListNote } from './ListNote';
 import { NearbyTitle } from './NearbyTitle';
 import { OriginNote } from './OriginNote';
 
@@ -26,6 +26,12 @@ interface NearbyListProps extends Pick<
   pack: DataPack;
   /** The list fills the screen, so it has room for two rows of chips. */
   isFullHeight: boolean;
+  /** Only the first line shows, which must be the title and not a fragment of the advice. */
+  isCollapsed?: boolean;
+  /** Receives 0 when there is no advice. */
+  onAdviceHeightChange?: (height: number) => void;
+  /** Receives the height of the notes between the chips and the first row. */
+  onNotesHeightChange?: (height: number) => void;
   /** Scrolls with the list, above its header. */
   children?: ReactNode;
 }
@@ -34,6 +40,9 @@ interface NearbyListProps extends Pick<
 export function NearbyList({
   pack,
   isFullHeight,
+  isCollapsed = false,
+  onAdviceHeightChange,
+  onNotesHeightChange,
   children,
   ...listProps
 }: NearbyListProps): ReactElement {
@@ -48,9 +57,13 @@ export function NearbyList({
       items={items}
       bottomInset={tabBarHeight}
       ListHeaderComponent={
-        <View style={[styles.header, items.length === 0 && styles.headerAboveMessage]}>
+        <View style={items.length === 0 && styles.headerAboveMessage}>
           {children}
-          {view.kind === 'nearby' && <PinnedEvacuationAdvice />}
+          {view.kind === 'nearby' && !isCollapsed && (
+            <View onLayout={({ nativeEvent }) => onAdviceHeightChange?.(nativeEvent.layout.height)}>
+              <PinnedEvacuationAdvice isFullHeight={isFullHeight} />
+            </View>
+          )}
           <StorageFaultCallout />
           <View>
             <NearbyTitle />
@@ -58,8 +71,14 @@ export function NearbyList({
               <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
             )}
           </View>
-          <OriginNote />
-          {isBeyondRadius && <Callout tone="caution" message={t('map.nearby.noneWithinRadius')} />}
+          <View
+            style={styles.notes}
+            onLayout={({ nativeEvent }) => onNotesHeightChange?.(nativeEvent.layout.height)}>
+            <OriginNote />
+            {isBeyondRadius && (
+              <ListNote tone="caution" icon="warning" message={t('map.nearby.noneWithinRadius')} />
+            )}
+          </View>
         </View>
       }
       ListEmptyComponent={EmptyListMessage}
@@ -69,6 +88,6 @@ export function NearbyList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xxs },
+  notes: { gap: spacing.xxs },
   headerAboveMessage: { marginBottom: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import type { FlashListRef } from '@shopify/flash-list';
 import {
+  type ComponentProps,
   type ReactElement,
   useCallback,
   useEffect,
@@ -9,9 +10,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { FacilityListItem } from '@/domain/facilities/facilityList';
+import type { SheetPosition } from '@/domain/map/sheetLayout';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useStoreSelector } from '@/redux/hooks';
 import {
@@ -25,10 +28,15 @@ import { NearbyList } from './NearbyList';
 import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
 
-const SNAP_INDEXES = { collapsed: 0, half: 1, expanded: 2 };
+const SNAP_INDEXES: Record<SheetPosition, number> = { collapsed: 0, half: 1, expanded: 2 };
 
-interface NearbySheetProps {
+interface NearbySheetProps extends Pick<
+  ComponentProps<typeof NearbyList>,
+  'onAdviceHeightChange' | 'onNotesHeightChange'
+> {
   pack: DataPack;
+  /** The sheet opens here, and returns here whenever this changes. */
+  restingPosition: SheetPosition;
   collapsedHeight: number;
   halfHeight: number;
   expandedHeight: number;
@@ -39,16 +47,21 @@ interface NearbySheetProps {
 
 export function NearbySheet({
   pack,
+  restingPosition,
   collapsedHeight,
   halfHeight,
   expandedHeight,
   animatedTop,
   onCollapsedChange,
+  ...listProps
 }: NearbySheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<FlashListRef<FacilityListItem>>(null);
   const renderScrollComponent = useBottomSheetScrollableCreator();
-  const [isExpanded, setIsExpanded] = useState(false);
+  // BottomSheet writes a changed `index` to a shared value while rendering, so it stays constant.
+  const [initialIndex] = useState(SNAP_INDEXES[restingPosition]);
+  const [snapIndex, setSnapIndex] = useState(initialIndex);
+  const isExpanded = snapIndex === SNAP_INDEXES.expanded;
   const sheetView = useStoreSelector(selectSheetView);
   const cameraRequestId = useStoreSelector(selectCameraRequestId);
   const isCameraOnArea = useStoreSelector(selectIsCameraOnArea);
@@ -56,6 +69,20 @@ export function NearbySheet({
     () => [collapsedHeight, halfHeight, expandedHeight],
     [collapsedHeight, expandedHeight, halfHeight],
   );
+
+  // `onChange` is not called when the window is resized during a snap.
+  const animatedIndex = useSharedValue(initialIndex);
+  useAnimatedReaction(
+    () => animatedIndex.get(),
+    (index) => {
+      if (index >= 0 && Number.isInteger(index)) scheduleOnRN(setSnapIndex, index);
+    },
+  );
+  useEffect(() => {
+    onCollapsedChange(snapIndex === SNAP_INDEXES.collapsed);
+    // A lowered sheet does not scroll, so it must show the nearest rows.
+    if (snapIndex !== SNAP_INDEXES.expanded) listRef.current?.scrollToTop();
+  }, [onCollapsedChange, snapIndex]);
 
   const snapToHalf = useCallback(() => sheetRef.current?.snapToIndex(SNAP_INDEXES.half), []);
   const revealMap = useEffectEvent(() =>
@@ -66,6 +93,8 @@ export function NearbySheet({
   });
   useEffect(() => revealList(), [sheetView]);
   useEffect(() => revealMap(), [cameraRequestId]);
+  // Last, so that it overrides the two effects above when they run in the same render.
+  useEffect(() => sheetRef.current?.snapToIndex(SNAP_INDEXES[restingPosition]), [restingPosition]);
   useHardwareBack(isExpanded, snapToHalf);
 
   const renderHandle = useCallback(
@@ -81,27 +110,24 @@ export function NearbySheet({
   return (
     <BottomSheet
       ref={sheetRef}
-      index={SNAP_INDEXES.half}
+      index={initialIndex}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
+      animatedIndex={animatedIndex}
       animatedPosition={animatedTop}
       // By default the whole sheet is one accessible element with an English name.
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={SheetBackground}
-      handleComponent={renderHandle}
-      onChange={(snapIndex) => {
-        setIsExpanded(snapIndex === SNAP_INDEXES.expanded);
-        onCollapsedChange(snapIndex === SNAP_INDEXES.collapsed);
-        // A lowered sheet does not scroll, so it must show the nearest rows.
-        if (snapIndex !== SNAP_INDEXES.expanded) listRef.current?.scrollToTop();
-      }}>
+      handleComponent={renderHandle}>
       <NearbyList
+        {...listProps}
         ref={listRef}
         pack={pack}
         isFullHeight={isExpanded}
+        isCollapsed={snapIndex === SNAP_INDEXES.collapsed}
         renderScrollComponent={renderScrollComponent}
       />
     </BottomSheet>

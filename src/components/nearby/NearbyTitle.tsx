@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TitleRow } from '@/components/layout/TitleRow';
+import { ArButton } from '@/components/map/ArButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { WeatherSummary } from '@/components/weather/WeatherSummary';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
 import { selectSheetView, setSheetView } from '@/redux/slices/mapSlice';
 import { spacing } from '@/theme';
@@ -19,6 +21,7 @@ export function NearbyTitle(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const { width, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { kind } = useStoreSelector(selectSheetView);
   const showNearby = useCallback(() => dispatch(setSheetView({ kind: 'nearby' })), [dispatch]);
   useHardwareBack(kind !== 'nearby', showNearby);
@@ -26,7 +29,11 @@ export function NearbyTitle(): ReactElement {
   const actions =
     kind === 'nearby' ? (
       <>
-        {width / fontScale >= MIN_WIDTH_WITH_WEATHER && <WeatherSummary />}
+        {isShortWindow ? (
+          <ArButton />
+        ) : (
+          width / fontScale >= MIN_WIDTH_WITH_WEATHER && <WeatherSummary />
+        )}
         <IconButton
           icon="search"
           color="primary"

@@ -40,9 +40,12 @@ export function WeatherStrip(): ReactElement {
             ))}
           </ChipRow>
           <Typography variant="caption" color={isStale ? 'caution' : 'textSecondary'}>
-            {t(`weather.sources.${weather.source}`)}
-            {t('common.factSeparator')}
-            {t('weather.fetchedAt', { time: formatRecentTime(weather.fetchedAt, language, nowMs) })}
+            {[
+              t(`weather.sources.${weather.source}`),
+              t('weather.fetchedAt', {
+                time: formatRecentTime(weather.fetchedAt, language, nowMs),
+              }),
+            ].join(t('common.factSeparator'))}
           </Typography>
         </>
       ) : (

@@ -29,10 +29,16 @@ describe('computeRegion', () => {
   });
 
   it('fits wide bounds to the width, with padding', () => {
-    const ends = [createPoint(1000, 270), createPoint(1000, 90)];
+    const ends = [createPoint(1500, 270), createPoint(1500, 90)];
     const region = computeRegion({ bounds: computeBounds(ends) }, SIZE, INSETS);
 
     expect(ends.map((point) => projectToScreen(point, region).x)).toEqual([40, 360]);
+  });
+
+  it('rounds the zoom down where the tiles would be enlarged', () => {
+    const ends = [createPoint(2000, 270), createPoint(2000, 90)];
+
+    expect(computeRegion({ bounds: computeBounds(ends) }, SIZE, INSETS).zoom).toBe(13);
   });
 
   it.each([

@@ -30,8 +30,6 @@ export interface MapInsets {
   bottom: number;
   /** The width of controls in the bottom right corner. It moves the captions, not the camera. */
   right?: number;
-  /** The height of controls that reach the middle. It moves the camera, not the captions. */
-  controlRowHeight?: number;
 }
 
 /** `points` must not be empty. */
@@ -52,6 +50,11 @@ function computeFitZoom(viewLength: number, lengthAtZoomZero: number): number {
   return Math.log2(paddedLength / lengthAtZoomZero);
 }
 
+/** A map view scales the tiles of the nearest whole zoom, so this avoids enlarging their labels. */
+function avoidTileEnlargement(zoom: number): number {
+  return Math.min(zoom, Math.round(zoom));
+}
+
 function fitBounds({ west, south, east, north }: BoundingBox, size: ViewSize): MapRegion {
   const topLeft = projectCoordinate({ lat: north, lon: west }, 0);
   const bottomRight = projectCoordinate({ lat: south, lon: east }, 0);
@@ -61,17 +64,19 @@ function fitBounds({ west, south, east, north }: BoundingBox, size: ViewSize): M
     MAX_FIT_ZOOM,
   );
   const middle = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
-  return { center: unprojectPoint(middle, 0), zoom: Math.max(zoom, MIN_MAP_ZOOM) };
+  return {
+    center: unprojectPoint(middle, 0),
+    zoom: Math.max(avoidTileEnlargement(zoom), MIN_MAP_ZOOM),
+  };
 }
 
-/** Only fitted bounds reach the captions, which lie beside the control row in a bottom corner. */
+/** Only fitted bounds reach the captions, which lie in a bottom corner. */
 export function computeCameraInsets(
   camera: MapCamera,
-  { top, bottom, controlRowHeight = 0 }: MapInsets,
+  { top, bottom }: MapInsets,
   captionHeight: number,
 ): MapInsets {
-  const coveredHeight = Math.max(controlRowHeight, 'bounds' in camera ? captionHeight : 0);
-  return { top, bottom: bottom + coveredHeight };
+  return { top, bottom: 'bounds' in camera ? bottom + captionHeight : bottom };
 }
 
 /** The region of the whole view that centres `camera` between the `insets`. */

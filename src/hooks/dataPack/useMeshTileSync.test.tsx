@@ -53,8 +53,8 @@ it('refuses a tile archive that would replace the facilities', async () => {
 });
 
 it.each([
-  [4_600, 'No detailed map is saved here.'],
-  [20_000, 'No map here. Nearby and Compass still work.'],
+  [4_600, 'No detailed map saved'],
+  [20_000, 'No map of this area'],
 ])('says offline what the map lacks %i m north', async (northM, expectedText) => {
   await renderApp({ device: { position: createPoint(northM), connectionType: 'none' } });
 

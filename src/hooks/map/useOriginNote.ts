@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/Icon';
+import type { ListNoteProps } from '@/components/nearby/ListNote';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
@@ -9,17 +9,9 @@ import { formatRecentTime } from '@/i18n/dateFormat';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
 import { recenterMap, selectMarkedPoint } from '@/redux/slices/mapSlice';
 import { enablePermission } from '@/redux/thunks/deviceThunks';
-import type { Tone } from '@/theme';
-
-interface OriginNoteContent {
-  tone: Tone;
-  icon: IconName;
-  message: string;
-  action?: { label: string; accessibilityLabel: string; onPress: () => void };
-}
 
 /** Says where distances are measured from. Null when that is the user's current position. */
-export function useOriginNote(): OriginNoteContent | null {
+export function useOriginNote(): ListNoteProps | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const { permissions } = useServices();

@@ -6,6 +6,7 @@ export const map = {
     centerOnCityHall: 'Centre on city hall',
   },
   sampleData: 'Sample data',
+  missingTiles: { coarse: 'No detailed map saved', none: 'No map of this area' },
   highlightedArea: 'Notice area',
   hideHighlightedArea: 'Hide the notice area',
   markers: {
@@ -30,14 +31,19 @@ export const map = {
   origin: {
     cityHall: 'Distances are from city hall.',
     markedPoint: 'Distances are from the marked point.',
-    denied: 'Location is not allowed. Distances are from city hall.',
-    unavailable: 'Cannot find your position. Distances are from city hall.',
-    searching: 'Finding your position. Distances are from city hall.',
+    denied: 'No location access. Distances from city hall.',
+    unavailable: 'Position unknown. Distances from city hall.',
+    searching: 'Finding your position. Distances from city hall.',
     stale: 'Distances are from your position at {{time}}.',
     clear: 'Clear',
     clearMarkedPoint: 'Clear the marked point',
     allow: 'Allow',
     settings: 'Settings',
+  },
+  aedHours: {
+    daily: 'Daily {{start}}–{{end}}',
+    weekdays: 'Weekdays {{start}}–{{end}}',
+    withRemark: '{{hours}}*',
   },
   favourites: {
     title: 'Favourites',

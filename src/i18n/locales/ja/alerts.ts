@@ -13,7 +13,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     yesterday: '昨日 {{time}}',
     loading: 'お知らせを確認しています…',
     offlineWarning: 'オフラインです。最新の情報ではないおそれがあります。',
-    failedWarning: '更新できませんでした。最新の情報ではないおそれがあります。',
+    failedWarning: '最新の情報を受信できませんでした。',
     showAll: 'すべて表示する',
     empty: {
       title: 'お知らせはありません',
@@ -30,14 +30,14 @@ export const alerts: JapaneseTranslation<typeof english> = {
     },
     failed: {
       title: '受信できませんでした',
-      message: '届いていないお知らせがあるかもしれません。テレビやラジオの情報もご確認ください。',
+      message: '未受信のお知らせがあるおそれがあります。テレビやラジオもご確認ください。',
     },
   },
   detail: {
     title: 'お知らせ',
     drill: '訓練です。実際の災害ではありません。',
     ended: {
-      expired: 'この情報は、有効期限が過ぎています。',
+      expired: '有効期限が過ぎた情報です。',
       superseded: 'この情報は、更新されています。',
       lifted: 'この情報は、解除されました。',
     },
@@ -71,15 +71,16 @@ export const alerts: JapaneseTranslation<typeof english> = {
   advice: {
     title: '避難先を確認してください',
     instructions: {
-      upperFloor: '外がすでに危険なときは、上の階か近くの頑丈な建物へ移動してください。',
-      upperFloorNow: '外が危険なら、今すぐ上の階か近くの頑丈な建物へ移動してください。',
+      upperFloor: 'すでに外が危険なら、上の階か近くの頑丈な建物へ移動',
+      upperFloorNow: '外が危険なら、今すぐ上の階か近くの頑丈な建物へ移動',
       highGround: '今すぐ高台か津波避難ビルへ避難',
     },
     placePrefix: '{{placeName}}：',
+    positionHazard: '現在地の想定：{{hazard}}',
     placeHazard: '{{placeName}}の想定：{{hazard}}',
     tsunamiNotMapped: '津波の想定は、この地図では確認できません',
     nearestFor: '最寄りの避難先（{{hazards}}）',
-    onlyIfPossible: 'まだ移動できる場合の避難先',
+    onlyIfPossible: '移動できる場合の避難先',
     noDestination: '利用できる施設がありません',
     noDestinationMessage: '市の指示に従ってください。',
     noPack: '避難先を表示するには、地図の画面でオフラインデータをダウンロードしてください。',
@@ -88,16 +89,15 @@ export const alerts: JapaneseTranslation<typeof english> = {
       sediment: '土砂を避けるルート',
       shortest: '最短ルート',
     },
-    moreUrgent: '優先すべき情報が出ています',
-    notCovered: '現在地と登録した場所は、この情報の対象地域に含まれていません。',
-    coverageUnknown:
-      '現在地が対象地域かどうか確認できません。対象地域にいる方は、この情報に従ってください。',
+    moreUrgent: '優先すべき情報があります',
+    notCovered: '現在地と登録した場所は、対象地域の外です。',
+    coverageUnknown: '現在地を確認できません。対象地域の方は、指示に従ってください。',
     findFacilities: '避難先を探す',
   },
   target: {
-    closed: '閉鎖中の施設です（{{time}} 時点）。',
-    full: '満員の施設です（{{time}} 時点）。',
-    notListed: '警戒中の災害（{{hazards}}）の避難先には指定されていません。',
+    closed: '閉鎖中です（{{time}} 時点）',
+    full: '満員です（{{time}} 時点）',
+    notListed: '{{hazards}}の避難先には指定されていません。',
     notStated: '警戒中の災害（{{hazards}}）に対応しているかは、記載がありません。',
   },
 };

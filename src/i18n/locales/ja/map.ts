@@ -9,6 +9,7 @@ export const map: JapaneseTranslation<typeof english> = {
     centerOnCityHall: '市役所を表示',
   },
   sampleData: 'サンプルデータ',
+  missingTiles: { coarse: '詳細地図は未保存です', none: '地図の範囲外です' },
   highlightedArea: '対象地域',
   hideHighlightedArea: '対象地域の表示を消す',
   markers: {
@@ -40,6 +41,11 @@ export const map: JapaneseTranslation<typeof english> = {
     clearMarkedPoint: '選んだ地点を解除',
     allow: '許可する',
     settings: '設定する',
+  },
+  aedHours: {
+    daily: '毎日 {{start}}\u2060～\u2060{{end}}',
+    weekdays: '平日 {{start}}\u2060～\u2060{{end}}',
+    withRemark: '{{hours}}※',
   },
   favourites: {
     title: 'お気に入り',
