@@ -1,3 +1,5 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+
 /** Spaces, brackets and dashes. A Japanese keyboard types the hyphen key as ー (U+30FC). */
 const SEPARATOR_PATTERN = /[\s()[\]\u2010-\u2015\u2212\u30fc-]/g;
 /** Zero-width and direction marks, which surround a number copied from a contacts app. */
@@ -17,7 +19,7 @@ export function isValidPhoneNumber(digits: string): boolean {
   return /^\d{10,11}$/.test(digits);
 }
 
-/** Groups mobile and IP numbers. A landline stays ungrouped: its area code has 2 to 5 digits. */
+/** Adds the hyphens of Japan's numbering plan, in which an area code has 2 to 5 digits. */
 export function formatPhoneNumber(digits: string): string {
-  return digits.replace(/^(0[5-9]0)(\d{4})(\d{4})$/, '$1-$2-$3');
+  return formatIncompletePhoneNumber(digits, 'JP');
 }
