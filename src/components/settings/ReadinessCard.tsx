@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { assessReadiness } from '@/domain/readiness/readiness';
@@ -80,7 +79,7 @@ export function ReadinessCard(): ReactElement {
         onPress={sendTestNotification}
       />
       <ListRow
-        leading={<Icon name="hourglass-outline" size={22} color="caution" />}
+        icon="hourglass-outline"
         label={t('watchAreas.setup.delayTitle')}
         description={t(
           inputs.isWatchingInBackground

@@ -8,6 +8,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { Typography } from '@/components/ui/Typography';
 import type { ReadinessItem, ReadinessState } from '@/domain/readiness/readiness';
 import { useReadinessActions } from '@/hooks/settings/useReadinessActions';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radius, spacing } from '@/theme';
 
 const ITEM_ICONS: Record<ReadinessItem, IconName> = {
@@ -30,6 +31,7 @@ interface ReadinessRowProps {
 export function ReadinessRow({ item, state, texts }: ReadinessRowProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { fixItem } = useReadinessActions();
   const label = t(`settings.readiness.items.${item}`);
   const fix = t(`settings.readiness.fixes.${item}`);
@@ -54,7 +56,7 @@ export function ReadinessRow({ item, state, texts }: ReadinessRowProps): ReactEl
   const color = state === 'ready' ? 'success' : 'textSecondary';
   return (
     <View accessible style={styles.row}>
-      <Icon name={ITEM_ICONS[item]} size={22} />
+      {!isLargeText && <Icon name={ITEM_ICONS[item]} size={22} />}
       <View style={styles.texts}>
         <Typography>{label}</Typography>
         <View style={styles.value}>

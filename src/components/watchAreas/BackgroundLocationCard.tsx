@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { RowContent } from '@/components/ui/RowContent';
 import { Typography } from '@/components/ui/Typography';
@@ -25,13 +24,7 @@ export function BackgroundLocationCard(): ReactElement | null {
     <ListCard>
       <View>
         <RowContent
-          leading={
-            isGranted ? (
-              <Icon name="checkmark-circle" size={22} color="success" />
-            ) : (
-              <Icon name="navigate-outline" size={22} />
-            )
-          }
+          icon={isGranted ? 'checkmark-circle' : 'navigate-outline'}
           label={t(
             isGranted
               ? 'watchAreas.backgroundLocation.enabled'

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HazardSummaryRow } from '@/components/hazards/HazardSummaryRow';
-import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { findNearestFacilities } from '@/domain/facilities/facilityIndex';
@@ -36,7 +35,7 @@ export function ChosenPointCard({ point }: ChosenPointCardProps): ReactElement {
   return (
     <ListCard>
       <ListRow
-        leading={<Icon name="checkmark-circle" size={22} color="success" />}
+        icon="checkmark-circle"
         label={t('watchAreas.form.chosen')}
         description={description}
       />

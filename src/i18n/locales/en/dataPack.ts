@@ -17,7 +17,7 @@ export const dataPack = {
   receivedSize: '{{received}} of {{total}}',
   waitingForWifi: {
     title: 'Waiting for Wi-Fi',
-    message: 'It starts by itself while the app is open.',
+    message: 'It starts by itself if the app is open.',
   },
   offline: {
     title: 'No connection',
@@ -31,7 +31,7 @@ export const dataPack = {
     },
     storage: {
       title: 'Not enough free space',
-      message: 'Remove some photos or apps, then try again.',
+      message: 'Remove some photos or apps.',
     },
     corrupt: {
       title: 'The download was damaged',

@@ -35,7 +35,7 @@ export const watchAreas = {
   },
   setup: {
     title: 'Set up alerts',
-    introduction: 'Get alerts for your home and your family’s.',
+    introduction: 'Get alerts for your home and your family’s homes.',
     delayTitle: 'Alerts can be late',
     delayMessage:
       'With the app closed, an alert can take 15 minutes or much longer. Keep your phone’s emergency alerts on\n(緊急速報メール).',

@@ -21,13 +21,13 @@ export const onboarding: JapaneseTranslation<typeof english> = {
   },
   notifications: {
     title: '避難が必要なとき\nお知らせします',
-    message: '避難情報や気象警報、土砂災害の情報が届きます。',
+    message: '避難や気象、土砂災害の情報が届きます。',
     note: 'アプリを閉じると、15分以上遅れる場合があります。緊急速報メールやテレビ、ラジオもご確認ください。',
     allow: '通知を許可する',
   },
   download: {
     title: '電波がなくても\n地図を使えます',
-    message: '避難所とハザードマップも端末に保存します。',
+    message: '地図と避難所の情報を端末に保存します。',
   },
   ready: {
     title: '準備ができました',

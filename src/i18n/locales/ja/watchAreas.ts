@@ -52,7 +52,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     location: '位置',
     search: '施設名・町名で検索',
     searchPlaceholder: '施設名・町名で検索',
-    searchHint: '近くの施設を選びます。',
+    searchHint: '場所に近い施設を選びます。',
     noResults: '見つかりません。学校名や町名、地図でお探しください。',
     mapHint: '地図をタップして選択',
     noPack: '地図と検索には、オフラインデータが必要です。設定から取得できます。',
