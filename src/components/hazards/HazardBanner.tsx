@@ -72,7 +72,7 @@ export function HazardBanner({ point, source }: HazardBannerProps): ReactElement
       {!isLargeText && <Icon name={icon} size={24} color={iconColor} />}
       <View style={styles.texts}>
         <Typography variant="caption" color="textSecondary">
-          {hasCountInCaption ? `${caption} (${items.length})` : caption}
+          {hasCountInCaption ? `${caption}\u00a0(${items.length})` : caption}
         </Typography>
         {/* Separate texts wrap between zones; one Japanese text would wrap inside a value. */}
         <View style={styles.items}>

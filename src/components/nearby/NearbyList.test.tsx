@@ -97,9 +97,9 @@ describe('the origin of Nearby', () => {
   });
 
   it.each([
-    [{ permissions: { location: 'denied' } }, 'No location access. Distances from city hall.'],
+    [{ permissions: { location: 'denied' } }, 'No location access. Using city hall.'],
     [{ position: null }, 'Finding your position. Distances from city hall.'],
-    [{ isPositioningEnabled: false }, 'Position unknown. Distances from city hall.'],
+    [{ isPositioningEnabled: false }, 'Position unknown. Using city hall.'],
     [{ fixAgeMs: 600_000 }, 'Distances are from your position at 14:10.'],
   ])('is stated for %j', async (device, expectedText) => {
     await renderApp({ device });

@@ -60,7 +60,9 @@ export function NearbySheet({
   const renderScrollComponent = useBottomSheetScrollableCreator();
   // BottomSheet writes a changed `index` to a shared value while rendering, so it stays constant.
   const [initialIndex] = useState(SNAP_INDEXES[restingPosition]);
-  const [snapIndex, setSnapIndex] = useState(initialIndex);
+  const [reportedIndex, setReportedIndex] = useState<number | null>(null);
+  const isLaidOut = reportedIndex !== null;
+  const snapIndex = reportedIndex ?? initialIndex;
   const isExpanded = snapIndex === SNAP_INDEXES.expanded;
   const sheetView = useStoreSelector(selectSheetView);
   const cameraRequestId = useStoreSelector(selectCameraRequestId);
@@ -71,11 +73,11 @@ export function NearbySheet({
   );
 
   // `onChange` is not called when the window is resized during a snap.
-  const animatedIndex = useSharedValue(initialIndex);
+  const animatedIndex = useSharedValue(-1);
   useAnimatedReaction(
     () => animatedIndex.get(),
     (index) => {
-      if (index >= 0 && Number.isInteger(index)) scheduleOnRN(setSnapIndex, index);
+      if (index >= 0 && Number.isInteger(index)) scheduleOnRN(setReportedIndex, index);
     },
   );
   useEffect(() => {
@@ -93,8 +95,10 @@ export function NearbySheet({
   });
   useEffect(() => revealList(), [sheetView]);
   useEffect(() => revealMap(), [cameraRequestId]);
-  // Last, so that it overrides the two effects above when they run in the same render.
-  useEffect(() => sheetRef.current?.snapToIndex(SNAP_INDEXES[restingPosition]), [restingPosition]);
+  // Last, so that it overrides the two effects above. BottomSheet ignores a snap before its layout.
+  useEffect(() => {
+    if (isLaidOut) sheetRef.current?.snapToIndex(SNAP_INDEXES[restingPosition]);
+  }, [isLaidOut, restingPosition]);
   useHardwareBack(isExpanded, snapToHalf);
 
   const renderHandle = useCallback(

@@ -43,6 +43,7 @@ describe('computeRegion', () => {
 
   it.each([
     ['a single point', computeBounds([TEST_POSITION]), 17],
+    ['bounds that fit just beyond the most detailed tiles', createBounds(TEST_POSITION, 130), 16],
     ['a whole prefecture', createBounds(TEST_POSITION, 100_000), 10],
   ])('limits the zoom for %s', (_name, bounds, expectedZoom) => {
     expect(computeRegion({ bounds }, SIZE, INSETS).zoom).toBe(expectedZoom);

@@ -1,4 +1,4 @@
-import { MIN_MAP_ZOOM } from '@/constants/mapZoom';
+import { MAX_TILE_ZOOM, MIN_MAP_ZOOM } from '@/constants/mapZoom';
 import type { BoundingBox, Coordinate } from '@/types/api';
 import type { MapRegion } from '@/types/map';
 
@@ -52,7 +52,7 @@ function computeFitZoom(viewLength: number, lengthAtZoomZero: number): number {
 
 /** A map view scales the tiles of the nearest whole zoom, so this avoids enlarging their labels. */
 function avoidTileEnlargement(zoom: number): number {
-  return Math.min(zoom, Math.round(zoom));
+  return zoom > MAX_TILE_ZOOM ? Math.floor(zoom) : Math.min(zoom, Math.round(zoom));
 }
 
 function fitBounds({ west, south, east, north }: BoundingBox, size: ViewSize): MapRegion {

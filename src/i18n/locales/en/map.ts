@@ -31,8 +31,8 @@ export const map = {
   origin: {
     cityHall: 'Distances are from city hall.',
     markedPoint: 'Distances are from the marked point.',
-    denied: 'No location access. Distances from city hall.',
-    unavailable: 'Position unknown. Distances from city hall.',
+    denied: 'No location access. Using city hall.',
+    unavailable: 'Position unknown. Using city hall.',
     searching: 'Finding your position. Distances from city hall.',
     stale: 'Distances are from your position at {{time}}.',
     clear: 'Clear',

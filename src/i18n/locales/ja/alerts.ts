@@ -13,7 +13,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     yesterday: '昨日 {{time}}',
     loading: 'お知らせを確認しています…',
     offlineWarning: 'オフラインです。最新の情報ではないおそれがあります。',
-    failedWarning: '最新の情報を受信できませんでした。',
+    failedWarning: '最新の情報を受信できません。',
     showAll: 'すべて表示する',
     empty: {
       title: 'お知らせはありません',
@@ -95,8 +95,8 @@ export const alerts: JapaneseTranslation<typeof english> = {
     findFacilities: '避難先を探す',
   },
   target: {
-    closed: '閉鎖中です（{{time}} 時点）',
-    full: '満員です（{{time}} 時点）',
+    closed: '閉鎖中（{{time}} 時点）',
+    full: '満員（{{time}} 時点）',
     notListed: '{{hazards}}の避難先には指定されていません。',
     notStated: '警戒中の災害（{{hazards}}）に対応しているかは、記載がありません。',
   },
