@@ -5,6 +5,7 @@ import { LevelCard } from '@/components/alerts/LevelCard';
 import { LevelPills } from '@/components/alerts/LevelPills';
 import { Typography } from '@/components/ui/Typography';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatNoticeAge, formatRequiredAction } from '@/i18n/alertText';
@@ -27,7 +28,8 @@ export function NoticeLevelCard({
   children,
 }: NoticeLevelCardProps): ReactElement {
   const language = useLanguage();
-  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const regularVariant = useIsShortWindow() ? 'subheading' : 'heading';
   const noticeColors = useNoticeColors(notice, state);
   const requiredAction = state === 'active' ? formatRequiredAction(notice, language) : null;
   const textColor = { color: noticeColors.foreground };
@@ -41,7 +43,7 @@ export function NoticeLevelCard({
         </Typography>
       </View>
       {requiredAction !== null && (
-        <Typography variant={isShortWindow ? 'subheading' : 'heading'} style={textColor}>
+        <Typography variant={isLargeText ? 'body' : regularVariant} isBold style={textColor}>
           {requiredAction}
         </Typography>
       )}

@@ -10,7 +10,7 @@ import { Typography } from '@/components/ui/Typography';
 import { hasNoticeEnded } from '@/domain/alerts/appearance';
 import { useCoveredPlaces } from '@/hooks/alerts/useCoveredPlaces';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { formatStateLabel } from '@/i18n/alertText';
@@ -42,7 +42,7 @@ export const NoticeRow = memo(function NoticeRow({
   const language = useLanguage();
   const navigation = useNavigation();
   const noticeColors = useNoticeColors(notice, state);
-  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const placeLabel = formatPlaceLabel(notice, useCoveredPlaces(notice), language);
   const stateLabel = formatStateLabel(notice, state, language);
   const categoryLabel = t(`notices.categories.${notice.category}`);
@@ -70,7 +70,7 @@ export const NoticeRow = memo(function NoticeRow({
         <View style={styles.firstLine}>
           <View style={styles.facts}>
             <Pill label={stateLabel} fixedColors={noticeColors} />
-            {!isLargeText && (
+            {!isShortWindow && (
               <Typography variant="caption" color="textSecondary">
                 {categoryLabel}
               </Typography>
@@ -98,14 +98,13 @@ const styles = StyleSheet.create({
     borderLeftWidth: UNREAD_EDGE_WIDTH,
     paddingLeft: spacing.md + 1 - UNREAD_EDGE_WIDTH,
   },
-  firstLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxs },
-  facts: {
-    flex: 1,
+  firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
+  facts: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   age: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   unreadDot: { width: 9, height: 9, borderRadius: radius.full },
 });
