@@ -7,10 +7,12 @@ import { Typography } from '@/components/ui/Typography';
 import { measureFacility } from '@/domain/facilities/facilityIndex';
 import { getCompassPoint } from '@/domain/geo/angles';
 import { useFacilityReading } from '@/hooks/facilities/useFacilityReading';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDistance } from '@/i18n/numberFormat';
 import { useStoreSelector } from '@/redux/hooks';
+import { selectUnavailableStatuses } from '@/redux/selectors/alertSelectors';
 import { selectNearbyOrigin } from '@/redux/selectors/mapSelectors';
 import { facilityColors, spacing } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
@@ -27,6 +29,11 @@ export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): R
   const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   const { reading, isNameLong } = useFacilityReading(facility);
+  const nowMs = useCurrentTime();
+  // The warning above the heading already gives a closed or full status and its time.
+  const hasStatusWarning = useStoreSelector((state) =>
+    selectUnavailableStatuses(state, nowMs).has(facility.id),
+  );
   const origin = useStoreSelector((state) => selectNearbyOrigin(state, cityHall));
   const { distanceM, bearingDeg } = measureFacility(origin.point, facility);
   const shortNameVariant = isLargeText ? 'heading' : 'title';
@@ -42,7 +49,7 @@ export function FacilityHeading({ facility, cityHall }: FacilityHeadingProps): R
             background: facilityColors[facility.type],
           }}
         />
-        <OpenStatusPill facility={facility} hasTime />
+        {!hasStatusWarning && <OpenStatusPill facility={facility} hasTime />}
         {facility.isRestricted && (
           <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
         )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 interface PublishedTextRowProps {
@@ -22,9 +23,10 @@ export function PublishedTextRow({
   translatedText,
 }: PublishedTextRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={22} />
+      {!isLargeText && <Icon name={icon} size={22} />}
       <View style={styles.texts}>
         <Typography>{label}</Typography>
         {translatedText ? <Typography isBold>{translatedText}</Typography> : null}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useHazardReport } from '@/hooks/hazards/useHazardReport';
-import { formatHazardSummary } from '@/i18n/hazardFormat';
+import { listSummaryItems } from '@/i18n/hazardFormat';
 import type { Coordinate } from '@/types/api';
 
 interface HazardSummaryRowProps {
@@ -23,7 +23,7 @@ export function HazardSummaryRow({ point, pointLabel }: HazardSummaryRowProps): 
     <ListRow
       icon="warning-outline"
       label={t('hazards.summaryRowLabel')}
-      value={formatHazardSummary(t, state)}
+      value={listSummaryItems(t, state).join('\n')}
       onPress={() => navigation.navigate('HazardCheck', { point: { lat, lon }, pointLabel })}
     />
   );

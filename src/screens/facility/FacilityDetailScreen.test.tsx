@@ -70,9 +70,16 @@ describe('Facility Detail', () => {
     const facilityStatuses = [createFacilityStatus({ openStatus: 'full' })];
     await renderDetail({}, { backend: { facilityStatuses } });
 
-    const [firstText] = screen.getAllByText(/is full|^東小学校$/);
+    const [firstText] = screen.getAllByText(/^Full \(|^東小学校$/);
 
-    expect(firstText).toHaveTextContent(/is full/);
+    expect(firstText).toHaveTextContent(/^Full \(/);
+  });
+
+  it('states a full status only once', async () => {
+    const facilityStatuses = [createFacilityStatus({ openStatus: 'full' })];
+    await renderDetail({}, { backend: { facilityStatuses } });
+
+    expect(screen.getAllByText(/^Full/)).toHaveLength(1);
   });
 
   it('lists the reading of a long name among the facts', async () => {
