@@ -66,7 +66,7 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   sheet: {
-    maxHeight: '78%',
+    maxHeight: '81%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

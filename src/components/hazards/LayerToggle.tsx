@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Typography } from '@/components/ui/Typography';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useHazardLayerSettings } from '@/hooks/hazards/useHazardLayerSettings';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { HazardLayerId } from '@/types/api';
 
@@ -27,6 +28,7 @@ interface LayerToggleProps {
 
 export function LayerToggle({ layerId }: LayerToggleProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const pack = useDataPack();
   const { visibleLayerIds, setVisible } = useHazardLayerSettings();
   const layer = pack?.hazardLayers.find(({ id }) => id === layerId);
@@ -45,7 +47,10 @@ export function LayerToggle({ layerId }: LayerToggleProps): ReactElement {
         {layer ? (
           <LayerLegend layerId={layerId} legend={layer.legend} />
         ) : (
-          <Typography variant="caption" color="textSecondary" style={styles.unavailableText}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            style={!isLargeText && styles.unavailableText}>
             {unavailableText}
           </Typography>
         )}
@@ -56,6 +61,7 @@ export function LayerToggle({ layerId }: LayerToggleProps): ReactElement {
 
 const styles = StyleSheet.create({
   // Overlaps the row's bottom padding, and lets touches through to the switch.
-  details: { marginTop: -spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'none' },
+  details: { marginTop: -spacing.xs, paddingBottom: spacing.xxs, pointerEvents: 'none' },
+  // Aligns with the label after the row's icon, which large text omits.
   unavailableText: { marginLeft: 34 },
 });
