@@ -1,10 +1,19 @@
 import { mapColors } from './mapColors';
 import { darkTheme, type Theme } from './themes';
 
+const GUIDANCE_SURFACE = '#254874';
+
 /** The Compass, and the panels over the camera, are dark in both themes. */
 export const guidanceTheme: Theme = {
   ...darkTheme,
-  colors: { ...darkTheme.colors, surface: '#254874', text: '#FFFFFF', textSecondary: '#C3D3E6' },
+  colors: {
+    ...darkTheme.colors,
+    surface: GUIDANCE_SURFACE,
+    text: '#FFFFFF',
+    textSecondary: '#C3D3E6',
+    // The dark theme's brown is muddy on navy.
+    cautionTint: GUIDANCE_SURFACE,
+  },
 };
 
 export const compassColors = {
@@ -22,7 +31,6 @@ export const routeColors = {
 } as const;
 
 export const arColors = {
-  panel: 'rgba(11, 23, 38, 0.82)',
   stem: '#FFFFFF',
   stemShadow: '0px 0px 3px rgba(11, 23, 38, 0.6)',
   statusBarScrim: ['rgba(11, 23, 38, 0.55)', 'rgba(11, 23, 38, 0)'],

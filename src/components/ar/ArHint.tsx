@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import type { ArContent } from '@/hooks/guidance/useArView';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
-import { arColors } from '@/theme/guidanceColors';
 
 const HINT_ICONS = {
   holdUpright: 'phone-portrait-outline',
@@ -28,11 +29,13 @@ function getHint({ content, hasFacilitiesInRange }: ArHintProps): keyof typeof H
 
 export function ArHint(props: ArHintProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const hint = getHint(props);
 
   return (
-    <View style={styles.hint}>
-      <Icon name={HINT_ICONS[hint]} color="text" />
+    <View style={[styles.hint, { backgroundColor: colors.background }]}>
+      {!isLargeText && <Icon name={HINT_ICONS[hint]} color="text" />}
       <Typography>{t(`guidance.ar.hints.${hint}`)}</Typography>
     </View>
   );
@@ -46,6 +49,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
     borderRadius: radius.control,
-    backgroundColor: arColors.panel,
   },
 });

@@ -26,8 +26,7 @@ export function CompassDistance({ distanceM, isCompact }: CompassDistanceProps):
         {value}
       </Typography>
       <Typography variant={isCompact ? 'heading' : 'title'} language="en">
-        {' '}
-        {unit}
+        {` ${unit}`}
       </Typography>
     </View>
   );

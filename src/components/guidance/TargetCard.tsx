@@ -37,7 +37,7 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
         isCompact && styles.compact,
         style,
       ]}>
-      {!isLargeText && <FacilityTypeIcon type={facility.type} size={isCompact ? 30 : 42} />}
+      {!isLargeText && <FacilityTypeIcon type={facility.type} size={isCompact ? 26 : 42} />}
       <View style={styles.content}>
         <View style={styles.names}>
           <Typography

@@ -4,7 +4,7 @@ export const guidance = {
   location: {
     denied: {
       title: 'Your location is needed',
-      message: 'Allow Shirube to use your location to guide you.',
+      message: 'Shirube uses it to show you the way.',
     },
     unavailable: {
       title: 'Location is unavailable',
@@ -85,7 +85,7 @@ export const guidance = {
     options: { shortest: 'Shortest', flood: 'Avoid flood', sediment: 'Avoid landslide' },
     exposure: {
       inundation: '{{distance}} in a flood zone',
-      sediment_warning: '{{distance}} in a landslide warning area',
+      sediment_warning: '{{distance}} in a landslide warning\u00a0area',
       sediment_special: '{{distance}} in a landslide special warning area',
     },
     actualConditions: 'Watch for flooded or blocked roads.',

@@ -108,7 +108,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     hints: {
       standStill: '立ち止まって周囲をご確認ください',
       holdUpright: '端末を立てて、前に向けてください',
-      emptyDirection: '施設のない方向です。\n周りを映してください。',
+      emptyDirection: 'この方向に施設はありません。\n向きを変えてください。',
       emptyRange: '1 km 以内に施設はありません',
       moreFacilities: 'この先に、ほか{{facilityCount}}件',
     },
