@@ -118,7 +118,7 @@ export const safety: JapaneseTranslation<typeof english> = {
   export: {
     action: '安否の記録を書き出す',
     description: '履歴と連絡先をファイルにします。',
-    empty: '記録がありません。先に状況を保存してください。',
+    empty: '記録がありません。\n状況を保存してください。',
     failed: '書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
     heading: 'しるべ防災ナビ 安否の記録',
     exportedAt: '{{time}} 作成',

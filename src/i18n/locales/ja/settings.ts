@@ -55,14 +55,14 @@ export const settings: JapaneseTranslation<typeof english> = {
     version: 'バージョン {{version}}',
     summary: '市の防災アプリです。避難所やハザードマップは圏外でも使えます。',
     disclaimer:
-      '想定を超える災害も起こります。ハザードマップだけに頼らず、市の指示と周囲の状況に従ってください。',
+      '想定を超える災害も起こります。地図だけに頼らず、市の指示と周囲の状況に従ってください。',
     dataTitle: '地図と施設のデータ',
     city: '自治体',
     dataVersion: 'データの版',
     baseMap: '地図・徒歩ルート',
     facilities: '避難所・AED',
     sampleData: 'サンプルデータです。実際の避難には使えません。',
-    noPack: 'オフラインデータをダウンロードすると、出典が表示されます。',
+    noPack: 'オフラインデータを取得すると、出典が表示されます。',
     fontsTitle: 'フォントとアイコン',
   },
   privacy: {
