@@ -85,6 +85,21 @@ function describeInvalidName(name: string): string | undefined {
   return undefined;
 }
 
+/** Read as empty, such a cell would open a restricted or unsuited facility to everyone. */
+function describeUnreadableRestriction(
+  row: TableRow,
+  columns: FacilityColumns,
+): string | undefined {
+  const { headers, single, hazardExclusions } = columns;
+  const columnIndex = [
+    single.acceptedPeople,
+    single.welfareFlag,
+    ...hazardExclusions.map((exclusion) => exclusion.columnIndex),
+  ].find((index) => isErrorValue(getCell(row, index)));
+  if (columnIndex === undefined) return undefined;
+  return `${JSON.stringify(getCell(row, columnIndex))} in column "${headers[columnIndex]}" ${ERROR_VALUE_PROBLEM}`;
+}
+
 function listCellWarnings(row: TableRow, columns: FacilityColumns): string[] {
   return listUsedColumns(columns).flatMap((columnIndex) => {
     const text = getCell(row, columnIndex);
@@ -105,8 +120,9 @@ export function readFacilityRow(
   const nameProblem = describeInvalidName(name);
   if (nameProblem) return { rowNumber, reason: nameProblem };
 
-  const overflow = describeRowOverflow(rawRow, columns.headers);
-  if (overflow) return { rowNumber, reason: `${name}: ${overflow}` };
+  const rowProblem =
+    describeRowOverflow(rawRow, columns.headers) ?? describeUnreadableRestriction(rawRow, columns);
+  if (rowProblem) return { rowNumber, reason: `${name}: ${rowProblem}` };
 
   const coordinate = parseCoordinate(
     getCell(rawRow, single.latitude),

@@ -133,6 +133,20 @@ describe('spreadsheet error values', () => {
     },
   );
 
+  it('rejects a row with one in place of a restriction', async () => {
+    const { rejectedRows } = await importLines([
+      `${HEADER},受入対象者`,
+      `${ROW},全員`,
+      '第2小学校,34.5,138.03,#N/A',
+    ]);
+    expect(rejectedRows).toMatchObject([
+      {
+        rowNumber: 3,
+        reason: '第2小学校: "#N/A" in column "受入対象者" is a spreadsheet error value',
+      },
+    ]);
+  });
+
   it('ignores one in a column that is not read', async () => {
     expect((await importRow({ 管理番号: '#REF!' })).warnings).toEqual([]);
   });

@@ -3,7 +3,7 @@ import { describeRowOverflow, getCell, type TableRow } from './readTable.js';
 
 /** NFKC turns ″ into ′′. */
 const DITTO_CELL_PATTERN = /^\(?(〃|同上|上に同じ|′′|["”])\)?$/;
-const PARTIAL_DITTO_PATTERN = /〃|^\(?同上/;
+const PARTIAL_DITTO_PATTERN = /〃|^\(?(同上|上に同じ|′′)/;
 
 function isDittoMark(text: string): boolean {
   return DITTO_CELL_PATTERN.test(normalizeText(text));
