@@ -1,7 +1,12 @@
 import type { AppDriver } from '../support/appDriver';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { createNoticePage, ORDER } from '../support/sceneNotices';
+import {
+  createNoticePage,
+  createParentsHome,
+  ORDER,
+  SEDIMENT_ALERT,
+} from '../support/sceneNotices';
 
 async function launchOnSmallPhone(app: AppDriver, alertLevel: number) {
   await app.page.setViewportSize({ width: 320, height: 568 });
@@ -75,4 +80,17 @@ test('collapsing the sheet restores the hazard banner that an order replaced', a
   await page.mouse.up();
 
   await expect(page.getByRole('button', { name: /^Risks where you are/ })).toBeInViewport();
+});
+
+test('the expanded sheet lists the alerts whose banners it covers', async ({ app, page, t }) => {
+  await app.launchApp({
+    storedNotices: [ORDER, SEDIMENT_ALERT],
+    storedState: { watchAreas: { places: [createParentsHome('en')] } },
+    responses: { '/notices': createNoticePage([]) },
+  });
+
+  await pressButton(page, t('map.sheet.expand'));
+
+  // The covered banner on the map, and its copy in the sheet.
+  await expect(page.getByRole('button', { name: /Landslide risk/ })).toHaveCount(2);
 });

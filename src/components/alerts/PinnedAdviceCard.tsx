@@ -21,7 +21,7 @@ const MIN_HEIGHT_FOR_FULL_CARD = 760;
 
 interface PinnedAdviceCardProps {
   advice: EvacuationAdvice;
-  /** The list covers the banners, so the card repeats their alert level and hazard. */
+  /** The list covers the banners, so the card repeats their alert level. */
   isFullHeight: boolean;
 }
 
@@ -29,12 +29,10 @@ export function PinnedAdviceCard({ advice, isFullHeight }: PinnedAdviceCardProps
   const { t } = useTranslation();
   const language = useLanguage();
   const { height, fontScale } = useWindowDimensions();
-  const { notice, place, steps, destination, hazardTypes } = advice;
+  const { notice, place, steps, destination } = advice;
   const noticeColors = useNoticeColors(notice, 'active');
   const textColor = { color: noticeColors.foreground };
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_CARD;
-  // In a tsunami the text warns that the map shows no tsunami zones, so it is never omitted.
-  const hasHazardFooter = isCompact && (isFullHeight || hazardTypes.includes('tsunami'));
   const headingParts = [
     notice.isDrill && !isFullHeight && t('notices.drillPrefix'),
     // Without its name at the top, a saved place's advice would be read as the user's own.
@@ -75,9 +73,7 @@ export function PinnedAdviceCard({ advice, isFullHeight }: PinnedAdviceCardProps
         ),
       )}
       {!destination && actions}
-      {hasHazardFooter && (
-        <PlaceHazardText advice={advice} variant="caption" color="caution" isBold />
-      )}
+      {isCompact && <PlaceHazardText advice={advice} variant="caption" color="caution" isBold />}
     </LevelCard>
   );
 }

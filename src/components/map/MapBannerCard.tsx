@@ -2,12 +2,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActiveNoticeBanners } from '@/components/alerts/ActiveNoticeBanners';
+import { findPinnedPlace } from '@/domain/alerts/localAlerts';
 import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { useStoreSelector } from '@/redux/hooks';
-import { selectHighlightedArea } from '@/redux/slices/mapSlice';
+import { selectHighlightedArea, selectMarkedPoint } from '@/redux/slices/mapSlice';
 import { radius } from '@/theme';
 
 import { HighlightedAreaRow } from './HighlightedAreaRow';
@@ -16,7 +17,7 @@ import { OriginHazardBanner } from './OriginHazardBanner';
 interface MapBannerCardProps {
   /** Many active orders, or large text, scroll within this height. */
   maxHeight?: number;
-  /** The hazard banner yields its row to notices, to leave the map in view. */
+  /** The hazard banner yields its row to notices if the advice card states the same hazard. */
   isRowCountLimited?: boolean;
   onExpandedChange?: (isExpanded: boolean) => void;
 }
@@ -33,6 +34,9 @@ export function MapBannerCard({
   const [isToggledOn, setIsToggledOn] = useState(false);
   const isExpanded = isToggledOn && alerts.length > maxRowCount;
   const noticeRowCount = alerts.length + (area ? 1 : 0);
+  const hasMarkedPoint = useStoreSelector(selectMarkedPoint) !== null;
+  const isHazardInAdvice = !hasMarkedPoint && findPinnedPlace(alerts)?.useCurrent === true;
+  const isHazardRowOmitted = isRowCountLimited && noticeRowCount >= maxRowCount && isHazardInAdvice;
 
   useEffect(() => {
     onExpandedChange?.(isExpanded);
@@ -47,7 +51,7 @@ export function MapBannerCard({
           isExpanded={isExpanded}
           onToggle={() => setIsToggledOn(!isExpanded)}
         />
-        {(!isRowCountLimited || noticeRowCount < maxRowCount) && <OriginHazardBanner />}
+        {!isHazardRowOmitted && <OriginHazardBanner />}
         <HighlightedAreaRow />
       </ScrollView>
     </View>

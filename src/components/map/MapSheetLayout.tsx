@@ -88,7 +88,7 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
       <NearbySheet
         pack={pack}
         {...sheetLayout}
-        restingPosition={needsCollapsedSheet ? 'collapsed' : initialPosition}
+        defaultPosition={needsCollapsedSheet ? 'collapsed' : initialPosition}
         expandedHeight={height - bannerTop + spacing.xxs}
         animatedTop={sheetTop}
         onCollapsedChange={setIsSheetCollapsed}

@@ -26,6 +26,8 @@ interface NearbyListProps extends Pick<
   pack: DataPack;
   /** The list fills the screen, so it has room for two rows of chips. */
   isFullHeight: boolean;
+  /** The list is drawn over the Map's banners. */
+  areBannersCovered?: boolean;
   /** Only the first line shows, which must be the title and not a fragment of the advice. */
   isCollapsed?: boolean;
   /** Receives 0 when there is no advice. */
@@ -40,6 +42,7 @@ interface NearbyListProps extends Pick<
 export function NearbyList({
   pack,
   isFullHeight,
+  areBannersCovered = false,
   isCollapsed = false,
   onAdviceHeightChange,
   onNotesHeightChange,
@@ -61,7 +64,10 @@ export function NearbyList({
           {children}
           {view.kind === 'nearby' && !isCollapsed && (
             <View onLayout={({ nativeEvent }) => onAdviceHeightChange?.(nativeEvent.layout.height)}>
-              <PinnedEvacuationAdvice isFullHeight={isFullHeight} />
+              <PinnedEvacuationAdvice
+                isFullHeight={isFullHeight}
+                areBannersCovered={areBannersCovered}
+              />
             </View>
           )}
           <StorageFaultCallout />

@@ -36,7 +36,7 @@ interface NearbySheetProps extends Pick<
 > {
   pack: DataPack;
   /** The sheet opens here, and returns here whenever this changes. */
-  restingPosition: SheetPosition;
+  defaultPosition: SheetPosition;
   collapsedHeight: number;
   halfHeight: number;
   expandedHeight: number;
@@ -47,7 +47,7 @@ interface NearbySheetProps extends Pick<
 
 export function NearbySheet({
   pack,
-  restingPosition,
+  defaultPosition,
   collapsedHeight,
   halfHeight,
   expandedHeight,
@@ -59,7 +59,7 @@ export function NearbySheet({
   const listRef = useRef<FlashListRef<FacilityListItem>>(null);
   const renderScrollComponent = useBottomSheetScrollableCreator();
   // BottomSheet writes a changed `index` to a shared value while rendering, so it stays constant.
-  const [initialIndex] = useState(SNAP_INDEXES[restingPosition]);
+  const [initialIndex] = useState(SNAP_INDEXES[defaultPosition]);
   const [reportedIndex, setReportedIndex] = useState<number | null>(null);
   const isLaidOut = reportedIndex !== null;
   const snapIndex = reportedIndex ?? initialIndex;
@@ -97,8 +97,8 @@ export function NearbySheet({
   useEffect(() => revealMap(), [cameraRequestId]);
   // Last, so that it overrides the two effects above. BottomSheet ignores a snap before its layout.
   useEffect(() => {
-    if (isLaidOut) sheetRef.current?.snapToIndex(SNAP_INDEXES[restingPosition]);
-  }, [isLaidOut, restingPosition]);
+    if (isLaidOut) sheetRef.current?.snapToIndex(SNAP_INDEXES[defaultPosition]);
+  }, [isLaidOut, defaultPosition]);
   useHardwareBack(isExpanded, snapToHalf);
 
   const renderHandle = useCallback(
@@ -131,6 +131,7 @@ export function NearbySheet({
         ref={listRef}
         pack={pack}
         isFullHeight={isExpanded}
+        areBannersCovered={isExpanded}
         isCollapsed={snapIndex === SNAP_INDEXES.collapsed}
         renderScrollComponent={renderScrollComponent}
       />

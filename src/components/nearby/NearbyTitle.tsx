@@ -48,11 +48,14 @@ export function NearbyTitle(): ReactElement {
         />
       </>
     ) : (
-      <IconButton
-        icon="close"
-        accessibilityLabel={t('map.nearby.backToNearby')}
-        onPress={showNearby}
-      />
+      <>
+        {isShortWindow && <ArButton />}
+        <IconButton
+          icon="close"
+          accessibilityLabel={t('map.nearby.backToNearby')}
+          onPress={showNearby}
+        />
+      </>
     );
 
   return (

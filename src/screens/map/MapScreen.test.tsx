@@ -252,6 +252,12 @@ describe('the Map in a short window', () => {
     expect(screen.queryByRole('button', { name: /^Risks where you are/ })).toBeNull();
   });
 
+  it('states the hazard in the advice card', async () => {
+    await renderApp({ backend: { notices: [createEvacuationOrder()] } });
+
+    expect(screen.getByText(/^Predicted here/)).toBeOnTheScreen();
+  });
+
   it('offers the AR view', async () => {
     const app = await renderApp();
 
