@@ -45,11 +45,11 @@ export function findLiftedIds(notices: PublishedNotice[]): string[] {
 }
 
 /** Omits each notice in `liftedIds` that a missing successor would make active again. */
-export function omitRevivedNotices(
+export function omitReactivatedNotices(
   notices: PublishedNotice[],
   liftedIds: string[],
 ): PublishedNotice[] {
-  const revivedIds = new Set(liftedIds);
-  findLiftedIds(notices).forEach((id) => revivedIds.delete(id));
-  return notices.filter(({ id }) => !revivedIds.has(id));
+  const reactivatedIds = new Set(liftedIds);
+  findLiftedIds(notices).forEach((id) => reactivatedIds.delete(id));
+  return notices.filter(({ id }) => !reactivatedIds.has(id));
 }

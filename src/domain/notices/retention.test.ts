@@ -44,7 +44,7 @@ describe('findPrunableIds', () => {
     expect(findPrunableIds(notices, TEST_TIME_MS)).toEqual(expectedIds);
   });
 
-  it('never revives a lifted order, whatever the issue times in its chain', () => {
+  it('never reactivates a lifted order, whatever the issue times in its chain', () => {
     const issuedAt = fc.integer({ min: 85, max: 95 }).map(createPastTimestamp);
 
     fc.assert(

@@ -82,6 +82,16 @@ describe('when the stored version is unknown', () => {
     ]);
   });
 
+  it('keeps the installed pack when corrupt settings are reset', async () => {
+    const phone = await createTestPhone();
+    await phone.fakes.storage.setItem('slice:settings', '{');
+    await phone.fakes.storage.setItem('slice:settings:backup', '{');
+
+    await runLaunch(phone);
+
+    expect(await runLaunch(phone)).toEqual({ status: 'ready', version: INSTALLED_VERSION });
+  });
+
   it('loads the most recently installed pack', async () => {
     const phone = await createTestPhone({ storedState: { settings: { dataPackVersion: '' } } });
     jest.setSystemTime(Date.now() + 1_000);

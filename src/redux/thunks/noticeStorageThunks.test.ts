@@ -66,7 +66,7 @@ describe('stored notices', () => {
     expect(await listStorageKeys(app, 'notice:')).toEqual(['notice:order-1']);
   });
 
-  it('do not revive a lifted order when only the first row of a batch is written', async () => {
+  it('do not reactivate a lifted order when only the first row of a batch is written', async () => {
     const app = await createTestStore();
     const { setItem } = app.fakes.storage;
     await app.store.persistence.flushWrites();
@@ -145,13 +145,13 @@ describe('a corrupt row in a supersession chain', () => {
     return restartProcess(app);
   }
 
-  it.each(['lift-1', 'successor-1'])('does not revive a lifted order: %s', async (noticeId) => {
+  it.each(['lift-1', 'successor-1'])('does not reactivate a lifted order: %s', async (noticeId) => {
     const app = await restartWithCorruptRow([order, correction, lift], noticeId);
 
     expect(getActiveIds(app)).toEqual([]);
   });
 
-  it('does not revive a lifted order at a second launch without a fetch', async () => {
+  it('does not reactivate a lifted order at a second launch without a fetch', async () => {
     const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
 
     expect(getActiveIds(await restartProcess(app))).toEqual([]);

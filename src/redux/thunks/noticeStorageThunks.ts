@@ -1,4 +1,4 @@
-import { findLiftedIds, omitRevivedNotices } from '@/domain/notices/noticeState';
+import { findLiftedIds, omitReactivatedNotices } from '@/domain/notices/noticeState';
 import { findPrunableIds } from '@/domain/notices/retention';
 
 import { selectIsDeliveryEnabled } from '../selectors/deliverySelectors';
@@ -36,7 +36,7 @@ export function loadStoredNotices(): AppThunk {
       if (getState().notices.isLoaded || !selectIsDeliveryEnabled(getState())) return;
       const notices = await noticeStorage.readNotices();
       // An omitted notice counts as lost, so the next fetch brings it back with its lift.
-      dispatch(setLoadedNotices(omitRevivedNotices(notices, getState().notices.liftedIds)));
+      dispatch(setLoadedNotices(omitReactivatedNotices(notices, getState().notices.liftedIds)));
       dispatch(markNoticesLifted(findLiftedIds(notices)));
       dispatch(markNoticesReceived(notices.map(({ id }) => id)));
       await dispatch(pruneNotices());
