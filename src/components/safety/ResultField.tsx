@@ -31,6 +31,7 @@ export function ResultField<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const errorKey = fieldState.error?.message as ChoiceErrorKey | undefined;
+  const rowCount = Math.ceil(options.length / COLUMN_INDEXES.length);
 
   return (
     <View style={styles.field}>
@@ -38,7 +39,7 @@ export function ResultField<Input extends FieldValues, Output>({
         {COLUMN_INDEXES.map((columnIndex) => (
           <View key={columnIndex} style={styles.column}>
             {options
-              .filter((_, index) => index % COLUMN_INDEXES.length === columnIndex)
+              .filter((_, index) => Math.floor(index / rowCount) === columnIndex)
               .map(({ result, label }) => (
                 <ResultOption
                   key={result}

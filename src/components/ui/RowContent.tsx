@@ -11,8 +11,6 @@ export interface RowContentProps {
   label: string;
   /** Omitted with large text, where the label needs the width. */
   icon?: IconName;
-  /** Drawn where the icon would be. */
-  leading?: ReactNode;
   description?: string;
   value?: string;
   trailing?: ReactNode;
@@ -22,7 +20,6 @@ export interface RowContentProps {
 export function RowContent({
   label,
   icon,
-  leading,
   description,
   value,
   trailing,
@@ -31,7 +28,6 @@ export function RowContent({
 
   return (
     <View style={styles.row}>
-      {leading}
       {icon && !isLargeText && <Icon name={icon} size={22} color="primary" />}
       <View style={styles.texts}>
         <View style={styles.firstLine}>

@@ -4,10 +4,7 @@ import { RowContent, type RowContentProps } from './RowContent';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
 
-interface SwitchRowProps extends Pick<
-  RowContentProps,
-  'label' | 'icon' | 'leading' | 'description'
-> {
+interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'icon' | 'description'> {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   isDisabled?: boolean;

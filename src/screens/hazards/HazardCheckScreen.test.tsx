@@ -35,7 +35,7 @@ it('lists a value, "Outside the zone" or "No data" for every layer', async () =>
     'Inundation depth, Outside the zone',
     'Landslide special warning area, Outside the zone',
     'Active faults, None within 500 m',
-    'Seismic intensity, No data',
+    'Predicted intensity, No data',
   ]);
 });
 

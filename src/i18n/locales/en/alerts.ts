@@ -91,7 +91,7 @@ export const alerts = {
     },
     moreUrgent: 'More urgent notice',
     notCovered: 'Your location and saved places are outside the area of this notice.',
-    coverageUnknown: 'Your location is unknown. If you are in this area, follow this notice.',
+    coverageUnknown: 'Cannot tell if you are in this area. If you are, follow this notice.',
     findFacilities: 'Find a place to go',
   },
   target: {

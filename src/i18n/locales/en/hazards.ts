@@ -9,7 +9,7 @@ export const hazards = {
     inundation: 'Inundation depth',
     sediment_warning: 'Landslide warning area',
     sediment_special: 'Landslide special warning area',
-    seismic_intensity: 'Seismic intensity',
+    seismic_intensity: 'Predicted intensity',
     liquefaction: 'Liquefaction risk',
     active_fault: 'Active faults',
   },

@@ -91,7 +91,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     },
     moreUrgent: '優先すべき情報があります',
     notCovered: '現在地と登録した場所は、対象地域の外です。',
-    coverageUnknown: '現在地を確認できません。対象地域の方は、指示に従ってください。',
+    coverageUnknown: '対象地域か判断できません。対象地域の方は、指示に従ってください。',
     findFacilities: '避難先を探す',
   },
   target: {

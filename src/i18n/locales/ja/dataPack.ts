@@ -57,7 +57,7 @@ export const dataPack: JapaneseTranslation<typeof english> = {
     updateNow: '今すぐ更新する',
     newRelease: '{{date}}版（{{size}}）',
     wifiOnly: 'Wi-Fiでのみ更新',
-    wifiOnlyDescription: '市外の小さな地図は対象外です。',
+    wifiOnlyDescription: '市外の小さな地図はモバイル通信も使います。',
     currentDataKept: '更新が終わるまで、いまのデータを使えます。',
   },
 };
