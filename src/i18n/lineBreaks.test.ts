@@ -30,6 +30,7 @@ describe('joinMeasurements', () => {
     ['Crosses 330 m of flood zone', 'Crosses 330_m of flood zone'],
     ['5.0–10.0 m', '5.0+–+10.0_m'],
     ['8:30〜17:15', '8:30+〜+17:15'],
+    ['9:00～18:00', '9:00+～+18:00'],
     ['2 more', '2 more'],
   ])('turns "%s" into "%s"', (text, expected) => {
     expect(revealJoiners(joinMeasurements(text))).toBe(expected);

@@ -13,7 +13,7 @@ const LETTER_BEFORE_BREAK = new RegExp(
 );
 const SEPARATED_PART = /[^\s・]+/g;
 const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|mm|MB)\b)/g;
-const RANGE_DASH = /(\d)([–〜])(?=\d)/g;
+const RANGE_DASH = /(\d)([–〜～])(?=\d)/g;
 
 const phraseParser = new Parser(jaModel);
 

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
