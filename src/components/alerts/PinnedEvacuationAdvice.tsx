@@ -14,29 +14,32 @@ interface PinnedEvacuationAdviceProps {
   isFullHeight: boolean;
   /** The other alerts are then listed with the card, most urgent first. */
   areBannersCovered: boolean;
+  /** Excludes the other alerts, whose height would keep the sheet expanded. */
+  onCardHeightChange?: (height: number) => void;
 }
 
-/** Renders nothing unless an active alert covers the user's position or a saved place. */
+/** Empty unless an active alert covers the user's position or a saved place. */
 export function PinnedEvacuationAdvice({
   isFullHeight,
   areBannersCovered,
-}: PinnedEvacuationAdviceProps): ReactElement | null {
+  onCardHeightChange,
+}: PinnedEvacuationAdviceProps): ReactElement {
   const nowMs = useCurrentTime();
   const alerts = useLocalAlerts(nowMs);
   const advice = useEvacuationAdvice(alerts, findPinnedPlace(alerts), nowMs);
-  if (!advice) return null;
+  const listedAlerts = advice && areBannersCovered ? alerts : [];
+  const cardIndex = listedAlerts.findIndex(({ notice }) => notice.id === advice?.notice.id);
+  const banners = listedAlerts.map((alert) => (
+    <NoticeBanner key={alert.notice.id} {...alert} style={styles.banner} />
+  ));
 
   return (
     <View style={styles.list}>
-      {alerts.map((alert) =>
-        alert.notice.id === advice.notice.id ? (
-          <PinnedAdviceCard key="advice" advice={advice} isFullHeight={isFullHeight} />
-        ) : (
-          areBannersCovered && (
-            <NoticeBanner key={alert.notice.id} {...alert} style={styles.banner} />
-          )
-        ),
-      )}
+      {banners.slice(0, cardIndex)}
+      <View onLayout={({ nativeEvent }) => onCardHeightChange?.(nativeEvent.layout.height)}>
+        {advice && <PinnedAdviceCard advice={advice} isFullHeight={isFullHeight} />}
+      </View>
+      {banners.slice(cardIndex + 1)}
     </View>
   );
 }

@@ -63,12 +63,11 @@ export function NearbyList({
         <View style={items.length === 0 && styles.headerAboveMessage}>
           {children}
           {view.kind === 'nearby' && !isCollapsed && (
-            <View onLayout={({ nativeEvent }) => onAdviceHeightChange?.(nativeEvent.layout.height)}>
-              <PinnedEvacuationAdvice
-                isFullHeight={isFullHeight}
-                areBannersCovered={areBannersCovered}
-              />
-            </View>
+            <PinnedEvacuationAdvice
+              isFullHeight={isFullHeight}
+              areBannersCovered={areBannersCovered}
+              onCardHeightChange={onAdviceHeightChange}
+            />
           )}
           <StorageFaultCallout />
           <View>
