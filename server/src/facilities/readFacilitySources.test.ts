@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { createWorkbook } from '../../test/fixtures/createWorkbook.js';
 import {
   createSource,
   HEADER,
@@ -8,6 +9,7 @@ import {
   importRow,
   ROW,
 } from '../../test/fixtures/importFacilityList.js';
+import { writeInputFile } from '../../test/fixtures/writeInputFile.js';
 import { facilitySchema } from './facilities.schemas.js';
 import { readFacilitySources } from './readFacilitySources.js';
 
@@ -146,6 +148,25 @@ describe('spreadsheet error values', () => {
       },
     ]);
   });
+
+  it.each(['受入対象者', '福祉避難所', '洪水', '住所'])(
+    'gives the same result for xlsx as for CSV with one under %s',
+    async (header) => {
+      const workbook = createWorkbook({
+        一覧: [
+          ['名称', '緯度', '経度', header],
+          ['第1小学校', 34.42, 138.03, ''],
+          ['第2小学校', 34.5, 138.03, { error: '#N/A' }],
+        ],
+      });
+      // The content decides the format, and the same file name keeps the messages comparable.
+      const file = await writeInputFile('list.csv', workbook);
+
+      expect(await readFacilitySources([{ file, type: 'shelter' }])).toEqual(
+        await importLines([`${HEADER},${header}`, `${ROW},`, '第2小学校,34.5,138.03,#N/A']),
+      );
+    },
+  );
 
   it('ignores one in a column that is not read', async () => {
     expect((await importRow({ 管理番号: '#REF!' })).warnings).toEqual([]);

@@ -1,9 +1,9 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import Encoding from 'encoding-japanese';
-import readXlsxFile from 'read-excel-file/node';
 
 import { cleanCellText } from './cellText.js';
 import { compareHeaderMatches, findHeader, type RequiredColumns } from './findHeader.js';
+import { readWorkbook } from './readWorkbook.js';
 import { TableError } from './tableError.js';
 
 export interface Sheet {
@@ -53,29 +53,6 @@ function readDelimitedText(bytes: Buffer, requiredColumns: RequiredColumns<strin
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new TableError(`invalid CSV: ${error.message}`, { cause: error });
-  }
-}
-
-/** A workbook's date has no time zone, and as a day fraction it can be a millisecond short. */
-function formatWorkbookDate(date: Date): string {
-  return new Date(Math.round(date.getTime() / 1000) * 1000).toISOString().replace('.000Z', '');
-}
-
-function formatWorkbookCell(cell: unknown): string {
-  if (cell instanceof Date) return formatWorkbookDate(cell);
-  if (typeof cell === 'number' || typeof cell === 'boolean') return String(cell);
-  return typeof cell === 'string' ? cleanCellText(cell) : '';
-}
-
-async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  try {
-    const sheets = await readXlsxFile(bytes);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      records: data.map((record) => record.map(formatWorkbookCell)),
-    }));
-  } catch (error) {
-    throw new TableError(`invalid xlsx workbook: ${String(error)}`, { cause: error });
   }
 }
 

@@ -65,6 +65,26 @@ describe('parseTable', () => {
     expect((await parseContent(workbook)).rows[0].rowNumber).toBe(4);
   });
 
+  it.each(['#N/A', '#REF!', '#DIV/0!'])('reads the formula error %s as its text', async (error) => {
+    const workbook = createWorkbook({
+      一覧: [
+        ['名称', '緯度'],
+        ['本館', { error }],
+      ],
+    });
+    expect(await readValues(workbook)).toEqual([['本館', error]]);
+  });
+
+  it('keeps workbook text that resembles the markup of an error cell', async () => {
+    const workbook = createWorkbook({
+      一覧: [
+        ['名称', '緯度'],
+        ['&lt;c t="e"&gt;', 34],
+      ],
+    });
+    expect(await readValues(workbook)).toEqual([['<c t="e">', '34']]);
+  });
+
   it('combines a header of two rows', async () => {
     const { headers } = await parseContent(
       '名称,位置,,災害種別,\n,緯度,経度,洪水,地震\n本館,34,138,1,',
