@@ -6,12 +6,13 @@ import { noticeSchema } from '@/validations/notices.schemas';
 import type { StorageService } from './storage.service';
 
 const KEY_PREFIX = 'notice:';
+const BACKUP_KEY_PREFIX = 'noticeBackup:';
 
-/** Stores one row per notice, because Android cannot read back a row of more than about 2 MB. */
+/** Stores each notice in its own row, because Android cannot read back a row of more than about 2 MB. */
 export interface NoticeStorage {
-  /** Omits each row that cannot be read or is invalid. Never rejects. */
+  /** Omits each notice that has no readable, valid row. Never rejects. */
   readNotices(): Promise<PublishedNotice[]>;
-  /** Writes the notices that have no row yet. Resolves to whether all of them now have one. */
+  /** Writes the rows that `notices` lack. Resolves to whether none is missing now. */
   writeMissingNotices(notices: PublishedNotice[]): Promise<boolean>;
   removeNotices(noticeIds: string[]): Promise<void>;
   removeAllNotices(): Promise<void>;
@@ -21,13 +22,23 @@ export function getNoticeKey(noticeId: string): string {
   return `${KEY_PREFIX}${noticeId}`;
 }
 
+function listPossibleKeys(noticeId: string): string[] {
+  return [getNoticeKey(noticeId), `${BACKUP_KEY_PREFIX}${noticeId}`];
+}
+
+/** A successor has a backup row, because its loss would make the superseded notice look current. */
+function listRequiredKeys({ id, supersededNoticeId }: PublishedNotice): string[] {
+  return supersededNoticeId === null ? [getNoticeKey(id)] : listPossibleKeys(id);
+}
+
 export function createNoticeStorage(storage: StorageService): NoticeStorage {
   const mutex = new Mutex();
   /** Notices are immutable, so a row that was read or written is never written again. */
   const validKeys = new Set<string>();
 
   async function listKeys(): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const keys = await storage.getAllKeys();
+    return keys.filter((key) => key.startsWith(KEY_PREFIX) || key.startsWith(BACKUP_KEY_PREFIX));
   }
 
   async function readRow(key: string): Promise<PublishedNotice> {
@@ -36,8 +47,7 @@ export function createNoticeStorage(storage: StorageService): NoticeStorage {
     return notice;
   }
 
-  async function writeRow(notice: PublishedNotice): Promise<void> {
-    const key = getNoticeKey(notice.id);
+  async function writeRow(key: string, notice: PublishedNotice): Promise<void> {
     await storage.setItem(key, JSON.stringify(notice));
     validKeys.add(key);
   }
@@ -52,17 +62,25 @@ export function createNoticeStorage(storage: StorageService): NoticeStorage {
       mutex.runExclusive(async () => {
         const keys = await listKeys().catch(() => []);
         const results = await Promise.allSettled(keys.map(readRow));
-        return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+        const notices = results.flatMap((result) =>
+          result.status === 'fulfilled' ? [result.value] : [],
+        );
+        return [...new Map(notices.map((notice) => [notice.id, notice])).values()];
       }),
 
     writeMissingNotices: (notices) =>
       mutex.runExclusive(async () => {
-        const missingNotices = notices.filter(({ id }) => !validKeys.has(getNoticeKey(id)));
-        const results = await Promise.allSettled(missingNotices.map(writeRow));
+        const writes = notices.flatMap((notice) =>
+          listRequiredKeys(notice)
+            .filter((key) => !validKeys.has(key))
+            .map((key) => writeRow(key, notice)),
+        );
+        const results = await Promise.allSettled(writes);
         return results.every(({ status }) => status === 'fulfilled');
       }),
 
-    removeNotices: (noticeIds) => mutex.runExclusive(() => removeRows(noticeIds.map(getNoticeKey))),
+    removeNotices: (noticeIds) =>
+      mutex.runExclusive(() => removeRows(noticeIds.flatMap(listPossibleKeys))),
 
     removeAllNotices: () => mutex.runExclusive(async () => removeRows(await listKeys())),
   };

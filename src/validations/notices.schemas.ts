@@ -50,7 +50,7 @@ export const noticeSchema = z.object({
 });
 
 export const storedNoticesSchema = z.object({
-  /** The notices whose notification has been decided. Unlike their rows, these ids are stored twice. */
+  /** The notices whose notification has been decided. These ids outlast a lost notice row. */
   receivedIds: createRecordListSchema(z.string()),
   readIds: createRecordListSchema(z.string()),
   /** Keeps a lifted notice from becoming active when the row of its lift is lost. */

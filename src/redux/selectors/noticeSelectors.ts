@@ -51,3 +51,8 @@ export const selectLostNoticeIds = createSelector(
     return receivedIds.filter((id) => !loadedIds.has(id));
   },
 );
+
+/** While true, an order can be missing, or can look current although it has been superseded. */
+export function selectHasLostNotices(state: RootState): boolean {
+  return state.notices.isLoaded && selectLostNoticeIds(state).length > 0;
+}

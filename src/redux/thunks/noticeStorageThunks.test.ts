@@ -7,6 +7,7 @@ import {
   getNotifiedIds,
   listStorageKeys,
 } from '../../../test/support/noticeDelivery';
+import { selectHasLostNotices } from '../selectors/noticeSelectors';
 import { markNoticesRead } from '../slices/noticesSlice';
 import { fetchNotices } from './noticeFeedThunks';
 import { loadStoredNotices } from './noticeStorageThunks';
@@ -14,6 +15,8 @@ import { receiveNotices } from './receiveNotices';
 
 const MS_PER_DAY = 86_400_000;
 const order = createEvacuationOrder();
+const correction = createSuccessor(order);
+const lift = createCancellation(correction);
 
 async function restartProcess(app: TestProcess) {
   await app.store.persistence.flushWrites();
@@ -55,6 +58,14 @@ describe('stored notices', () => {
 
     const writtenKeys = new Set(setItem.mock.calls.map(([key]) => key));
     expect([...writtenKeys]).toEqual(['slice:notices:backup', 'slice:notices']);
+  });
+
+  it('are not reported as lost before their rows are read', async () => {
+    const { store } = startProcess(await createFetchedStore());
+
+    await store.persistence.waitForRehydration();
+
+    expect(selectHasLostNotices(store.getState())).toBe(false);
   });
 
   it('lose their rows after 90 days, except for an active order', async () => {
@@ -109,6 +120,12 @@ describe.each([
     expect(getListedIds(await restartWithBadRow())).toEqual(['notice-1']);
   });
 
+  it('is reported as a lost notice', async () => {
+    const app = await restartWithBadRow();
+
+    expect(selectHasLostNotices(app.store.getState())).toBe(true);
+  });
+
   it('is fetched and written again', async () => {
     const app = await restartWithBadRow();
 
@@ -135,45 +152,105 @@ describe.each([
   });
 });
 
-describe('a corrupt row in a supersession chain', () => {
-  const correction = createSuccessor(order);
-  const lift = createCancellation(correction);
+describe('the backup row of a successor', () => {
+  it('keeps a correction active when its primary row is corrupt', async () => {
+    const app = await createFetchedStore([order, correction]);
+    await app.fakes.storage.setItem('notice:successor-1', '{');
 
-  async function restartWithCorruptRow(notices: (typeof order)[], noticeId: string) {
+    expect(getActiveIds(await restartProcess(app))).toEqual(['successor-1']);
+  });
+
+  it('does not list the notice twice', async () => {
+    const app = await createFetchedStore([order, correction]);
+
+    expect(getListedIds(await restartProcess(app))).toEqual(['order-1', 'successor-1']);
+  });
+
+  it('is added at the next fetch to a notice that was stored without one', async () => {
+    const app = await createFetchedStore([order, correction]);
+    await app.fakes.storage.multiRemove(['noticeBackup:successor-1']);
+
+    await (await restartProcess(app)).store.dispatch(fetchNotices());
+
+    expect(await listStorageKeys(app, 'noticeBackup:')).toEqual(['noticeBackup:successor-1']);
+  });
+
+  it('is pruned with its notice', async () => {
+    const app = await createFetchedStore([order, correction, lift]);
+    jest.setSystemTime(Date.now() + 91 * MS_PER_DAY);
+
+    await restartProcess(app);
+
+    expect(await listStorageKeys(app, 'notice')).toEqual([]);
+  });
+
+  it('is removed with all notices', async () => {
+    const app = await createFetchedStore([order, correction]);
+
+    await app.services.noticeStorage.removeAllNotices();
+
+    expect(await listStorageKeys(app, 'notice')).toEqual([]);
+  });
+});
+
+describe('a successor with two corrupt rows', () => {
+  async function restartWithCorruptRows(notices: (typeof order)[], noticeId: string) {
     const app = await createFetchedStore(notices);
     await app.fakes.storage.setItem(`notice:${noticeId}`, '{');
+    await app.fakes.storage.setItem(`noticeBackup:${noticeId}`, '{');
     return restartProcess(app);
   }
 
   it.each(['lift-1', 'successor-1'])('does not reactivate a lifted order: %s', async (noticeId) => {
-    const app = await restartWithCorruptRow([order, correction, lift], noticeId);
+    const app = await restartWithCorruptRows([order, correction, lift], noticeId);
 
     expect(getActiveIds(app)).toEqual([]);
   });
 
   it('does not reactivate a lifted order at a second launch without a fetch', async () => {
-    const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
+    const app = await restartWithCorruptRows([order, correction, lift], 'lift-1');
 
     expect(getActiveIds(await restartProcess(app))).toEqual([]);
   });
 
   it('keeps an order active whose correction is lost', async () => {
-    const app = await restartWithCorruptRow([order, correction], 'successor-1');
+    const app = await restartWithCorruptRows([order, correction], 'successor-1');
 
     expect(getActiveIds(app)).toEqual(['order-1']);
   });
 
-  it('is fetched again with its whole chain, without a notification', async () => {
-    const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
+  it('is reported as a lost notice', async () => {
+    const app = await restartWithCorruptRows([order, correction], 'successor-1');
+
+    expect(selectHasLostNotices(app.store.getState())).toBe(true);
+  });
+
+  it('is no longer reported after a fetch', async () => {
+    const app = await restartWithCorruptRows([order, correction], 'successor-1');
+
+    await app.store.dispatch(fetchNotices());
+
+    expect(selectHasLostNotices(app.store.getState())).toBe(false);
+  });
+
+  it('is fetched again with its whole chain', async () => {
+    const app = await restartWithCorruptRows([order, correction, lift], 'lift-1');
 
     await app.store.dispatch(fetchNotices());
 
     expect(getListedIds(await restartProcess(app))).toEqual(['lift-1', 'order-1', 'successor-1']);
+  });
+
+  it('does not notify when it is fetched again', async () => {
+    const app = await restartWithCorruptRows([order, correction, lift], 'lift-1');
+
+    await app.store.dispatch(fetchNotices());
+
     expect(getNotifiedIds(app)).toEqual([]);
   });
 
   it('does not hide an order that the server still sends without a lift', async () => {
-    const app = await restartWithCorruptRow([order, correction, lift], 'lift-1');
+    const app = await restartWithCorruptRows([order, correction, lift], 'lift-1');
     app.backend.content.notices = [order];
 
     await app.store.dispatch(fetchNotices());
