@@ -1,9 +1,13 @@
 import type { Coordinate } from '../geo/geo.schemas.js';
 import { isErrorValue, parseNumberCell } from '../tables/cellText.js';
-import { containsDittoMark } from '../tables/dittoMarks.js';
 import { describeRowOverflow, getCell, type TableRow } from '../tables/readTable.js';
+import {
+  describeInvalidName,
+  describeUnreadableRestriction,
+  listCellWarnings,
+} from './cellProblems.js';
 import type { Facility } from './facilities.schemas.js';
-import { listUsedColumns, type FacilityColumns } from './facilityColumns.js';
+import type { FacilityColumns } from './facilityColumns.js';
 import type { FacilitySource } from './facilitySource.schemas.js';
 import type { ListedHazard } from './hazardNames.js';
 import {
@@ -73,40 +77,6 @@ function parseCoordinate(latText: string, lonText: string): Coordinate | { reaso
     return { reason: `longitude ${lon} is out of range (${west} to ${east})` };
   }
   return { lat, lon };
-}
-
-const ERROR_VALUE_PROBLEM = 'is a spreadsheet error value';
-const DITTO_MARK_PROBLEM = 'has an ambiguous ditto mark; write the value in full';
-
-function describeInvalidName(name: string): string | undefined {
-  if (name === '') return 'name is missing';
-  if (isErrorValue(name)) return `name ${JSON.stringify(name)} ${ERROR_VALUE_PROBLEM}`;
-  if (containsDittoMark(name)) return `name ${JSON.stringify(name)} ${DITTO_MARK_PROBLEM}`;
-  return undefined;
-}
-
-/** Read as empty, such a cell would open a restricted or unsuited facility to everyone. */
-function describeUnreadableRestriction(
-  row: TableRow,
-  columns: FacilityColumns,
-): string | undefined {
-  const { headers, single, hazardExclusions } = columns;
-  const columnIndex = [
-    single.acceptedPeople,
-    single.welfareFlag,
-    ...hazardExclusions.map((exclusion) => exclusion.columnIndex),
-  ].find((index) => isErrorValue(getCell(row, index)));
-  if (columnIndex === undefined) return undefined;
-  return `${JSON.stringify(getCell(row, columnIndex))} in column "${headers[columnIndex]}" ${ERROR_VALUE_PROBLEM}`;
-}
-
-function listCellWarnings(row: TableRow, columns: FacilityColumns): string[] {
-  return listUsedColumns(columns).flatMap((columnIndex) => {
-    const text = getCell(row, columnIndex);
-    const subject = `${JSON.stringify(text)} in column "${columns.headers[columnIndex]}"`;
-    if (isErrorValue(text)) return `${subject} ${ERROR_VALUE_PROBLEM}; it is read as empty`;
-    return containsDittoMark(text) ? `${subject} ${DITTO_MARK_PROBLEM}` : [];
-  });
 }
 
 export function readFacilityRow(

@@ -135,16 +135,20 @@ describe('spreadsheet error values', () => {
     },
   );
 
-  it('rejects a row with one in place of a restriction', async () => {
-    const { rejectedRows } = await importLines([
-      `${HEADER},受入対象者`,
-      `${ROW},全員`,
-      '第2小学校,34.5,138.03,#N/A',
-    ]);
+  it.each([
+    ['受入対象者', {}],
+    ['福祉避難所', {}],
+    ['種別', {}],
+    ['浸水時', { hazardExclusions: { flood: { column: '浸水時', substrings: ['使用不可'] } } }],
+  ])('rejects a row with one in the restriction column %s', async (header, options) => {
+    const { rejectedRows } = await importLines(
+      [`${HEADER},${header}`, `${ROW},`, '第2小学校,34.5,138.03,#N/A'],
+      options,
+    );
     expect(rejectedRows).toMatchObject([
       {
         rowNumber: 3,
-        reason: '第2小学校: "#N/A" in column "受入対象者" is a spreadsheet error value',
+        reason: `第2小学校: "#N/A" in column "${header}" is a spreadsheet error value`,
       },
     ]);
   });
