@@ -7,6 +7,14 @@ import type { Language } from '@/types/device';
 import { formatRecentTime } from './dateFormat';
 import { getTranslator } from './index';
 
+/** A longer name would take more than two lines of a list row or of Facility Detail's title. */
+const MAX_SHORT_NAME_LENGTH = 20;
+
+/** A long name is set in a smaller text variant, so that whole phrases fit on a line. */
+export function hasLongName({ name }: Pick<Facility, 'name'>): boolean {
+  return name.length > MAX_SHORT_NAME_LENGTH;
+}
+
 export function formatHazardTypes(hazardTypes: HazardType[], t: TFunction): string {
   return hazardTypes
     .map((hazardType) => t(`facility.hazardTypes.${hazardType}`))

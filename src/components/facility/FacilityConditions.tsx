@@ -36,12 +36,13 @@ export function FacilityConditions({ facility }: FacilityConditionsProps): React
   const language = useLanguage();
   const conditions = listConditionTexts(facility, language);
   if (!facility.isRestricted && conditions.length === 0) return null;
+  const untranslatedLabel = language === 'ja' ? null : t('facility.untranslatedCondition');
 
   return (
     <View style={styles.list}>
       {facility.isRestricted && renderCondition(t('facility.restrictionExplanation'))}
       {conditions.map(({ translatedText, publishedText }) =>
-        renderCondition(translatedText, publishedText),
+        renderCondition(translatedText ?? untranslatedLabel, publishedText),
       )}
     </View>
   );

@@ -44,6 +44,12 @@ export function FacilityDistance({
 
 const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-end' },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  inline: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   bearing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -6,10 +6,10 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFacilityReading } from '@/hooks/facilities/useFacilityReading';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatAedHoursSummary } from '@/i18n/aedHoursFormat';
 import { formatInteger } from '@/i18n/numberFormat';
 import type { Facility } from '@/types/api';
 
+import { AedHoursRow } from './AedHoursRow';
 import { PublishedTextRow } from './PublishedTextRow';
 
 interface FacilityFactsCardProps {
@@ -22,8 +22,6 @@ export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactEl
   const { lat, lon, name, type, address, capacity, aedHours, notes } = facility;
   const { reading, isNameLong } = useFacilityReading(facility);
   const point = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const hoursSummary =
-    aedHours && language === 'en' ? formatAedHoursSummary(aedHours, language) : undefined;
   const capacityText =
     capacity === null
       ? t('facility.detail.notStated')
@@ -40,12 +38,7 @@ export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactEl
         text={address}
       />
       {type === 'aed' ? (
-        <PublishedTextRow
-          icon="time-outline"
-          label={t('facility.detail.aedHours')}
-          text={aedHours}
-          translatedText={hoursSummary === aedHours ? undefined : hoursSummary}
-        />
+        <AedHoursRow aedHours={aedHours} />
       ) : (
         <ListRow icon="people-outline" label={t('facility.detail.capacity')} value={capacityText} />
       )}

@@ -11,8 +11,8 @@ import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useOpenStatusLabels } from '@/hooks/facilityStatuses/useOpenStatusLabels';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatAedHoursSummary } from '@/i18n/aedHoursFormat';
-import { formatSuitedHazards } from '@/i18n/facilityFormat';
+import { formatAedHoursSummary, formatSpokenAedHours } from '@/i18n/aedHoursFormat';
+import { formatSuitedHazards, hasLongName } from '@/i18n/facilityFormat';
 import { formatDistance } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
 import type { Facility } from '@/types/api';
@@ -33,15 +33,14 @@ export const FacilityRow = memo(function FacilityRow({
 }: FacilityRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  // With large text, a distance column would leave the name only a few characters a line.
+  // With large text, icon and distance columns would leave the name only a few characters a line.
   const isSingleColumn = useIsLargeText();
   const romanizedName = useRomanizedName(facility);
   const statusLabels = useOpenStatusLabels(facility);
   const suitedHazards = formatSuitedHazards(facility, t);
-  const typeFacts = [
-    t(`facility.shortTypes.${facility.type}`),
-    facility.aedHours && formatAedHoursSummary(facility.aedHours, language),
-  ];
+  const hoursSummary = facility.aedHours && formatAedHoursSummary(facility.aedHours, language);
+  const typeFacts = [t(`facility.shortTypes.${facility.type}`), hoursSummary];
+  const icon = <FacilityTypeIcon type={facility.type} />;
   const distance = (
     <FacilityDistance distanceM={distanceM} bearingDeg={bearingDeg} isInline={isSingleColumn} />
   );
@@ -55,7 +54,7 @@ export const FacilityRow = memo(function FacilityRow({
     statusLabels?.timeLabel,
     facility.isRestricted && t('facility.restricted'),
     suitedHazards,
-    facility.aedHours,
+    facility.aedHours && formatSpokenAedHours(facility.aedHours, language),
   ];
 
   return (
@@ -63,17 +62,24 @@ export const FacilityRow = memo(function FacilityRow({
       accessibilityLabel={spokenFacts.filter(Boolean).join(', ')}
       onPress={() => onPress(facility)}
       style={styles.row}>
-      <View style={styles.icon}>
-        <FacilityTypeIcon type={facility.type} />
-      </View>
+      {!isSingleColumn && <View style={styles.icon}>{icon}</View>}
       <View style={styles.texts}>
         <View style={styles.columns}>
           <View style={styles.texts}>
-            <Typography variant="subheading" language="ja" style={styles.name}>
+            <Typography
+              variant={hasLongName(facility) ? 'body' : 'subheading'}
+              isBold
+              language="ja"
+              style={styles.name}>
               {facility.name}
             </Typography>
             {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
-            {isSingleColumn && distance}
+            {isSingleColumn && (
+              <View style={styles.iconLine}>
+                {icon}
+                {distance}
+              </View>
+            )}
             <View style={styles.facts}>
               <Typography variant="caption" color="textSecondary">
                 {typeFacts.filter(Boolean).join(t('common.factSeparator'))}
@@ -104,6 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   icon: { paddingVertical: spacing.xxs },
+  iconLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   texts: { flex: 1, gap: 2 },
   // Aligns the baseline with that of the larger distance.

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LabelValueLayout } from '@/components/ui/LabelValueLayout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
@@ -11,45 +13,30 @@ interface PublishedTextRowProps {
   icon: IconName;
   label: string;
   text: string | null;
-  /** Shown before `text` where the app can put it in the user's language. */
-  translatedText?: string;
 }
 
-/** Japanese free text from the city's list. It is selectable, so that it can be copied or translated. */
-export function PublishedTextRow({
-  icon,
-  label,
-  text,
-  translatedText,
-}: PublishedTextRowProps): ReactElement {
+/**
+ * Japanese free text from the city's list. In English the label says that it is Japanese, and the
+ * text is selectable, so that it can be copied into a translator.
+ */
+export function PublishedTextRow({ icon, label, text }: PublishedTextRowProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  if (!text) return <ListRow icon={icon} label={label} value={t('facility.detail.notStated')} />;
+
   return (
     <View style={styles.row}>
       {!isLargeText && <Icon name={icon} size={22} />}
-      <View style={styles.texts}>
-        <Typography>{label}</Typography>
-        {translatedText ? <Typography isBold>{translatedText}</Typography> : null}
-        {text ? (
-          <Typography selectable isBold={!translatedText} language="ja">
-            {text}
-          </Typography>
-        ) : (
-          <Typography isBold>{t('facility.detail.notStated')}</Typography>
-        )}
-      </View>
+      <LabelValueLayout>
+        <Typography>{t('facility.publishedTextLabel', { label })}</Typography>
+        <Typography selectable isBold language="ja">
+          {text}
+        </Typography>
+      </LabelValueLayout>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
 });

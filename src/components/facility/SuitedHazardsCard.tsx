@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { HAZARD_TYPES } from '@/domain/facilities/facilityFilter';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing, TONE_COLORS } from '@/theme';
 import type { Facility, HazardType } from '@/types/api';
 import type { Language } from '@/types/device';
 
-/** Fits the longest hazard name at 100% text: three columns in Japanese, two in English. */
-const MIN_CELL_WIDTHS: Record<Language, number> = { ja: 78, en: 120 };
+/** The width of the longest hazard name in bold at 100% text. */
+const MAX_NAME_WIDTHS: Record<Language, number> = { ja: 30, en: 90 };
+const ICON_SIZE = 18;
+const ICON_AND_PADDING_WIDTH = ICON_SIZE + 3 * spacing.xxs;
 
 interface SuitedHazardsCardProps {
   facility: Facility;
@@ -24,9 +25,9 @@ interface SuitedHazardsCardProps {
 export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const minWidth = MIN_CELL_WIDTHS[useLanguage()];
-  // With large text, equal columns would hold one English name a row.
-  const cellSize = useIsLargeText() ? null : { flexBasis: '30%' as const, minWidth };
+  const { fontScale } = useWindowDimensions();
+  // Every cell fits the longest name, so the six cells form three, two or one equal columns.
+  const minWidth = ICON_AND_PADDING_WIDTH + MAX_NAME_WIDTHS[useLanguage()] * fontScale;
 
   function renderHazard(hazardType: HazardType): ReactElement {
     const isListed = facility.hazards.includes(hazardType);
@@ -41,8 +42,8 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
           isListed ? 'facility.detail.listedHazard' : 'facility.detail.unlistedHazard',
           { hazard },
         )}
-        style={[styles.cell, cellSize, { backgroundColor: colors[background] }]}>
-        <Icon name={isListed ? 'checkmark-circle' : 'close'} size={18} color={foreground} />
+        style={[styles.cell, { minWidth, backgroundColor: colors[background] }]}>
+        <Icon name={isListed ? 'checkmark-circle' : 'close'} size={ICON_SIZE} color={foreground} />
         <Typography color={foreground} isBold={isListed}>
           {hazard}
         </Typography>
@@ -73,6 +74,7 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   cell: {
+    flexBasis: '30%',
     flexGrow: 1,
     minHeight: 40,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LabelValueLayout } from '@/components/ui/LabelValueLayout';
 import { Typography } from '@/components/ui/Typography';
 import { formatZoneValue } from '@/i18n/hazardFormat';
 import { formatDistance } from '@/i18n/numberFormat';
@@ -41,7 +42,7 @@ export function HazardResultRow({ result }: HazardResultRowProps): ReactElement 
       aria-label={[label, value, faultName].filter(Boolean).join(', ')}
       style={styles.row}>
       <HazardSwatch color={zone?.classes[0]?.colour} />
-      <View style={styles.texts}>
+      <LabelValueLayout>
         <Typography>{label}</Typography>
         <Typography isBold={zone !== null} color={zone ? 'text' : 'textSecondary'}>
           {value}
@@ -55,20 +56,12 @@ export function HazardResultRow({ result }: HazardResultRowProps): ReactElement 
             {faultName}
           </Typography>
         ) : null}
-      </View>
+      </LabelValueLayout>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
   faultName: { width: '100%' },
 });

@@ -1,9 +1,7 @@
+import { hasLongName } from '@/i18n/facilityFormat';
 import type { Facility } from '@/types/api';
 
 import { useRomanizedName } from './useRomanizedName';
-
-/** A longer name would take more than two lines at the title size. */
-const MAX_TITLE_LENGTH = 20;
 
 interface FacilityReading {
   /** Romanised in English and kana in Japanese; empty when the city's list has none. */
@@ -15,6 +13,6 @@ interface FacilityReading {
 export function useFacilityReading(facility: Facility): FacilityReading {
   return {
     reading: useRomanizedName(facility) || facility.nameKana,
-    isNameLong: facility.name.length > MAX_TITLE_LENGTH,
+    isNameLong: hasLongName(facility),
   };
 }

@@ -25,6 +25,9 @@ export const facility = {
   floorCondition: '{{hazard}}: go to floor {{minFloor}} ({{minFloor}}F) or higher',
   hazardsNotStated: 'Hazards not stated',
   suitedHazards: 'Suits: {{hazards}}',
+  publishedTextLabel: '{{label}} (in\u00a0Japanese)',
+  untranslatedCondition: 'Condition of use (in\u00a0Japanese):',
+  aedHours: { withRemark: '{{hours}}*', untranslated: 'See details for hours' },
   unlisted: {
     title: 'No longer listed',
     message: 'This facility is not in the city’s latest data. Choose another on the map.',
@@ -51,6 +54,7 @@ export const facility = {
     capacityValue_one: '{{formattedCount}} person',
     capacityValue_other: '{{formattedCount}} people',
     aedHours: 'Access hours',
+    aedHoursRemark: 'Note on hours',
     notes: 'Notes',
     updatedAt: 'Updated {{date}}',
     route: 'Route',

@@ -24,6 +24,9 @@ export const facility: JapaneseTranslation<typeof english> = {
   floorCondition: '{{hazard}}：{{minFloor}}階以上',
   hazardsNotStated: '対応する災害の記載なし',
   suitedHazards: '{{hazards}}に対応',
+  publishedTextLabel: '{{label}}',
+  untranslatedCondition: '利用条件：',
+  aedHours: { withRemark: '{{hours}}※', untranslated: '利用時間は詳細を参照' },
   unlisted: {
     title: '掲載が終了しました',
     message: '市の最新の一覧にない施設です。地図でほかの施設をお選びください。',
@@ -49,6 +52,7 @@ export const facility: JapaneseTranslation<typeof english> = {
     capacity: '収容人数',
     capacityValue_other: '{{formattedCount}} 人',
     aedHours: '利用できる時間',
+    aedHoursRemark: '利用時間の補足',
     notes: '備考',
     updatedAt: '更新日：{{date}}',
     route: 'ルート',
