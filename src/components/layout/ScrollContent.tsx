@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { SCREEN_INSET, spacing } from '@/theme';
+
+import { ScrollEdge } from './ScrollEdge';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScrollContentProps {
   /** The height of whatever covers the bottom of the screen. */
@@ -10,12 +15,19 @@ interface ScrollContentProps {
 }
 
 export function ScrollContent({ bottomInset, children }: ScrollContentProps): ReactElement {
+  const [isScrolled, handleScroll] = useIsScrolled();
+
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}>
-      {children}
-    </ScrollView>
+    <>
+      <ScrollEdge isVisible={isScrolled} />
+      <ScrollView
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}>
+        {children}
+      </ScrollView>
+    </>
   );
 }
 
