@@ -15,12 +15,10 @@ export function useWrappedText(
 ): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   // A Japanese letter is as wide as its font size.
-  const maxPhraseLength = Math.floor((width * LINE_WIDTH_RATIO) / (fontSize * fontScale));
+  const lineLength = Math.floor((width * LINE_WIDTH_RATIO) / (fontSize * fontScale));
 
   return useMemo(() => {
     if (typeof content !== 'string') return content;
-    return joinMeasurements(
-      language === 'ja' ? joinJapanesePhrases(content, maxPhraseLength) : content,
-    );
-  }, [content, language, maxPhraseLength]);
+    return joinMeasurements(language === 'ja' ? joinJapanesePhrases(content, lineLength) : content);
+  }, [content, language, lineLength]);
 }

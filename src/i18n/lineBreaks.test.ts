@@ -5,6 +5,11 @@ function revealJoiners(text: string) {
   return text.replaceAll('\u2060', '+').replaceAll('\u00a0', '_');
 }
 
+/** Shows "|" between two letters that no word joiner connects. */
+function revealBreaks(text: string) {
+  return text.replace(/(?<=[\p{L}\d])(?=[\p{L}\d])/gu, '|').replaceAll('\u2060', '');
+}
+
 describe('joinJapanesePhrases', () => {
   it.each([
     ['joins the letters of each phrase', '直ちに安全確保！', '直+ち+に安+全+確+保！'],
@@ -18,9 +23,28 @@ describe('joinJapanesePhrases', () => {
     expect(revealJoiners(joinJapanesePhrases(text, 10))).toBe(expected);
   });
 
-  it('joins only the ending of a phrase that is too long for a line', () => {
-    expect(revealJoiners(joinJapanesePhrases('土砂災害特別警戒区域', 9))).toBe(
-      '土砂災害特別警+戒+区+域',
+  it.each([
+    ['指定されて|いません。', 9],
+    ['保存|できません|でした。', 9],
+    ['保存できませんでした。', 18],
+    ['オフライン|データを', 8],
+    ['土砂|災害|特別|警戒|区域', 9],
+    ['土砂災害特別警戒区域', 18],
+    ['家屋倒壊等|氾濫想定区域', 9],
+    ['ほか2件', 9],
+    ['危険な|場所から|全員避難', 9],
+    ['みなも市立|第一小学校|体育館', 18],
+    ['みなも市|青葉台|三丁目|2番3号', 9],
+    ['みなも市立|総合福祉会館ふれあい|交流|センター|多目的|ホール', 18],
+  ])('allows the breaks %s on a line of %i letters', (expected, lineLength) => {
+    const text = expected.replaceAll('|', '');
+
+    expect(revealBreaks(joinJapanesePhrases(text, lineLength))).toBe(expected);
+  });
+
+  it('joins only the ending of a word that is too long for a line', () => {
+    expect(revealJoiners(joinJapanesePhrases('インフォメーション', 8))).toBe(
+      'インフォメー+シ+ョ+ン',
     );
   });
 });
