@@ -8,19 +8,35 @@ import { fontFamilies, radius, spacing, textSizes } from '@/theme';
 
 import { FieldError } from './FieldError';
 
+const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** For a field whose purpose the surrounding screen states, such as search. */
   isLabelHidden?: boolean;
+  /** For a one-line value that can be wider than the field, such as a name. */
+  isWrapping?: boolean;
   errorMessage?: string;
   /** Shown at the end of the label's line, such as a character count. */
   counterText?: string;
   ref?: Ref<TextInput>;
 }
 
+/** Only a multiline input wraps. Return still submits it, and a pasted line break becomes a space. */
+function createWrappingProps({ submitBehavior, onChangeText }: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    submitBehavior: submitBehavior ?? 'blurAndSubmit',
+    // React Native for Web reads this in place of `submitBehavior`, which overrides it on a phone.
+    blurOnSubmit: true,
+    onChangeText: (text) => onChangeText?.(text.replace(LINE_BREAKS, ' ')),
+  };
+}
+
 export function TextField({
   label,
   isLabelHidden = false,
+  isWrapping = false,
   errorMessage,
   counterText,
   onFocus,
@@ -55,8 +71,9 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         // A multiline field grows instead. While it scrolls itself, iOS leaves it under the keyboard.
-        scrollEnabled={!inputProps.multiline}
+        scrollEnabled={!inputProps.multiline && !isWrapping}
         {...inputProps}
+        {...(isWrapping && createWrappingProps(inputProps))}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
