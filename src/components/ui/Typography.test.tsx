@@ -21,3 +21,9 @@ it('leaves selectable text unchanged, because it can be copied', async () => {
 
   expect(screen.getByText('避難')).toBeOnTheScreen();
 });
+
+it('has a screen reader speak a Japanese name in Japanese', async () => {
+  await render(<Typography language="ja">東小学校</Typography>);
+
+  expect(screen.getByRole('text')).toHaveProp('accessibilityLanguage', 'ja');
+});

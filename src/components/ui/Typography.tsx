@@ -39,6 +39,8 @@ export function Typography({
       // As in UILabel, which avoids a very short last line. React Native defaults to "none".
       lineBreakStrategyIOS="standard"
       accessibilityLabel={displayedText === children ? undefined : String(children)}
+      // `en` only selects the font of numerals, which are still spoken in the app's language.
+      accessibilityLanguage={language === 'ja' ? 'ja' : undefined}
       {...textProps}
       style={[styles.text, textSizes[variant], { color: colors[color], fontFamily }, style]}>
       {displayedText}
