@@ -15,9 +15,18 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   icon?: IconName;
+  /** Narrows the padding, for a row that must show more chips in a narrow window. */
+  isCompact?: boolean;
 }
 
-export function Chip({ label, role, isSelected, onPress, icon }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  role,
+  isSelected,
+  onPress,
+  icon,
+  isCompact = false,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const foreground = isSelected ? 'primary' : 'text';
 
@@ -31,6 +40,7 @@ export function Chip({ label, role, isSelected, onPress, icon }: ChipProps): Rea
       <View
         style={[
           styles.chip,
+          isCompact && styles.compact,
           {
             backgroundColor: isSelected ? colors.primaryTint : colors.surface,
             borderColor: isSelected ? colors.primary : colors.controlBorder,
@@ -57,4 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     borderWidth: 1,
   },
+  compact: { paddingHorizontal: spacing.xs },
 });
