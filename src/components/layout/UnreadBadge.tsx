@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
 
@@ -14,13 +15,14 @@ interface UnreadBadgeProps {
   unreadCount: number;
 }
 
-/** Overlaps the top right corner of a tab's icon. */
+/** Overlaps the top right corner of a tab's icon. With large text it stands beside the icon. */
 export function UnreadBadge({ unreadCount }: UnreadBadgeProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const diameter = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * VERTICAL_PADDING;
 
   return (
-    <View style={styles.anchor}>
+    <View style={[styles.anchor, isLargeText && styles.besideIcon]}>
       <View style={[styles.badge, { minWidth: diameter, backgroundColor: colors.danger }]}>
         <Typography variant="label" color="onDanger" language="en" isBold style={styles.count}>
           {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },
+  besideIcon: { left: '100%', top: -5 },
   badge: {
     alignItems: 'center',
     paddingHorizontal: spacing.xxs,
