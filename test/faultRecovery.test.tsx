@@ -93,6 +93,23 @@ describe('a slice whose copies are both corrupt', () => {
   });
 });
 
+describe('LostNoticeCallout', () => {
+  it('warns offline that a received notice cannot be read', async () => {
+    await renderApp({
+      device: { connectionType: 'none' },
+      storedState: { notices: { receivedIds: ['lost-1'], readIds: [] } },
+    });
+
+    expect(await screen.findByText('Alerts may be out of date')).toBeOnTheScreen();
+  });
+
+  it('is absent offline while every notice can be read', async () => {
+    await renderApp({ device: { connectionType: 'none' } });
+
+    expect(screen.queryByText('Alerts may be out of date')).not.toBeOnTheScreen();
+  });
+});
+
 describe('the crash screen', () => {
   async function renderCrashedApp() {
     const app = await renderApp({ storedState: createPersonalState() });

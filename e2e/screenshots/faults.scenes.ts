@@ -55,3 +55,15 @@ test('Corrupt storage', async ({ app, t }) => {
   await expect(title).toBeVisible();
   await app.captureScene('storage-reset-onboarding');
 });
+
+test('A lost notice', async ({ app, t }) => {
+  await app.launchApp({
+    device: { connectionType: 'none' },
+    storedState: { notices: { receivedIds: ['lost-1'], readIds: [] } },
+  });
+  await expect(app.getByText(t('common.lostNotices.title'))).toBeVisible();
+  await app.captureScene('lost-notice-map');
+
+  await app.openScreen('Tabs', { screen: 'Notices' });
+  await app.captureScene('lost-notice');
+});

@@ -95,9 +95,12 @@ export async function replaceNotices(
   { page }: AppDriver,
   notices: PublishedNotice[],
 ): Promise<void> {
-  await page.evaluate(
-    (payload) =>
-      window.shirubePreview.store.dispatch({ type: 'notices/setLoadedNotices', payload }),
-    notices,
-  );
+  await page.evaluate((payload) => {
+    const { store } = window.shirubePreview;
+    // An id that stayed in `receivedIds` without its notice would count as a lost notice.
+    const newIds = payload.map(({ id }) => id);
+    const removedIds = store.getState().notices.receivedIds.filter((id) => !newIds.includes(id));
+    store.dispatch({ type: 'notices/removeNotices', payload: removedIds });
+    store.dispatch({ type: 'notices/setLoadedNotices', payload });
+  }, notices);
 }

@@ -5,6 +5,8 @@ import { Callout } from '@/components/ui/Callout';
 import { useAppStore, useStoreSelector } from '@/redux/hooks';
 import { selectHasStorageFault } from '@/redux/slices/storageFaultsSlice';
 
+import { LostNoticeCallout } from './LostNoticeCallout';
+
 /** The slices that hold what the user entered. The others refill or have usable defaults. */
 const USER_SLICE_NAMES = [
   'family',
@@ -14,7 +16,7 @@ const USER_SLICE_NAMES = [
   'settings',
 ] as const;
 
-export function StorageFaultCallout(): ReactElement | null {
+function UserDataFaultCallout(): ReactElement | null {
   const { t } = useTranslation();
   const { persistence } = useAppStore();
   const hasReadFault = useStoreSelector((state) => selectHasStorageFault(state, 'read'));
@@ -31,7 +33,11 @@ export function StorageFaultCallout(): ReactElement | null {
         tone="danger"
         title={t(`common.storageFault.${fault}.title`)}
         message={t(`common.storageFault.${fault}.message`)}
-        action={{ label: t('common.retry'), onPress: () => void persistence.retryFailedSlices() }}
+        titleAction={{
+          label: t('common.retry'),
+          icon: 'refresh',
+          onPress: () => void persistence.retryFailedSlices(),
+        }}
       />
     );
   }
@@ -43,11 +49,20 @@ export function StorageFaultCallout(): ReactElement | null {
       message={t('common.storageReset.message', {
         names: lostDataNames.join(t('common.listSeparator')),
       })}
-      action={{
+      titleAction={{
         label: t('common.close'),
         icon: 'close',
         onPress: () => void persistence.acknowledgeResets(),
       }}
     />
+  );
+}
+
+export function StorageFaultCallout(): ReactElement {
+  return (
+    <>
+      <LostNoticeCallout />
+      <UserDataFaultCallout />
+    </>
   );
 }

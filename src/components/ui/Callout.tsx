@@ -7,6 +7,7 @@ import { radius, spacing, type Tone, TONE_COLORS } from '@/theme';
 
 import { FirstLineIcon } from './FirstLineIcon';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -25,6 +26,8 @@ interface CalloutProps {
   /** Omitted with large text, where the message needs the width. */
   icon?: IconName;
   action?: { label: string; onPress: () => void; icon?: IconName };
+  /** An icon at the end of the title's line, for a callout that must leave its screen the height. */
+  titleAction?: { label: string; onPress: () => void; icon: IconName };
 }
 
 export function Callout({
@@ -33,6 +36,7 @@ export function Callout({
   title,
   icon = TONE_ICONS[tone],
   action,
+  titleAction,
 }: CalloutProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -43,9 +47,21 @@ export function Callout({
       {!isLargeText && <FirstLineIcon name={icon} color={foreground} />}
       <View style={styles.texts}>
         {title ? (
-          <Typography color={foreground} isBold>
-            {title}
-          </Typography>
+          <View style={styles.titleRow}>
+            <Typography color={foreground} isBold>
+              {title}
+            </Typography>
+            {titleAction && (
+              <View style={styles.titleAction}>
+                <IconButton
+                  icon={titleAction.icon}
+                  color={foreground}
+                  accessibilityLabel={titleAction.label}
+                  onPress={titleAction.onPress}
+                />
+              </View>
+            )}
+          </View>
         ) : null}
         <Typography color={foreground}>{message}</Typography>
         {action && (
@@ -71,7 +87,17 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
-  texts: { flex: 1 },
+  // Not `flex: 1`, whose zero basis would collapse a toast, which is as wide as its message.
+  texts: { flexGrow: 1, flexShrink: 1 },
+  titleRow: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+  },
+  // Only the glyph takes space; the target extends over the padding and the message.
+  titleAction: { margin: -spacing.sm },
   // The target extends into the callout's bottom padding.
   action: {
     flexDirection: 'row',

@@ -60,6 +60,10 @@ export const common = {
       settings: 'settings',
     },
   },
+  lostNotices: {
+    title: 'Alerts may be out of date',
+    message: 'A saved notice could not be read. Check the radio or the city’s loudspeakers.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved data is still here.',

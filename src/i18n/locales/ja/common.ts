@@ -52,11 +52,11 @@ export const common: JapaneseTranslation<typeof english> = {
   },
   storageFault: {
     read: { title: '記録の一部を読み込めません', message: '記録は残っています。' },
-    write: { title: '変更を保存できません', message: '端末の空き容量をご確認ください。' },
+    write: { title: '変更を保存できません', message: '端末の容量を空けてください。' },
   },
   storageReset: {
     title: 'データが破損しました',
-    message: '{{names}}の再登録が必要です。',
+    message: '再登録が必要：{{names}}',
     names: {
       family: '家族の連絡先',
       safetyStatuses: '安否の履歴',
@@ -64,6 +64,10 @@ export const common: JapaneseTranslation<typeof english> = {
       watchAreas: '登録した場所',
       settings: '設定',
     },
+  },
+  lostNotices: {
+    title: '情報が古いおそれがあります',
+    message: '一部のお知らせを読み込めません。ラジオや防災行政無線でご確認ください。',
   },
   crash: {
     title: '問題が起きました',
