@@ -42,7 +42,7 @@ describe('computeRegion', () => {
   });
 
   it.each([
-    ['a single point', computeBounds([TEST_POSITION]), 17],
+    ['a single point', computeBounds([TEST_POSITION]), 16],
     ['bounds that fit just beyond the most detailed tiles', createBounds(TEST_POSITION, 130), 16],
     ['a whole prefecture', createBounds(TEST_POSITION, 100_000), 10],
   ])('limits the zoom for %s', (_name, bounds, expectedZoom) => {

@@ -9,7 +9,6 @@ export const NEIGHBOURHOOD_ZOOM = 15;
 /** Shows buildings and street names. */
 export const STREET_ZOOM = 16;
 
-const MAX_FIT_ZOOM = 17;
 /** Keeps a pin on the edge of the fitted bounds whole. */
 const FIT_PADDING = 40;
 /** A map view reports the region that it was given with some rounding. */
@@ -52,7 +51,7 @@ function computeFitZoom(viewLength: number, lengthAtZoomZero: number): number {
 
 /** A map view scales the tiles of the nearest whole zoom, so this avoids enlarging their labels. */
 function avoidTileEnlargement(zoom: number): number {
-  return zoom > MAX_TILE_ZOOM ? Math.floor(zoom) : Math.min(zoom, Math.round(zoom));
+  return Math.min(zoom, Math.round(zoom));
 }
 
 function fitBounds({ west, south, east, north }: BoundingBox, size: ViewSize): MapRegion {
@@ -61,7 +60,7 @@ function fitBounds({ west, south, east, north }: BoundingBox, size: ViewSize): M
   const zoom = Math.min(
     computeFitZoom(size.width, bottomRight.x - topLeft.x),
     computeFitZoom(size.height, bottomRight.y - topLeft.y),
-    MAX_FIT_ZOOM,
+    MAX_TILE_ZOOM,
   );
   const middle = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
   return {
