@@ -11,6 +11,7 @@ import {
   ROUTINE_NOTICES,
   SEDIMENT_ALERT,
 } from '../support/sceneNotices';
+import { createScrollOptions } from '../support/scrolling';
 
 const STORED_NOTICES = [ORDER, SEDIMENT_ALERT, ...ROUTINE_NOTICES];
 
@@ -86,8 +87,12 @@ test('other lists', async ({ app, page, t }) => {
   ]);
   await app.captureScene('list-drill-and-lift');
 
-  await page.getByRole('radio', { name: t('notices.categories.weather') }).click();
-  await app.captureScene('list-filtered-empty');
+  const weatherChip = page.getByRole('radio', { name: t('notices.categories.weather') });
+  await weatherChip.click();
+  await app.captureScene('list-filtered-empty', {
+    prepareVariant: () =>
+      weatherChip.evaluate((chip) => chip.scrollIntoView({ block: 'nearest', inline: 'center' })),
+  });
 
   await replaceNotices(app, []);
   await app.captureScene('list-empty');
@@ -112,12 +117,8 @@ test('loading', async ({ app }) => {
 test('active details', async ({ app, page, t }) => {
   await launchWithNotices(app);
   await captureDetail(app, ORDER.id, 'level-4');
-  await app.captureScene('detail-facts', {
-    prepareVariant: () =>
-      app
-        .getByText(t('alerts.detail.issuedAt'), { exact: true })
-        .evaluate((element) => element.scrollIntoView()),
-  });
+  const issuedAtLabel = app.getByText(t('alerts.detail.issuedAt'), { exact: true });
+  await app.captureScene('detail-facts', createScrollOptions(issuedAtLabel));
   await captureDetail(app, SEDIMENT_ALERT.id, 'saved-place');
   await captureDetail(app, 'thunder', 'advisory');
 

@@ -93,6 +93,13 @@ describe('formatPlaceLabel', () => {
     expect(formatPlaceLabel(notice, coveredPlaces, 'ja')).toBe(expectedLabel);
   });
 
+  it.each([
+    ['市内全域', 'The whole city'],
+    ['本町を除く市内全域', '本町を除く市内全域'],
+  ])('gives the untranslated area %s in English as "%s"', (areaName, expectedLabel) => {
+    expect(formatPlaceLabel(createNotice({ areaName }), [], 'en')).toBe(expectedLabel);
+  });
+
   it.each(['{{areaName}}', '$t(common.save)', '$& <b>'])(
     'keeps the label "%s" as text',
     (label) => {

@@ -8,19 +8,31 @@ import type { UserPlace } from '@/types/notices';
 import { composeEnglishHeadline } from './englishHeadline';
 import { getTranslator } from './index';
 
+const WHOLE_CITY_AREA_NAMES = ['市内全域', '市全域'];
+
 export interface PublishedText {
   title: string;
   body: string;
   areaName: string;
   /** Japanese when the notice has no text in the requested language. */
   language: Language;
+  /** Differs from `language` where the app translates the area name itself. */
+  areaNameLanguage: Language;
 }
 
 export function getPublishedText(notice: PublishedNotice, language: Language): PublishedText {
   const { title, body, areaName, translations } = notice;
-  return language === 'en' && translations.en
-    ? { ...translations.en, language }
-    : { title, body, areaName, language: 'ja' };
+  if (language === 'en' && translations.en) {
+    return { ...translations.en, language, areaNameLanguage: language };
+  }
+  const area =
+    language === 'en' && WHOLE_CITY_AREA_NAMES.includes(areaName)
+      ? {
+          areaName: getTranslator(language)('notices.places.wholeCity'),
+          areaNameLanguage: language,
+        }
+      : { areaName, areaNameLanguage: 'ja' as const };
+  return { title, body, language: 'ja', ...area };
 }
 
 /** Always in `language`, and prefixed for a drill. */

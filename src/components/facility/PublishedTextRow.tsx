@@ -16,7 +16,7 @@ interface PublishedTextRowProps {
 }
 
 /**
- * Japanese free text from the city's list. In English the label says that it is Japanese, and the
+ * Japanese free text from the city. In English the label says that it is Japanese, and the
  * text is selectable, so that it can be copied into a translator.
  */
 export function PublishedTextRow({ icon, label, text }: PublishedTextRowProps): ReactElement {

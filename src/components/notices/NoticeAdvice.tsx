@@ -7,6 +7,7 @@ import { InstructionText } from '@/components/alerts/InstructionText';
 import { PlaceHazardText } from '@/components/alerts/PlaceHazardText';
 import { Divider } from '@/components/ui/Divider';
 import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { EvacuationAdvice } from '@/types/alerts';
 import type { UserPlace } from '@/types/notices';
@@ -24,11 +25,12 @@ interface NoticeAdviceProps {
 /** The place that the advice is for, its steps and the hazard there. The footer has the actions. */
 export function NoticeAdvice({ advice, places, onSelectPlace }: NoticeAdviceProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { place } = advice;
   const placeName = place.useCurrent ? t('notices.places.currentPosition') : place.label;
 
   return (
-    <View style={styles.advice}>
+    <View style={isLargeText ? styles.compactAdvice : styles.advice}>
       {places.length > 1 ? (
         <PlaceChips places={places} selectedPlace={place} onSelect={onSelectPlace} />
       ) : (
@@ -52,5 +54,7 @@ export function NoticeAdvice({ advice, places, onSelectPlace }: NoticeAdviceProp
 
 const styles = StyleSheet.create({
   advice: { gap: spacing.sm },
+  // The leading of large text already separates the parts.
+  compactAdvice: { gap: spacing.xxs },
   hazard: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdviceActions } from '@/components/alerts/AdviceActions';
+import { LostNoticeCallout } from '@/components/common/LostNoticeCallout';
 import { Section } from '@/components/layout/Section';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Callout } from '@/components/ui/Callout';
@@ -13,6 +14,7 @@ import { useCoveredPlaces } from '@/hooks/alerts/useCoveredPlaces';
 import { useEvacuationAdvice } from '@/hooks/alerts/useEvacuationAdvice';
 import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectSuccessorIndex } from '@/redux/selectors/noticeSelectors';
 import type { PublishedNotice } from '@/types/api';
@@ -33,6 +35,7 @@ interface NoticeDetailProps {
 /** The advice precedes the city's text, so that it is on the first view at any text size. */
 export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const nowMs = useCurrentTime();
   const successors = useStoreSelector(selectSuccessorIndex);
   const state = getNoticeState(notice, successors, nowMs);
@@ -56,8 +59,9 @@ export function NoticeDetail({ notice }: NoticeDetailProps): ReactElement {
   return (
     <StackScreenLayout
       title={t(`notices.categories.${notice.category}`)}
-      footer={advice && <AdviceActions advice={advice} />}>
+      footer={advice && <AdviceActions advice={advice} isCompact={isLargeText} />}>
       {notice.isDrill && <Callout tone="info" message={t('alerts.detail.drill')} />}
+      {state === 'active' && <LostNoticeCallout />}
       {hasNoticeEnded(state) && (
         <EndedNoticeCallout state={state} successor={successors.get(notice.id)} />
       )}

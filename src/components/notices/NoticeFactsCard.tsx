@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PublishedTextRow } from '@/components/facility/PublishedTextRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { getNoticeArea } from '@/domain/alerts/noticeArea';
@@ -23,12 +24,16 @@ export function NoticeFactsCard({ notice }: NoticeFactsCardProps): ReactElement 
   const hasMap = useDataPack() !== null;
   const geometry = useMemo(() => getNoticeArea(notice), [notice]);
   const { issuedAt, expiresAt, hazardTypes, isDrill } = notice;
-  const { areaName } = getPublishedText(notice, language);
+  const { areaName, areaNameLanguage } = getPublishedText(notice, language);
   const mapLabel = isDrill ? t('notices.drillPrefix') + areaName : areaName;
 
   return (
     <ListCard>
-      <ListRow icon="location-outline" label={t('alerts.detail.area')} value={areaName} />
+      {areaNameLanguage !== language ? (
+        <PublishedTextRow icon="location-outline" label={t('alerts.detail.area')} text={areaName} />
+      ) : (
+        <ListRow icon="location-outline" label={t('alerts.detail.area')} value={areaName} />
+      )}
       {hasMap && geometry && (
         <ListRow
           icon="map-outline"

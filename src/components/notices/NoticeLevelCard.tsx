@@ -36,7 +36,7 @@ export function NoticeLevelCard({
 
   const header = (
     <>
-      <View style={styles.facts}>
+      <View style={[styles.facts, isLargeText && styles.compactFacts]}>
         <LevelPills notice={notice} surfaceColors={noticeColors} />
         <Typography variant="caption" style={textColor}>
           {formatNoticeAge(notice.issuedAt, language, nowMs)}
@@ -51,7 +51,7 @@ export function NoticeLevelCard({
   );
 
   return (
-    <LevelCard noticeColors={noticeColors} header={header}>
+    <LevelCard noticeColors={noticeColors} header={header} isCompact={isLargeText}>
       {children}
     </LevelCard>
   );
@@ -59,4 +59,6 @@ export function NoticeLevelCard({
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  // Unlike text, a pill has no leading to keep it off the edge of the compact header.
+  compactFacts: { paddingTop: spacing.xxs },
 });

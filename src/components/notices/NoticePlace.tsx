@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
 import type { Language } from '@/types/device';
+
+/** At 100% text. The limit grows with the text size, so that larger text shows no fewer districts. */
+const MAX_LINE_COUNT = 4;
 
 interface NoticePlaceProps {
   label: string;
@@ -14,6 +17,7 @@ interface NoticePlaceProps {
 
 /** A long list of districts is truncated here; the facts card of Notice Detail has all of it. */
 export function NoticePlace({ label, language }: NoticePlaceProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.place}>
       <FirstLineIcon
@@ -22,7 +26,11 @@ export function NoticePlace({ label, language }: NoticePlaceProps): ReactElement
         color="textSecondary"
         textVariant="caption"
       />
-      <Typography variant="caption" color="textSecondary" language={language} numberOfLines={3}>
+      <Typography
+        variant="caption"
+        color="textSecondary"
+        language={language}
+        numberOfLines={Math.ceil(MAX_LINE_COUNT * fontScale)}>
         {label}
       </Typography>
     </View>

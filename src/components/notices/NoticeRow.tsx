@@ -84,7 +84,10 @@ export const NoticeRow = memo(function NoticeRow({
           </View>
         </View>
         <NoticeHeadline notice={notice} hasEnded={hasEnded} />
-        <NoticePlace label={placeLabel} language={getPublishedText(notice, language).language} />
+        <NoticePlace
+          label={placeLabel}
+          language={getPublishedText(notice, language).areaNameLanguage}
+        />
       </Card>
     </Touchable>
   );

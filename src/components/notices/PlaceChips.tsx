@@ -20,7 +20,7 @@ export function PlaceChips({ places, selectedPlace, onSelect }: PlaceChipsProps)
         <Chip
           key={index}
           role="radio"
-          label={place.useCurrent ? t('hazards.pointLabels.currentPosition') : place.label}
+          label={place.useCurrent ? t('notices.places.here') : place.label}
           isSelected={place === selectedPlace}
           onPress={() => onSelect(place)}
         />

@@ -39,7 +39,7 @@ export function UncoveredNoticeAdvice({ notice }: UncoveredNoticeAdviceProps): R
 
   return (
     <View style={styles.advice}>
-      <NoticePlace label={text.areaName} language={text.language} />
+      <NoticePlace label={text.areaName} language={text.areaNameLanguage} />
       {isCoverageKnown(notice, coverageInputs) ? (
         <Typography>{t('alerts.advice.notCovered')}</Typography>
       ) : (

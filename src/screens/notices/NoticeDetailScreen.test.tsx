@@ -40,6 +40,24 @@ describe('content', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('labels an untranslated area name as Japanese', async () => {
+    await renderDetail([ORDER]);
+
+    expect(screen.getByText('Area (in Japanese)')).toBeOnTheScreen();
+  });
+
+  it('warns above an active notice while a stored notice is unreadable', async () => {
+    const app = await renderApp({
+      storedNotices: [ORDER],
+      storedState: { notices: { receivedIds: [ORDER.id, 'lost-1'], readIds: [] } },
+      device: { connectionType: 'none' },
+    });
+
+    await app.openScreen('NoticeDetail', { noticeId: ORDER.id });
+
+    expect(screen.getByText('Alerts may be out of date')).toBeOnTheScreen();
+  });
+
   it('puts a composed English headline above an untranslated title', async () => {
     await renderDetail([ORDER]);
 
@@ -153,7 +171,7 @@ describe('advice', () => {
     await app.user.press(screen.getByRole('radio', { name: 'Home' }));
 
     expect(
-      screen.getByRole('button', { name: /^Nearest place to go.*北中学校.*100 m/ }),
+      screen.getByRole('button', { name: /^Nearest facility.*北中学校.*100 m/ }),
     ).toBeOnTheScreen();
   });
 
@@ -185,7 +203,7 @@ describe('advice', () => {
 
     expect(actions.map(({ props }) => props.children)).toEqual([
       LEVEL_4_ACTION,
-      'Older people and anyone who needs more time: evacuate from dangerous places',
+      'If you are older or need more time, evacuate from dangerous places',
     ]);
   });
 
@@ -206,7 +224,7 @@ describe('advice', () => {
   it('still gives the upper-floor advice without a position', async () => {
     await renderDetail([ORDER], { device: { permissions: { location: 'denied' } } });
 
-    expect(screen.getByText(/go to an upper floor/)).toBeOnTheScreen();
+    expect(screen.getByText(/go to an upper floor/i)).toBeOnTheScreen();
   });
 
   it('leads to the facilities for the hazard without a position', async () => {

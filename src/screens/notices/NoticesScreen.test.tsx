@@ -44,7 +44,7 @@ describe('rows', () => {
 
     expect(getRowNames()).toEqual([
       'Unread, Alert level 4, Evacuation Instruction (flood), Around your location (本町・栄町), Evacuation, 5 min ago',
-      'Unread, Notice, Notice from the city, 市内全域, City news, 10 min ago',
+      'Unread, Notice, Notice from the city, The whole city, City news, 10 min ago',
     ]);
   });
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
+import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { CategoryChips } from '@/components/notices/CategoryChips';
 import { EmptyNoticeList } from '@/components/notices/EmptyNoticeList';
@@ -17,6 +18,7 @@ import { RefreshButton } from '@/components/notices/RefreshButton';
 import { getNoticeState } from '@/domain/notices/noticeState';
 import { useNoticeList } from '@/hooks/alerts/useNoticeList';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { formatNoticeAge } from '@/i18n/alertText';
@@ -39,6 +41,7 @@ export function NoticesScreen(): ReactElement {
   const list = useNoticeList(category);
   const successors = useStoreSelector(selectSuccessorIndex);
   const readIds = useStoreSelector(selectReadNoticeIds);
+  const [isScrolled, handleScroll] = useIsScrolled();
 
   const header = (
     <View style={styles.header}>
@@ -69,7 +72,9 @@ export function NoticesScreen(): ReactElement {
   return (
     <ScreenContainer>
       <View style={{ height: insets.top }} />
+      <ScrollEdge isVisible={isScrolled} />
       <FlashList
+        onScroll={handleScroll}
         data={list.notices}
         keyExtractor={({ id }) => id}
         renderItem={({ item: notice }) => (

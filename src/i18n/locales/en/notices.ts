@@ -19,7 +19,7 @@ export const notices = {
   levelActions: {
     level1: 'Be ready for a possible disaster',
     level2: 'Check how you would evacuate',
-    level3: 'Older people and anyone who needs more time: evacuate from dangerous places',
+    level3: 'If you are older or need more time, evacuate from dangerous places',
     level4: 'Everyone: evacuate from dangerous places',
     level5: 'Your life is in danger. Protect yourself now!',
   },
@@ -27,6 +27,8 @@ export const notices = {
   drillPrefix: '[Drill] ',
   places: {
     currentPosition: 'your location',
+    here: 'Here',
+    wholeCity: 'The whole city',
     lastKnownPosition: 'your last known location',
     around: 'Around {{placeNames}}',
     aroundWithArea: 'Around {{placeNames}} ({{areaName}})',

@@ -25,6 +25,8 @@ export const notices: JapaneseTranslation<typeof english> = {
   drillPrefix: '【訓練】',
   places: {
     currentPosition: '現在地',
+    here: '現在地',
+    wholeCity: '市内全域',
     lastKnownPosition: '最後に確認した位置',
     around: '{{placeNames}}の周辺',
     aroundWithArea: '{{placeNames}}の周辺（{{areaName}}）',
