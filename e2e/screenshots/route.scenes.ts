@@ -64,7 +64,8 @@ test('route fallbacks', async ({ app, t }) => {
   await captureSceneWithText(app, 'failed', t('guidance.route.failures.requestFailed'));
 
   await app.mockResponse('/route', 404);
-  await app.updateDevice({ position: DEMO_POINTS.neighbouringTown });
+  // Outside the city, and far enough inside the OSM extract for its tiles to fill every variant.
+  await app.updateDevice({ position: computeDestination(DEMO_POINTS.neighbouringTown, 90, 1_400) });
   await captureSceneWithText(app, 'no-route', t('guidance.route.uncheckedPart'));
 
   await app.updateDevice({ permissions: { location: 'denied' } });

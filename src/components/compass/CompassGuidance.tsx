@@ -96,5 +96,5 @@ export function CompassGuidance({
 
 const styles = StyleSheet.create({
   pointer: { flexGrow: 1, gap: spacing.xxs },
-  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.xs },
 });

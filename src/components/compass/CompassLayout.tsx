@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { ThemeContext } from '@/hooks/useTheme';
 import { SCREEN_INSET, spacing } from '@/theme';
 import { compassColors, guidanceTheme } from '@/theme/guidanceColors';
@@ -24,6 +25,7 @@ interface CompassLayoutProps {
 export function CompassLayout({ footer, children }: CompassLayoutProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <ThemeContext value={guidanceTheme}>
@@ -35,7 +37,7 @@ export function CompassLayout({ footer, children }: CompassLayoutProps): ReactEl
         <StackHeader title={t('guidance.compass.title')} action={<VoiceSwitch />} />
         <GuidanceScrollView
           fadeColor={compassColors.backgroundGradient[1]}
-          gap={spacing.sm}
+          gap={isShortWindow ? spacing.xs : spacing.sm}
           isFullHeight>
           {children}
         </GuidanceScrollView>

@@ -59,14 +59,24 @@ export function CompassReadout({
           })}
         </Typography>
       )}
-      <Typography variant="caption" color="textSecondary" style={styles.text}>
-        {facts.join(factSeparator)}
-      </Typography>
+      <View style={styles.facts}>
+        {(isLargeText ? facts : [facts.join(factSeparator)]).map((text, index) => (
+          <Typography key={index} variant="caption" color="textSecondary" style={styles.text}>
+            {text}
+          </Typography>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   readout: { gap: spacing.xxs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+  },
   text: { textAlign: 'center' },
 });

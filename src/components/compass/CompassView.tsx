@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TargetWarning } from '@/components/alerts/TargetWarning';
 import { NoPositionAction } from '@/components/guidance/NoPositionAction';
@@ -6,6 +7,7 @@ import { TargetCard } from '@/components/guidance/TargetCard';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSampledFix } from '@/hooks/guidance/useSampledFix';
 import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
+import { radius } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
 
 import { CompassActions } from './CompassActions';
@@ -31,8 +33,10 @@ export function CompassView({
   return (
     <CompassLayout
       footer={fix ? <CompassActions facilityId={facility.id} /> : <NoPositionAction />}>
-      <TargetCard facility={facility} isCompact={isShortWindow} />
-      <TargetWarning facility={facility} />
+      <View style={styles.target}>
+        <TargetCard facility={facility} isCompact={isShortWindow} style={styles.targetPart} />
+        <TargetWarning facility={facility} style={styles.targetPart} />
+      </View>
       {fix ? (
         <CompassGuidance
           facility={facility}
@@ -47,3 +51,9 @@ export function CompassView({
     </CompassLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // The name and its warning form one card.
+  target: { borderRadius: radius.card, overflow: 'hidden' },
+  targetPart: { borderRadius: 0 },
+});

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
-    marginBottom: -spacing.xs,
+    marginBottom: -spacing.xxs,
   },
 });

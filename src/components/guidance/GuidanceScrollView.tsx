@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   container: { flexShrink: 1, marginBottom: spacing.xs },
   content: { paddingHorizontal: SCREEN_INSET, paddingVertical: VERTICAL_PADDING },
   edge: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  fade: { height: spacing.xxl, alignItems: 'center', justifyContent: 'flex-end' },
+  fade: { height: spacing.xl, alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -8,7 +8,6 @@ import { Typography } from '@/components/ui/Typography';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
@@ -24,7 +23,6 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const { colors } = useTheme();
   const romanizedName = useRomanizedName(facility);
   const isLargeText = useIsLargeText();
-  const isShortWindow = useIsShortWindow();
   const targetWarning = useTargetWarning(facility);
   // The warning reports closed and full. With large text, the pill would take a line of its own.
   const hasStatusPill = targetWarning === null && !isLargeText;
@@ -44,8 +42,7 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
             role="heading"
             variant={isCompact ? 'body' : 'subheading'}
             isBold
-            language="ja"
-            numberOfLines={isShortWindow ? 2 : undefined}>
+            language="ja">
             {facility.name}
           </Typography>
           {!isCompact && (

@@ -9,11 +9,15 @@ import { CityMap } from '@/components/map/CityMap';
 import { StatusBarScrim } from '@/components/map/StatusBarScrim';
 import type { GuidanceLine } from '@/domain/guidance/straightLine';
 import { computeBounds, STREET_ZOOM } from '@/domain/map/camera';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, SCREEN_INSET, spacing } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
 
 import { createRoutePolylines } from './routePolylines';
+
+/** In a short window, a longer name takes three lines or more of the card and covers the map. */
+const MAX_FLOATING_NAME_LENGTH = 16;
 
 interface RouteLayoutProps {
   facility: Facility;
@@ -37,6 +41,7 @@ export function RouteLayout({
 }: RouteLayoutProps): ReactElement {
   const { colors, shadows } = useTheme();
   const safeArea = useSafeAreaInsets();
+  const isNameInPanel = useIsShortWindow() && facility.name.length > MAX_FLOATING_NAME_LENGTH;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const camera = useMemo(() => {
@@ -65,16 +70,19 @@ export function RouteLayout({
         style={[styles.header, { paddingTop: safeArea.top + spacing.xs }]}
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         <BackButton isFloating />
-        <TargetCard
-          facility={facility}
-          isCompact
-          style={[styles.target, { boxShadow: shadows.floating }]}
-        />
+        {!isNameInPanel && (
+          <TargetCard
+            facility={facility}
+            isCompact
+            style={[styles.target, { boxShadow: shadows.floating }]}
+          />
+        )}
       </View>
       <View
         style={[styles.panel, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
         <GuidanceScrollView fadeColor={colors.surface} gap={spacing.xs}>
+          {isNameInPanel && <TargetCard facility={facility} isCompact style={styles.panelTarget} />}
           {children}
         </GuidanceScrollView>
         <View style={[styles.footer, { paddingBottom: Math.max(safeArea.bottom, spacing.sm) }]}>
@@ -95,6 +103,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   target: { flex: 1 },
+  panelTarget: { paddingHorizontal: 0, paddingVertical: 0, marginBottom: -spacing.xxs },
   panel: {
     maxHeight: '66%',
     paddingTop: spacing.sm,

@@ -2,13 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { RouteOption } from '@/hooks/guidance/useWalkingRoute';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
 
 const ROUTE_OPTIONS: RouteOption[] = ['shortest', 'flood', 'sediment'];
+const OPTION_ICONS: Record<RouteOption, IconName> = {
+  shortest: 'walk',
+  flood: 'flood',
+  sediment: 'sediment',
+};
 /** Below this width at 100% text, three labels of body size do not fit in one row. */
 const MIN_WIDTH_FOR_BODY_TEXT = 350;
 
@@ -17,11 +24,15 @@ interface RouteOptionsProps {
   onSelect: (option: RouteOption) => void;
 }
 
-/** The options share one row. With large text they wrap, so that none is out of view. */
+/**
+ * The options share one row, for which each icon is above its label. With large text they wrap
+ * and have no icons, so that none is out of view.
+ */
 export function RouteOptions({ selectedOption, onSelect }: RouteOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const variant = width / fontScale < MIN_WIDTH_FOR_BODY_TEXT ? 'caption' : 'body';
   const selectedStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
 
@@ -30,6 +41,7 @@ export function RouteOptions({ selectedOption, onSelect }: RouteOptionsProps): R
       {ROUTE_OPTIONS.map((option) => {
         const label = t(`guidance.route.options.${option}`);
         const isSelected = option === selectedOption;
+        const color = isSelected ? 'primary' : 'text';
         return (
           <Touchable
             key={option}
@@ -41,10 +53,8 @@ export function RouteOptions({ selectedOption, onSelect }: RouteOptionsProps): R
               styles.option,
               isSelected ? selectedStyle : { borderColor: colors.controlBorder },
             ]}>
-            <Typography
-              variant={variant}
-              color={isSelected ? 'primary' : 'text'}
-              isBold={isSelected}>
+            {!isLargeText && <Icon name={OPTION_ICONS[option]} color={color} />}
+            <Typography variant={variant} color={color} isBold={isSelected}>
               {label}
             </Typography>
           </Touchable>
@@ -57,10 +67,12 @@ export function RouteOptions({ selectedOption, onSelect }: RouteOptionsProps): R
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   option: {
+    minWidth: '26%',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.xxs,
     borderRadius: radius.control,
     borderWidth: 1,
   },

@@ -177,6 +177,11 @@ describe('the Compass at 200% text', () => {
   beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
   afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
 
+  it('does not truncate the facility’s name', async () => {
+    await renderCompass();
+    expect(screen.getByRole('heading', { name: '東小学校' })).not.toHaveProp('numberOfLines');
+  });
+
   it('puts a warning and its advice before the direction', async () => {
     await renderCompass({ device: { accuracyM: 80 } });
     const texts = screen.getAllByText(/^(Low accuracy|Straight ahead|Check the street)/);

@@ -1,5 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+
+import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
 
 import {
   createFacility,
@@ -200,4 +202,17 @@ describe('Route at 200% text', () => {
     const texts = screen.getAllByText(/^Shortest|flood zone$/);
     expect(texts.map(({ props }) => props.children)).toEqual(['210 m in a flood zone', 'Shortest']);
   });
+
+  it.each([
+    { nameLength: 16, expected: false },
+    { nameLength: 17, expected: true },
+  ])(
+    'has a name of $nameLength letters in the panel: $expected',
+    async ({ nameLength, expected }) => {
+      const name = '東'.repeat(nameLength);
+      await renderRoute({ pack: { facilities: [createFacility({ name })] } });
+      const panel = within(screen.UNSAFE_getByType(GuidanceScrollView));
+      expect(panel.queryByRole('heading', { name }) !== null).toBe(expected);
+    },
+  );
 });
