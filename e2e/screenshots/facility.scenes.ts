@@ -3,6 +3,7 @@ import type { FacilityType } from '@/types/api';
 import { LONGEST_SHELTER_NAME } from '../support/demoCity';
 import { showOpenStatuses } from '../support/facilityStatuses';
 import { expect, test } from '../support/fixtures';
+import { createScrollOptions } from '../support/scrolling';
 
 test('facility detail', async ({ app, page, t }) => {
   async function openDetail(name: string, type: FacilityType) {
@@ -32,10 +33,9 @@ test('facility detail', async ({ app, page, t }) => {
 
   await openDetail('総合福祉会館', 'shelter');
   await app.captureScene('restricted');
-  await app.captureScene('scrolled', {
-    prepareVariant: () =>
-      app.getByText(t('facility.detail.updatedAt', { date: '' })).scrollIntoViewIfNeeded(),
-  });
+  const addressLabel = t('facility.publishedTextLabel', { label: t('facility.detail.address') });
+  const toolbar = page.getByRole('button', { name: t('common.back'), exact: true }).locator('..');
+  await app.captureScene('scrolled', createScrollOptions(app.getByText(addressLabel), toolbar));
 
   await app.openScreen('FacilityDetail', { facilityId: 'removed' });
   await app.captureScene('no-longer-listed');

@@ -20,7 +20,11 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface FacilityListProps extends Pick<
   FlashListProps<FacilityListItem>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'renderScrollComponent'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'renderScrollComponent'
+  | 'onScroll'
 > {
   ref?: Ref<FlashListRef<FacilityListItem>>;
   items: FacilityListItem[];

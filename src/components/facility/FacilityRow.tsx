@@ -44,6 +44,19 @@ export const FacilityRow = memo(function FacilityRow({
   const distance = (
     <FacilityDistance distanceM={distanceM} bearingDeg={bearingDeg} isInline={isSingleColumn} />
   );
+  // The distance is two lines tall. A romanised name fills the second, so the facts get the full width.
+  const hasRomanizedName = romanizedName !== '';
+  const facts = (
+    <View style={styles.facts}>
+      <Typography variant="caption" color="textSecondary">
+        {typeFacts.filter(Boolean).join(t('common.factSeparator'))}
+      </Typography>
+      <OpenStatusPill facility={facility} hasTime />
+      {facility.isRestricted && (
+        <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
+      )}
+    </View>
+  );
   const spokenFacts = [
     facility.name,
     romanizedName,
@@ -73,25 +86,18 @@ export const FacilityRow = memo(function FacilityRow({
               style={styles.name}>
               {facility.name}
             </Typography>
-            {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
+            {hasRomanizedName && <Typography variant="caption">{romanizedName}</Typography>}
             {isSingleColumn && (
               <View style={styles.iconLine}>
                 {icon}
                 {distance}
               </View>
             )}
-            <View style={styles.facts}>
-              <Typography variant="caption" color="textSecondary">
-                {typeFacts.filter(Boolean).join(t('common.factSeparator'))}
-              </Typography>
-              <OpenStatusPill facility={facility} hasTime />
-              {facility.isRestricted && (
-                <Pill tone="caution" icon="alert-circle" label={t('facility.restricted')} />
-              )}
-            </View>
+            {!hasRomanizedName && facts}
           </View>
           {!isSingleColumn && distance}
         </View>
+        {hasRomanizedName && facts}
         {suitedHazards !== null && (
           <Typography variant="caption" color="textSecondary">
             {suitedHazards}

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { HAZARD_TYPES } from '@/domain/facilities/facilityFilter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing, TONE_COLORS } from '@/theme';
@@ -15,8 +16,6 @@ import type { Language } from '@/types/device';
 
 /** The width of the longest hazard name in bold at 100% text. */
 const MAX_NAME_WIDTHS: Record<Language, number> = { ja: 30, en: 90 };
-const ICON_SIZE = 18;
-const ICON_AND_PADDING_WIDTH = ICON_SIZE + 3 * spacing.xxs;
 
 interface SuitedHazardsCardProps {
   facility: Facility;
@@ -26,8 +25,17 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const iconSize = isLargeText ? 26 : 18;
   // Every cell fits the longest name, so the six cells form three, two or one equal columns.
-  const minWidth = ICON_AND_PADDING_WIDTH + MAX_NAME_WIDTHS[useLanguage()] * fontScale;
+  const minWidth = iconSize + 3 * spacing.xxs + MAX_NAME_WIDTHS[useLanguage()] * fontScale;
+  // With large text only the first cells are in view, so the listed hazards come first.
+  const hazardTypes = isLargeText
+    ? [
+        ...HAZARD_TYPES.filter((hazardType) => facility.hazards.includes(hazardType)),
+        ...HAZARD_TYPES.filter((hazardType) => !facility.hazards.includes(hazardType)),
+      ]
+    : HAZARD_TYPES;
 
   function renderHazard(hazardType: HazardType): ReactElement {
     const isListed = facility.hazards.includes(hazardType);
@@ -43,7 +51,7 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
           { hazard },
         )}
         style={[styles.cell, { minWidth, backgroundColor: colors[background] }]}>
-        <Icon name={isListed ? 'checkmark-circle' : 'close'} size={ICON_SIZE} color={foreground} />
+        <Icon name={isListed ? 'checkmark-circle' : 'close'} size={iconSize} color={foreground} />
         <Typography color={foreground} isBold={isListed}>
           {hazard}
         </Typography>
@@ -58,7 +66,7 @@ export function SuitedHazardsCard({ facility }: SuitedHazardsCardProps): ReactEl
       </Typography>
       {facility.hazards.length > 0 ? (
         <View role="list" style={styles.grid}>
-          {HAZARD_TYPES.map(renderHazard)}
+          {hazardTypes.map(renderHazard)}
         </View>
       ) : (
         <Callout

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createFacility, createFacilityStatus } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
@@ -107,6 +108,18 @@ describe('Facility Detail', () => {
     await renderDetail({ id: 'other' });
 
     expect(screen.getByRole('heading', { name: 'No longer listed' })).toBeOnTheScreen();
+  });
+});
+
+describe('Facility Detail with large text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  it('puts the listed hazards first', async () => {
+    await renderDetail({ hazards: ['fire'] });
+
+    expect(screen.getAllByRole('listitem')[0]).toHaveAccessibleName('Fire: listed');
   });
 });
 

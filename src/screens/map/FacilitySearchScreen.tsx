@@ -8,12 +8,14 @@ import { IllustratedMessage } from '@/components/common/IllustratedMessage';
 import { FacilityList } from '@/components/facility/FacilityList';
 import { FacilitySearchField } from '@/components/facility/FacilitySearchField';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
+import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { OriginNote } from '@/components/nearby/OriginNote';
 import { Typography } from '@/components/ui/Typography';
 import type { FacilityListItem } from '@/domain/facilities/facilityList';
 import { SEARCH_RESULT_LIMIT, searchFacilities } from '@/domain/facilities/facilitySearch';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectNearbyOrigin } from '@/redux/selectors/mapSelectors';
 import { SCREEN_INSET, spacing } from '@/theme';
@@ -32,6 +34,7 @@ export function FacilitySearchScreen(): ReactElement {
     [origin, pack, query],
   );
   const listRef = useRef<FlashListRef<FacilityListItem>>(null);
+  const [isScrolled, handleScroll] = useIsScrolled();
 
   // The scroll offset of the previous query would hide the nearest results.
   useEffect(() => {
@@ -69,7 +72,9 @@ export function FacilitySearchScreen(): ReactElement {
       <View style={styles.field}>
         <FacilitySearchField autoFocus value={typedText} onChangeText={setTypedText} />
       </View>
+      <ScrollEdge isVisible={isScrolled} />
       <FacilityList
+        onScroll={handleScroll}
         ref={listRef}
         items={results}
         bottomInset={insets.bottom}

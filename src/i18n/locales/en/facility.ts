@@ -40,7 +40,7 @@ export const facility = {
     title: 'Facility',
     distanceFrom: {
       position: '{{distance}} {{direction}}',
-      cityHall: '{{distance}} {{direction}} of city hall',
+      cityHall: '{{distance}} {{direction}} of\u00a0city\u00a0hall',
       markedPoint: '{{distance}} {{direction}} of the marked point',
     },
     hazardsTitle: 'Suitable for',
