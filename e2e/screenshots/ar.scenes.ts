@@ -1,4 +1,6 @@
-import { DEMO_POINTS } from '../support/demoCity';
+import { computeDestination } from '@/domain/geo/geodesy';
+
+import { DEMO_POINTS, LONGEST_SHELTER_NAME } from '../support/demoCity';
 import { test } from '../support/fixtures';
 import { captureSceneWithText, openGuidanceScreen } from '../support/guidance';
 
@@ -34,6 +36,14 @@ test('AR with the camera', async ({ app, page, t }) => {
   });
   await app.openScreen('Ar', {});
   await captureSceneWithText(app, 'hold-upright', t('guidance.ar.hints.holdUpright'));
+});
+
+test('AR with a long name', async ({ app, t }) => {
+  await app.launchApp({ device: { magneticHeadingDeg: 0 } });
+  const shelter = await app.findFacility(LONGEST_SHELTER_NAME);
+  await app.updateDevice({ position: computeDestination(shelter, 180, 150) });
+  await openGuidanceScreen(app, 'Ar', LONGEST_SHELTER_NAME);
+  await captureSceneWithText(app, 'long-name', t('guidance.ar.hints.standStill'));
 });
 
 test('AR unavailable', async ({ app, page, t }) => {

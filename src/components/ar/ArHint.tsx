@@ -36,7 +36,9 @@ export function ArHint(props: ArHintProps): ReactElement {
   return (
     <View style={[styles.hint, { backgroundColor: colors.background }]}>
       {!isLargeText && <Icon name={HINT_ICONS[hint]} color="text" />}
-      <Typography>{t(`guidance.ar.hints.${hint}`)}</Typography>
+      <Typography style={isLargeText && styles.centeredText}>
+        {t(`guidance.ar.hints.${hint}`)}
+      </Typography>
     </View>
   );
 }
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
+  centeredText: { textAlign: 'center' },
 });

@@ -17,7 +17,7 @@ interface ArLabelProps {
   isTarget: boolean;
 }
 
-/** Fills its parent. */
+/** As high as its parent and as wide as its text. A name that is too long keeps its ending. */
 export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
@@ -45,7 +45,8 @@ export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
             color={isTarget ? 'onPrimary' : 'text'}
             isBold
             language="ja"
-            numberOfLines={1}>
+            numberOfLines={1}
+            ellipsizeMode="middle">
             {name}
           </Typography>
           {isTarget && <Icon name="flag" size={15} color="onPrimary" />}
@@ -80,15 +81,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
     borderRadius: radius.card,
   },
-  texts: { flex: 1 },
+  // No flexGrow: in React Native it would stretch the label to its maximum width.
+  texts: { minWidth: 96, flexShrink: 1 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xxs,
   },
-  distance: { flexShrink: 0, marginLeft: 'auto' },
+  distance: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xxs },
 });

@@ -6,13 +6,13 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Pill } from '@/components/ui/Pill';
 import { assignLabelRows } from '@/domain/guidance/arLabels';
 import type { ArSite } from '@/domain/guidance/arSites';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useViewSize } from '@/hooks/useViewSize';
 import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
 
 import { ArLabel } from './ArLabel';
 import { ArLabelRow, STEM_HEIGHT } from './ArLabelRow';
 
-const BASE_LABEL_WIDTH = 232;
 const LABEL_TEXT_HEIGHT = textSizes.body.lineHeight + textSizes.caption.lineHeight;
 
 interface ArLabelFieldProps {
@@ -26,13 +26,14 @@ interface ArLabelFieldProps {
 export function ArLabelField({ sites, headingDeg, targetId }: ArLabelFieldProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [fieldSize, handleLayout] = useViewSize();
-  const labelSize = {
-    width: Math.min(fieldSize.width, BASE_LABEL_WIDTH * Math.max(1, fontScale)),
-    height: Math.max(MIN_TOUCH_SIZE, LABEL_TEXT_HEIGHT * fontScale + spacing.xs),
-  };
+  const labelHeight = Math.max(MIN_TOUCH_SIZE, LABEL_TEXT_HEIGHT * fontScale + spacing.xs);
+  // Large labels are nearly as wide as the screen, so the camera's view shows only between rows.
+  const rowGap = isLargeText ? labelHeight : 0;
+  const rowInterval = labelHeight + STEM_HEIGHT + rowGap;
   const pillHeight = textSizes.label.lineHeight * fontScale + spacing.xs;
-  const rowCount = Math.floor((fieldSize.height - pillHeight) / (labelSize.height + STEM_HEIGHT));
+  const rowCount = Math.floor((fieldSize.height - pillHeight + rowGap) / rowInterval);
   const labels = assignLabelRows(sites, Math.max(1, rowCount), targetId);
   const omittedCount = sites.length - labels.length;
 
@@ -46,9 +47,9 @@ export function ArLabelField({ sites, headingDeg, targetId }: ArLabelFieldProps)
           key={site.facility.id}
           headingDeg={headingDeg}
           bearingDeg={site.bearingDeg}
-          rowIndex={rowIndex}
+          rowOffset={rowIndex * rowInterval}
           rowWidth={fieldSize.width}
-          labelSize={labelSize}>
+          labelHeight={labelHeight}>
           <ArLabel site={site} isTarget={site.facility.id === targetId} />
         </ArLabelRow>
       ))}

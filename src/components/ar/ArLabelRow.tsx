@@ -1,9 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { computeViewOffset } from '@/domain/guidance/arLabels';
-import type { ViewSize } from '@/domain/map/camera';
 import { radius } from '@/theme';
 import { arColors } from '@/theme/guidanceColors';
 
@@ -11,13 +10,16 @@ export const STEM_HEIGHT = 16;
 
 const ROW_CHANGE_TIMING = { duration: 150 };
 const DOT_SIZE = 8;
+/** Used until the label's first layout. */
+const ESTIMATED_LABEL_WIDTH = 200;
 
 interface ArLabelRowProps {
   headingDeg: SharedValue<number>;
   bearingDeg: number;
-  rowIndex: number;
+  /** The distance from the bottom of the field. */
+  rowOffset: number;
   rowWidth: number;
-  labelSize: ViewSize;
+  labelHeight: number;
   children: ReactNode;
 }
 
@@ -28,17 +30,17 @@ interface ArLabelRowProps {
 export function ArLabelRow({
   headingDeg,
   bearingDeg,
-  rowIndex,
+  rowOffset,
   rowWidth,
-  labelSize,
+  labelHeight,
   children,
 }: ArLabelRowProps): ReactElement {
-  const rowOffset = -rowIndex * (labelSize.height + STEM_HEIGHT);
-  const maxLabelOffset = (rowWidth - labelSize.width) / 2;
+  const [labelWidth, setLabelWidth] = useState(ESTIMATED_LABEL_WIDTH);
+  const maxLabelOffset = (rowWidth - labelWidth) / 2;
   const maxStemOffset = rowWidth / 2 - radius.card;
 
   const rowStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(rowOffset, ROW_CHANGE_TIMING) }],
+    transform: [{ translateY: withTiming(-rowOffset, ROW_CHANGE_TIMING) }],
   }));
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: Math.abs(computeViewOffset(headingDeg.get(), bearingDeg)) <= 1 ? 1 : 0,
@@ -52,7 +54,11 @@ export function ArLabelRow({
 
   return (
     <Animated.View style={[styles.row, rowStyle, visibilityStyle]}>
-      <Animated.View style={[labelSize, labelStyle]}>{children}</Animated.View>
+      <Animated.View
+        style={[styles.label, { height: labelHeight }, labelStyle]}
+        onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}>
+        {children}
+      </Animated.View>
       <Animated.View style={[styles.stem, stemStyle]}>
         <View style={styles.line} />
         <View style={styles.dot} />
@@ -63,6 +69,7 @@ export function ArLabelRow({
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  label: { maxWidth: '100%' },
   stem: { height: STEM_HEIGHT, alignItems: 'center', paddingBottom: 2 },
   line: { flex: 1, width: 2, backgroundColor: arColors.stem },
   dot: {

@@ -43,7 +43,7 @@ export function ArTargetPointer({ facility, distanceM, side }: ArTargetPointerPr
       ]}>
       <Icon name={SIDE_ICONS[side]} size={30} color="onPrimary" />
       <View style={styles.texts}>
-        <Typography color="onPrimary" isBold language="ja" numberOfLines={1}>
+        <Typography color="onPrimary" isBold language="ja" numberOfLines={1} ellipsizeMode="middle">
           {facility.name}
         </Typography>
         <Typography variant="caption" color="onPrimary">

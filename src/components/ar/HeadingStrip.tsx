@@ -10,7 +10,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
 const SECTOR_DEG = 360 / COMPASS_POINTS.length;
-const BASE_SECTOR_WIDTH = 96;
+/** At 100% text. Only this part of a sector grows with the text. */
+const POINT_WIDTH = 36;
+const POINT_GAP = 60;
 /** A full turn with two more points at each end, so that the strip is filled across north. */
 const STRIP_POINTS = [
   ...COMPASS_POINTS.slice(-2),
@@ -34,7 +36,7 @@ export const HeadingStrip = memo(function HeadingStrip({
 }: HeadingStripProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const sectorWidth = BASE_SECTOR_WIDTH * useWindowDimensions().fontScale;
+  const sectorWidth = POINT_WIDTH * useWindowDimensions().fontScale + POINT_GAP;
   const stripStyle = [styles.strip, { backgroundColor: colors.background }];
   const slidingStyle = useAnimatedStyle(() => {
     const offsetDeg = STRIP_CENTER_DEG - normalizeAngle(headingDeg.get());

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { ArLabel } from '@/components/ar/ArLabel';
 
@@ -84,6 +84,20 @@ describe('AR labels', () => {
     const app = await renderAr({}, NO_TARGET);
     await app.user.press(screen.getByRole('button', { name: SHELTER_LABEL }));
     expect(await screen.findByText('栄町5-14-1')).toBeOnTheScreen();
+  });
+});
+
+describe('AR labels at 200% text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  it('number 4 in a field that is high enough for 7', async () => {
+    const facilities = Array.from({ length: 7 }, (_, index) =>
+      createFacility({ id: `shelter-${index}`, ...createPoint(100 + index * 100) }),
+    );
+    await renderAr({ pack: { facilities } }, NO_TARGET);
+    expect(queryLabels()).toHaveLength(4);
   });
 });
 

@@ -8,11 +8,11 @@ export const guidance = {
     },
     unavailable: {
       title: 'Location is unavailable',
-      message: 'Turn on location services in your phone’s settings.',
+      message: 'Turn on location services in your phone’s\u00a0settings.',
     },
     searching: {
       title: 'Finding your position',
-      message: 'This is quicker outdoors or near a window.',
+      message: 'This is quicker outdoors or near\u00a0a\u00a0window.',
     },
   },
   warnings: {
@@ -26,7 +26,7 @@ export const guidance = {
     },
     calibrateSensor: {
       title: 'Calibrate sensor',
-      message: 'Move the phone in a figure of 8, away from metal.',
+      message: 'Move the phone in a figure of 8, away\u00a0from\u00a0metal.',
     },
     noSensor: {
       title: 'No compass sensor',
@@ -105,7 +105,7 @@ export const guidance = {
     facing: 'Facing {{compassPoint}}',
     targetSides: { left: 'Turn left', inView: 'This way', right: 'Turn right' },
     hints: {
-      standStill: 'Stop walking and check around you',
+      standStill: 'Stop and look around',
       holdUpright: 'Hold the phone upright',
       emptyDirection: 'Nothing in this direction. Turn slowly.',
       emptyRange: 'No facilities within 1 km',
@@ -114,10 +114,10 @@ export const guidance = {
     allowCamera: 'Allow camera',
     cameraDenied: {
       title: 'Camera access is needed',
-      message: 'AR shows facilities through the camera. Nothing is recorded or sent.',
+      message: 'AR shows facilities through the camera. Nothing is recorded or\u00a0sent.',
     },
     cameraFailed: {
-      title: 'The camera did not start',
+      title: 'The camera did not\u00a0start',
       message: 'Close any other app that is using the camera, then try again.',
     },
     noSensor: {

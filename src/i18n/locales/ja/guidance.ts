@@ -106,9 +106,9 @@ export const guidance: JapaneseTranslation<typeof english> = {
     facing: '{{compassPoint}}を向いています',
     targetSides: { left: '左の方向', inView: 'この方向', right: '右の方向' },
     hints: {
-      standStill: '立ち止まって周囲をご確認ください',
-      holdUpright: '端末を立てて、前に向けてください',
-      emptyDirection: 'この方向に施設はありません。\n向きを変えてください。',
+      standStill: '立ち止まって周囲を確認',
+      holdUpright: '端末を立ててください',
+      emptyDirection: '施設のない方向です。\n向きを変えてください。',
       emptyRange: '1 km 以内に施設はありません',
       moreFacilities: 'この先に、ほか{{facilityCount}}件',
     },
