@@ -22,7 +22,7 @@ test('acceptance check 5: a long press in an inundation zone shows its depth and
   await expect(app.getByText('0.5–3.0 m', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(
-    page.getByRole('button', { name: /at the marked point, .*Inundation 0.5–3.0 m/ }),
+    page.getByRole('button', { name: /at marked point, .*Inundation 0.5–3.0 m/ }),
   ).toBeVisible();
 });
 

@@ -79,8 +79,6 @@ test('Layer Picker', async ({ app, page, t }) => {
     pack.hazardLayers = pack.hazardLayers.filter(({ id }) => id !== 'liquefaction');
   });
   await layersButton.click();
-  await app.captureScene('picker-unpublished', {
-    prepareVariant: () =>
-      page.getByRole('slider', { name: t('hazards.picker.opacity') }).scrollIntoViewIfNeeded(),
-  });
+  const layerSwitch = page.getByRole('switch', { name: t('hazards.layers.liquefaction') });
+  await app.captureScene('picker-unpublished', createScrollOptions(layerSwitch));
 });

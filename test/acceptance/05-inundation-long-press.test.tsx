@@ -30,7 +30,7 @@ describe('acceptance check 5: a long press inside an inundation polygon', () => 
 
     expect(
       screen.getByRole('button', {
-        name: 'Risks at the marked point, Inundation 0.5–3.0 m',
+        name: 'Risks at marked point, Inundation 0.5–3.0 m',
       }),
     ).toBeOnTheScreen();
   });

@@ -12,12 +12,11 @@ import type { HazardLayerId, LegendEntry } from '@/types/api';
 import { HazardSwatch } from './HazardSwatch';
 
 const MIN_STEP_WIDTH = 46;
+/** In narrower steps at 100% text, neighbouring labels such as "5 lower" run together on one line. */
+const MIN_STEP_WIDTH_FOR_TWO_WORDS = 56;
 
 function formatStepLabel(t: TFunction, layerId: HazardLayerId, entry: LegendEntry): string {
-  const label = formatHazardClass(t, layerId, entry);
-  // On one line, six labels such as "5 lower" run together on a small phone.
-  if (layerId === 'seismic_intensity') return label.replace(' ', '\n');
-  if (layerId !== 'inundation') return label;
+  if (layerId !== 'inundation') return formatHazardClass(t, layerId, entry);
   const { minM, maxM } = parseDepthRange(entry.value);
   return maxM === null
     ? t('hazards.picker.depthFrom', { depthM: minM })
@@ -51,7 +50,9 @@ export function LayerLegend({ layerId, legend }: LayerLegendProps): ReactElement
   // A scale that wraps is split into equal rows, so that no class looks wider than another.
   const scaleWidth = width - 2 * SCREEN_INSET;
   const rowCount = Math.ceil((legend.length * MIN_STEP_WIDTH * fontScale) / scaleWidth);
-  const stepWidthPercent = Math.floor(100 / Math.ceil(legend.length / rowCount));
+  const columnCount = Math.ceil(legend.length / rowCount);
+  const stepWidthPercent = Math.floor(100 / columnCount);
+  const isStepNarrow = scaleWidth / columnCount < MIN_STEP_WIDTH_FOR_TWO_WORDS * fontScale;
 
   return (
     <View accessible role="img" aria-label={label} style={styles.scale}>
@@ -59,7 +60,7 @@ export function LayerLegend({ layerId, legend }: LayerLegendProps): ReactElement
         <View key={entry.value} style={[styles.step, { flexBasis: `${stepWidthPercent}%` }]}>
           <View style={[styles.stepColor, { backgroundColor: entry.colour }]} />
           <Typography variant="caption" color="textSecondary" style={styles.stepLabel}>
-            {formatStepLabel(t, layerId, entry)}
+            {formatStepLabel(t, layerId, entry).replace(' ', isStepNarrow ? '\n' : ' ')}
           </Typography>
         </View>
       ))}

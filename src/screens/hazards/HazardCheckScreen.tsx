@@ -15,11 +15,14 @@ import { Typography } from '@/components/ui/Typography';
 import { listHazardTypes } from '@/domain/hazards/hazardReport';
 import { useHazardReport } from '@/hooks/hazards/useHazardReport';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useLanguage } from '@/hooks/useLanguage';
+import { detectTextLanguage } from '@/i18n/textLanguage';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function HazardCheckScreen({ route }: RootScreenProps<'HazardCheck'>): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { point, pointLabel = t('hazards.pointLabels.markedPoint') } = route.params;
   const state = useHazardReport(point);
   const labelVariant = useIsLargeText() ? 'caption' : 'body';
@@ -35,7 +38,10 @@ export function HazardCheckScreen({ route }: RootScreenProps<'HazardCheck'>): Re
     <StackScreenLayout title={t('hazards.check.title')} footer={footer}>
       <View style={styles.pointLabel}>
         <FirstLineIcon name="location" size={18} textVariant={labelVariant} />
-        <Typography variant={labelVariant} isBold language="ja">
+        <Typography
+          variant={labelVariant}
+          isBold
+          language={detectTextLanguage(pointLabel, language)}>
           {pointLabel}
         </Typography>
       </View>

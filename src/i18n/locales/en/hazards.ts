@@ -55,8 +55,8 @@ export const hazards = {
   },
   bannerCaptions: {
     currentPosition: 'Risks where you are',
-    stalePosition: 'Risks at your last position',
-    markedPoint: 'Risks at the marked point',
+    stalePosition: 'Risks at last position',
+    markedPoint: 'Risks at marked point',
     cityHall: 'Risks at city hall',
   },
   pointLabels: {
@@ -86,7 +86,7 @@ export const hazards = {
     noDataMessage: 'There may still be danger. Check the local authority’s hazard map.',
     errorMessage: 'The data on this phone is damaged. Please download it again.',
     predictionNote: 'These are predictions. Disasters can also happen outside the zones.',
-    tsunamiNote: 'These maps do not cover tsunami or storm surge.',
+    tsunamiNote: 'These maps do not cover tsunami or storm\u00a0surge.',
     sourcesTitle: 'Data sources',
     sourceLayers: '{{layers}} ({{dataYear}})',
     showFacilities: {
