@@ -46,6 +46,7 @@ const FALSE_PHRASE_BOUNDARY = new RegExp(
   [
     'ほか\\|\\d',
     '全員\\|避難',
+    '丁\\|目',
     `^${HIRAGANA}{3,}\\|[市区町村川]`,
     `${HIRAGANA}\\|(?![おご])${HIRAGANA}(?:$|${KANJI}{2})`,
   ].join('|'),
@@ -53,7 +54,7 @@ const FALSE_PHRASE_BOUNDARY = new RegExp(
 /** A phrase of a sentence ends in a particle or an inflection; a name or an address does not. */
 const INFLECTED_ENDING = new RegExp(`${HIRAGANA}[、。！？]?$`);
 
-const SEPARATED_PART = /[^\s・]+/g;
+const SEPARATED_PART = /[^\s・「」]+/g;
 const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|mm|MB)\b)/g;
 const RANGE_DASH = /(\d)([–〜～])(?=\d)/g;
 
