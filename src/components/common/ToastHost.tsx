@@ -36,9 +36,10 @@ export function ToastHost(): ReactElement {
     error: ({ text1, isVisible }) => renderToast('danger', text1, isVisible),
   };
 
-  return <Toast config={config} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={config} topOffset={insets.top + spacing.xxs} />;
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: SCREEN_INSET, borderRadius: radius.control },
+  // As wide as its message, so that a confirmation leaves the header's buttons uncovered.
+  toast: { marginHorizontal: SCREEN_INSET, borderRadius: radius.control },
 });
