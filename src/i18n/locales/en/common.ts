@@ -62,11 +62,11 @@ export const common = {
   },
   lostNotices: {
     title: 'Alerts may be out of date',
-    message: 'A saved notice could not be read. Check the radio or the city’s loudspeakers.',
+    message: 'Check the radio or the city’s loudspeakers.',
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your saved data is still here.',
+    message: 'Your data is still here.',
     restart: 'Restart',
   },
 } as const;

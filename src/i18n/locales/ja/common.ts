@@ -56,7 +56,7 @@ export const common: JapaneseTranslation<typeof english> = {
   },
   storageReset: {
     title: 'データが破損しました',
-    message: '再登録が必要：{{names}}',
+    message: '{{names}}の再登録が必要です',
     names: {
       family: '家族の連絡先',
       safetyStatuses: '安否の履歴',
@@ -67,7 +67,7 @@ export const common: JapaneseTranslation<typeof english> = {
   },
   lostNotices: {
     title: '情報が古いおそれがあります',
-    message: '一部のお知らせを読み込めません。ラジオや防災行政無線でご確認ください。',
+    message: 'ラジオや防災行政無線でご確認ください。',
   },
   crash: {
     title: '問題が起きました',
