@@ -5,6 +5,8 @@ import type { CaptureOptions } from './captureScene';
 /** Runs in the page, so it can use nothing from outside its own body. */
 function scrollBetweenLines(target: Element, overlayBottom: number): void {
   const MARGIN_PX = 12;
+  /** Keeps the first line below the dense part of the edge's fade. */
+  const FADE_PX = 4;
   /** The share of a line's box, at its top and at its bottom, that glyphs leave empty. */
   const LEADING_RATIO = 0.15;
 
@@ -33,7 +35,7 @@ function scrollBetweenLines(target: Element, overlayBottom: number): void {
   const slicesLine = (edgeY: number): boolean =>
     lineRects.some(
       ({ top, bottom, height }) =>
-        top + height * LEADING_RATIO < edgeY && edgeY < bottom - height * LEADING_RATIO,
+        top + height * LEADING_RATIO - FADE_PX < edgeY && edgeY < bottom - height * LEADING_RATIO,
     );
 
   // Scrolling back moves the target down; the tab bar covers the bottom of a tab's scroll view.
