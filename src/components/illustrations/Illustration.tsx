@@ -9,6 +9,7 @@ import { type BadgeSymbol, StatusBadge } from './parts/StatusBadge';
 import type { SceneProps } from './sceneProps';
 import { CameraScene } from './scenes/CameraScene';
 import { CompassScene } from './scenes/CompassScene';
+import { DeletionScene } from './scenes/DeletionScene';
 import { DownloadScene } from './scenes/DownloadScene';
 import { FamilyScene } from './scenes/FamilyScene';
 import { PinScene } from './scenes/PinScene';
@@ -34,6 +35,7 @@ const ILLUSTRATIONS = {
   notices: { Scene: TownScene },
   family: { Scene: FamilyScene },
   history: { Scene: RecordScene },
+  deletion: { Scene: DeletionScene },
   favourites: { Scene: StarScene },
   search: { Scene: SearchScene },
   noFacilities: { Scene: SearchScene, badge: 'unknown' },

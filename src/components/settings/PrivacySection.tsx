@@ -29,7 +29,9 @@ export function PrivacySection<Topic extends string>({
               <FirstLineIcon name={icons[topic]} size={22} />
               <Typography isBold>{statements[topic].title}</Typography>
             </View>
-            <Typography color="textSecondary">{statements[topic].body}</Typography>
+            <Typography selectable color="textSecondary">
+              {statements[topic].body}
+            </Typography>
           </View>
         ))}
       </ListCard>

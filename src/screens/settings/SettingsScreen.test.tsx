@@ -153,6 +153,15 @@ describe('Delete all data', () => {
     expect(app.backend.pushServer.getSockets()).toEqual([]);
   });
 
+  it('asks the user to keep the app open while it runs', async () => {
+    const app = await renderApp({ usesCityPush: true });
+    app.backend.overrideRoute('DELETE /push/subscriptions', createPendingResponse);
+
+    await confirmDeleteAllData(app);
+
+    expect(screen.getByText(/^Keep the app open/)).toBeOnTheScreen();
+  });
+
   it('reports a failed step over onboarding', async () => {
     const app = await renderApp();
     jest

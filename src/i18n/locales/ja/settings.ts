@@ -124,7 +124,8 @@ export const settings: JapaneseTranslation<typeof english> = {
     title: '全データを削除しますか？',
     message:
       '安否の記録、連絡先、お気に入り、場所、お知らせ、地図を削除します。元には戻せません。再設定するまで通知も届きません。',
-    progress: 'データを削除中…',
+    progress: 'データを削除中です',
+    progressMessage: '閉じずにお待ちください。\n完了後、初期設定に戻ります。',
     succeeded: 'すべてのデータを削除しました',
     failed: '一部のデータを削除できませんでした。設定から、もう一度削除してください。',
   },
