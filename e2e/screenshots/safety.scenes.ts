@@ -108,6 +108,10 @@ test('My status', async ({ app, language, page, t }) => {
     'family-empty',
     createScrollOptions(page.getByRole('heading', { name: t('safety.family.title'), exact: true })),
   );
+  await app.captureScene(
+    'export-empty',
+    createScrollOptions(app.getByText(t('safety.export.empty'))),
+  );
 
   await pressButton(page, t('common.save'));
   await app.captureScene('status-required', atCard);
@@ -162,12 +166,12 @@ test('Family and history', async ({ app, language, page, t }) => {
 
   await app.openScreen('ContactDetail', { contactId: 'contact-1' });
   await app.captureScene('contact');
-  await pressButton(page, t('safety.contact.delete'));
-  await app.captureScene('contact-delete');
-  await pressButton(page, t('common.cancel'));
 
   await app.openScreen('ContactForm', { contactId: 'contact-2' });
   await app.captureScene('contact-edit');
+  await pressButton(page, t('safety.contact.delete'));
+  await app.captureScene('contact-delete');
+  await pressButton(page, t('common.cancel'));
 
   await app.openScreen('CheckLogForm', { contactId: 'contact-1' });
   await page.getByRole('radio', { name: t('safety.results.unreachable') }).click();
@@ -182,19 +186,6 @@ test('Family and history', async ({ app, language, page, t }) => {
   await app.captureScene('contact-errors');
   await pressButton(page, t('common.back'));
   await app.captureScene('contact-discard');
-});
-
-test('Toast', async ({ app, page, t }) => {
-  await app.launchApp();
-  await app.openScreen('Tabs', { screen: 'Safety' });
-  const exportButton = page.getByRole('button', { name: t('safety.export.action') });
-  // The toast has a timeout, so each variant shows it again.
-  await app.captureScene('export-empty', {
-    prepareVariant: async () => {
-      await exportButton.evaluate((element) => element.scrollIntoView());
-      await exportButton.click();
-    },
-  });
 });
 
 test('Full contact list', async ({ app, language, page, t }) => {

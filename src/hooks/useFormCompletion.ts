@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, type NavigationAction, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { AppThunk } from '@/redux/store';
@@ -7,23 +7,36 @@ import { useStoredChange } from './useStoredChange';
 
 interface FormCompletion {
   isFinished: boolean;
-  /** Stores `change` and closes the screen. After a failed write the screen stays open. */
-  finishForm: (change: AppThunk, successMessage: string) => Promise<void>;
+  /**
+   * Stores `change` and closes the screen with `closeAction`, by default Back. After a failed write
+   * the screen stays open.
+   */
+  finishForm: (
+    change: AppThunk,
+    successMessage: string,
+    closeAction?: NavigationAction,
+  ) => Promise<void>;
 }
 
 export function useFormCompletion(): FormCompletion {
   const navigation = useNavigation();
   const applyChange = useStoredChange();
-  const [isFinished, setIsFinished] = useState(false);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   // An effect, so that the discard guard has been released before the screen closes.
   useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (pendingAction) navigation.dispatch(pendingAction);
+  }, [navigation, pendingAction]);
 
-  async function finishForm(change: AppThunk, successMessage: string): Promise<void> {
-    if (await applyChange(change, successMessage)) setIsFinished(true);
+  async function finishForm(
+    change: AppThunk,
+    successMessage: string,
+    closeAction: NavigationAction = CommonActions.goBack(),
+  ): Promise<void> {
+    const isStored = await applyChange(change, successMessage);
+    // The first action is kept, so that a double tap does not close a second screen.
+    if (isStored) setPendingAction((action) => action ?? closeAction);
   }
 
-  return { isFinished, finishForm };
+  return { isFinished: pendingAction !== null, finishForm };
 }

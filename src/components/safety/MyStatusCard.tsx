@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { MAX_MESSAGE_LENGTH, SAFETY_STATUS_KINDS } from '@/constants/safety';
 import { useMessageBoard } from '@/hooks/safety/useMessageBoard';
 import { useStatusForm } from '@/hooks/safety/useStatusForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { LatestStatusCaption } from './LatestStatusCaption';
@@ -20,11 +21,12 @@ import { ShelterField } from './ShelterField';
 export function MyStatusCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { openWebBoard } = useMessageBoard();
   const { control, isSubmitting, submitSave, submitShare } = useStatusForm();
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.largeTextCard]}>
       <View>
         <TitleRow
           variant="subheading"
@@ -58,7 +60,8 @@ export function MyStatusCard(): ReactElement {
         placeholder={t('safety.myStatus.messagePlaceholder')}
         maxLength={MAX_MESSAGE_LENGTH}
         hasCounter
-        multiline
+        isWrapping
+        enterKeyHint="done"
       />
       <View>
         <ButtonRow>
@@ -94,6 +97,7 @@ export function MyStatusCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xxs },
+  largeTextCard: { paddingHorizontal: spacing.sm },
   // Wider than either label, so that the two buttons line up with the options above.
   submitButton: { minWidth: 112 },
   textButton: { paddingHorizontal: 0 },

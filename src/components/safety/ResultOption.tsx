@@ -37,9 +37,9 @@ export function ResultOption({
       onPress={() => onPress()}
       style={[
         styles.option,
-        isLargeText && styles.labelOnly,
         { backgroundColor: colors.surface, borderColor: colors.controlBorder },
         isSelected && styles.selected,
+        isLargeText && (isSelected ? styles.selectedLabelOnly : styles.labelOnly),
         isSelected && { backgroundColor: colors[background], borderColor: colors[foreground] },
       ]}>
       {!isLargeText && <Icon name={icon} color={isSelected ? foreground : 'textSecondary'} />}
@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
   option: {
     // Wider than any label at the default text size, so that the two columns are equal.
     minWidth: 122,
-    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
@@ -62,7 +61,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  labelOnly: { justifyContent: 'center' },
   // The thicker border marks the choice without colour, and takes its width from the padding.
   selected: { borderWidth: 3, padding: spacing.xs - 2 },
+  // The narrower padding keeps two columns at 200% text, and so keeps Save in view.
+  labelOnly: { justifyContent: 'center', paddingHorizontal: spacing.xxs },
+  selectedLabelOnly: { justifyContent: 'center', paddingHorizontal: spacing.xxs - 2 },
 });

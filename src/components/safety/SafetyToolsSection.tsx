@@ -10,7 +10,7 @@ import { useSafetyLogExport } from '@/hooks/safety/useSafetyLogExport';
 export function SafetyToolsSection(): ReactElement {
   const { t } = useTranslation();
   const { dialVoiceBoard } = useMessageBoard();
-  const exportLog = useSafetyLogExport();
+  const { hasRecords, exportLog } = useSafetyLogExport();
 
   return (
     <Section title={t('safety.tools.title')}>
@@ -24,8 +24,8 @@ export function SafetyToolsSection(): ReactElement {
         <ListRow
           icon="document-text-outline"
           label={t('safety.export.action')}
-          description={t('safety.export.description')}
-          onPress={exportLog}
+          description={t(hasRecords ? 'safety.export.description' : 'safety.export.empty')}
+          onPress={hasRecords ? exportLog : undefined}
         />
       </ListCard>
     </Section>

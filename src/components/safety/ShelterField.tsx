@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { StatusControl } from '@/hooks/safety/useStatusForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
@@ -23,6 +24,7 @@ interface ShelterFieldProps {
 export function ShelterField({ control }: ShelterFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const status = useWatch({ control, name: 'status' });
   const { value: facility, onChange } = useController({ control, name: 'facility' }).field;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -42,7 +44,7 @@ export function ShelterField({ control }: ShelterFieldProps): ReactElement | nul
             accessibilityLabel={t('safety.shelter.change', { facilityName: facility.name })}
             onPress={openPicker}
             style={styles.name}>
-            <Icon name="location" />
+            {!isLargeText && <Icon name="location" />}
             <Typography color="primary" isBold language="ja">
               {facility.name}
             </Typography>

@@ -37,7 +37,7 @@ export function StatusRecordCard({ record }: StatusRecordCardProps): ReactElemen
           {facilityName}
         </Typography>
       ) : null}
-      {message ? <Typography>{message}</Typography> : null}
+      {message ? <Typography selectable>{message}</Typography> : null}
       <View style={styles.footer}>
         <Typography variant="caption" color="textSecondary">
           {sharedAt

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { type Control, useForm, type UseFormSetFocus } from 'react-hook-form';
@@ -8,15 +9,19 @@ import { formatPhoneNumber } from '@/domain/safety/phoneNumber';
 import { useFormCompletion } from '@/hooks/useFormCompletion';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectContact } from '@/redux/slices/familySlice';
-import { saveContact } from '@/redux/thunks/familyThunks';
+import { deleteContact, saveContact } from '@/redux/thunks/familyThunks';
 import { contactFormSchema, type ContactFormValues } from '@/validations/family.schemas';
 
 interface ContactForm {
   control: Control<ContactFormValues>;
   setFocus: UseFormSetFocus<ContactFormValues>;
+  /** The name when the form opened. */
+  savedName: string;
   hasUnsavedChanges: boolean;
   isSaving: boolean;
   submitForm: () => Promise<void>;
+  /** Also closes the contact's detail screen, which is under the form. */
+  removeContact: () => Promise<void>;
 }
 
 /** Edits the contact with `contactId`, or a new contact without one. */
@@ -35,10 +40,13 @@ export function useContactForm(contactId: string | undefined): ContactForm {
   return {
     control,
     setFocus,
+    savedName: formState.defaultValues?.name ?? '',
     hasUnsavedChanges: formState.isDirty && !isFinished,
     isSaving: formState.isSubmitting,
     submitForm: handleSubmit((values) =>
       finishForm(saveContact({ id, ...values }), t('safety.contact.saved')),
     ),
+    removeContact: () =>
+      finishForm(deleteContact(id), t('safety.contact.deleted'), StackActions.popToTop()),
   };
 }

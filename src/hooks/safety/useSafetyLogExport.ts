@@ -6,15 +6,21 @@ import { selectContacts } from '@/redux/slices/familySlice';
 import { selectSafetyStatuses } from '@/redux/slices/safetyStatusesSlice';
 import { exportSafetyLog } from '@/redux/thunks/safetyThunks';
 
-export function useSafetyLogExport(): () => Promise<void> {
+interface SafetyLogExport {
+  hasRecords: boolean;
+  exportLog: () => Promise<void>;
+}
+
+export function useSafetyLogExport(): SafetyLogExport {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const hasRecords = useStoreSelector(
     (state) => selectSafetyStatuses(state).length + selectContacts(state).length > 0,
   );
 
-  return async () => {
-    if (!hasRecords) return showToast('error', t('safety.export.empty'));
+  async function exportLog(): Promise<void> {
     await dispatch(exportSafetyLog()).catch(() => showToast('error', t('safety.export.failed')));
-  };
+  }
+
+  return { hasRecords, exportLog };
 }

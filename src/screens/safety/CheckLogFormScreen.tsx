@@ -59,7 +59,8 @@ export function CheckLogFormScreen({
         placeholder={t('safety.checkLog.notePlaceholder')}
         maxLength={MAX_NOTE_LENGTH}
         hasCounter
-        multiline
+        isWrapping
+        enterKeyHint="done"
       />
       <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </StackScreenLayout>

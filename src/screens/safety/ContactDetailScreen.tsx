@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteButton } from '@/components/form/DeleteButton';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { CheckLogSection } from '@/components/safety/CheckLogSection';
 import { ContactActions } from '@/components/safety/ContactActions';
@@ -9,10 +8,8 @@ import { ContactSummary } from '@/components/safety/ContactSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { useFormCompletion } from '@/hooks/useFormCompletion';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectContact } from '@/redux/slices/familySlice';
-import { deleteContact } from '@/redux/thunks/familyThunks';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function ContactDetailScreen({
@@ -22,9 +19,8 @@ export function ContactDetailScreen({
   const { t } = useTranslation();
   const { contactId } = route.params;
   const contact = useStoreSelector((state) => selectContact(state, contactId));
-  const { finishForm } = useFormCompletion();
 
-  // The contact is absent while its deletion is being written and the screen closes.
+  // The contact is absent while the edit form deletes it and both screens close.
   if (!contact) {
     return <StackScreenLayout title={t('safety.contact.title')}>{null}</StackScreenLayout>;
   }
@@ -50,12 +46,6 @@ export function ContactDetailScreen({
         <ContactActions contact={contact} />
       </Card>
       <CheckLogSection contactId={contactId} />
-      <DeleteButton
-        label={t('safety.contact.delete')}
-        dialogTitle={t('safety.contact.deleteTitle')}
-        dialogMessage={t('safety.contact.deleteMessage', { name: contact.name })}
-        onDelete={() => finishForm(deleteContact(contactId), t('safety.contact.deleted'))}
-      />
     </StackScreenLayout>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledTextField } from '@/components/form/ControlledTextField';
+import { DeleteButton } from '@/components/form/DeleteButton';
 import { DiscardChangesGuard } from '@/components/form/DiscardChangesGuard';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,8 @@ import type { RootScreenProps } from '@/types/navigation';
 export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): ReactElement {
   const { t } = useTranslation();
   const { contactId } = route.params;
-  const { control, setFocus, hasUnsavedChanges, isSaving, submitForm } = useContactForm(contactId);
+  const { control, setFocus, savedName, hasUnsavedChanges, isSaving, submitForm, removeContact } =
+    useContactForm(contactId);
 
   return (
     <StackScreenLayout
@@ -24,6 +26,7 @@ export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): Re
         label={t('safety.contact.name')}
         placeholder={t('safety.contact.namePlaceholder')}
         maxLength={MAX_NAME_LENGTH}
+        isWrapping
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"
@@ -35,6 +38,7 @@ export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): Re
         label={t('safety.contact.relation')}
         placeholder={t('safety.contact.relationPlaceholder')}
         maxLength={MAX_RELATION_LENGTH}
+        isWrapping
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
@@ -46,6 +50,14 @@ export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): Re
         placeholder={t('safety.contact.phonePlaceholder')}
         inputMode="tel"
       />
+      {contactId ? (
+        <DeleteButton
+          label={t('safety.contact.delete')}
+          dialogTitle={t('safety.contact.deleteTitle')}
+          dialogMessage={t('safety.contact.deleteMessage', { name: savedName })}
+          onDelete={removeContact}
+        />
+      ) : null}
       <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </StackScreenLayout>
   );

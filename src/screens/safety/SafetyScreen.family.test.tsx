@@ -107,11 +107,24 @@ describe('the contact detail', () => {
 
   it('returns to the list after the contact is deleted', async () => {
     const app = await renderContactDetail();
+    await pressButton(app, 'Edit details');
 
     await pressButton(app, 'Delete this contact');
     await pressButton(app, 'Delete');
 
+    expect(app.getCurrentRoute().name).toBe('Safety');
     expect(screen.getByText('No family added yet')).toBeOnTheScreen();
+  });
+
+  it('deletes a contact with unsaved edits without asking to discard them', async () => {
+    const app = await renderContactDetail();
+    await pressButton(app, 'Edit details');
+    await fillField(app, 'Name', 'Hanako');
+
+    await pressButton(app, 'Delete this contact');
+    await pressButton(app, 'Delete');
+
+    expect(app.getCurrentRoute().name).toBe('Safety');
   });
 });
 

@@ -148,6 +148,13 @@ describe('the export', () => {
     ]);
   });
 
+  it('says on its row that there is nothing to export, and is not a button', async () => {
+    await renderTab('Safety');
+
+    expect(screen.getByText('Available once you save a status or a contact.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Export the safety log/ })).toBeNull();
+  });
+
   it('shows a failed file write', async () => {
     const app = await renderTab('Safety', { storedState: createPersonalState() });
     app.fakes.files.failWrites();

@@ -97,7 +97,7 @@ export const safety = {
   checkLog: {
     title: 'Check log',
     emptyTitle: 'No checks yet',
-    emptyMessage: 'Try to reach them, then record the result.',
+    emptyMessage: 'Get in touch, then record the result.',
     record: 'Record the result',
     question: 'How are they?',
     note: 'Note (optional)',
@@ -109,7 +109,7 @@ export const safety = {
   export: {
     action: 'Export the safety log',
     description: 'A text file of your statuses, contacts and check logs.',
-    empty: 'Nothing to export yet. Save a status first.',
+    empty: 'Available once you save a status or a contact.',
     failed: 'Could not export. Check the free space on your phone and try again.',
     heading: 'Shirube safety log',
     exportedAt: 'Exported {{time}}',

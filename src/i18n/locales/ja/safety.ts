@@ -2,6 +2,7 @@ import type { JapaneseTranslation } from '../../translationTypes';
 import type { safety as english } from '../en/safety';
 
 export const safety: JapaneseTranslation<typeof english> = {
+  // Longer labels in the second column would stack the options at 200% text and push Save out of view.
   statuses: {
     safe: '無事です',
     need_help: '助けが必要',
@@ -118,7 +119,7 @@ export const safety: JapaneseTranslation<typeof english> = {
   export: {
     action: '安否の記録を書き出す',
     description: '履歴と連絡先をファイルにします。',
-    empty: '記録がありません。\n状況を保存してください。',
+    empty: '状況か連絡先を保存すると使えます。',
     failed: '書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
     heading: 'しるべ防災ナビ 安否の記録',
     exportedAt: '{{time}} 作成',
