@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { ControlledTextField } from '@/components/form/ControlledTextField';
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import type { WatchPlaceControl } from '@/hooks/watchAreas/useWatchPlaceForm';
 import { spacing } from '@/theme';
 import { MAX_PLACE_LABEL_LENGTH } from '@/validations/watchAreas.schemas';
 
 interface PlaceLabelFieldProps {
   control: WatchPlaceControl;
+  hasSuggestions: boolean;
 }
 
-export function PlaceLabelField({ control }: PlaceLabelFieldProps): ReactElement {
+export function PlaceLabelField({ control, hasSuggestions }: PlaceLabelFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'label' });
   const suggestions = Object.values(t('watchAreas.form.suggestions', { returnObjects: true }));
@@ -26,24 +26,28 @@ export function PlaceLabelField({ control }: PlaceLabelFieldProps): ReactElement
         name="label"
         label={t('watchAreas.form.label')}
         placeholder={t('watchAreas.form.labelPlaceholder')}
+        isWrapping
         enterKeyHint="done"
         maxLength={MAX_PLACE_LABEL_LENGTH}
       />
-      <ChipRow>
-        {suggestions.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            role="radio"
-            label={suggestion}
-            isSelected={field.value === suggestion}
-            onPress={() => field.onChange(suggestion)}
-          />
-        ))}
-      </ChipRow>
+      {hasSuggestions && (
+        <View style={styles.suggestions}>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              role="radio"
+              label={suggestion}
+              isSelected={field.value === suggestion}
+              onPress={() => field.onChange(suggestion)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xxs },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
 });

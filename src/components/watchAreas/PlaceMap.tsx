@@ -10,8 +10,8 @@ import type { Coordinate } from '@/types/api';
 
 /** Shows about one mesh across a phone. */
 const DISTRICT_ZOOM = 15;
-/** The map takes every drag, so it leaves room around it for scrolling the form. */
-const WINDOW_HEIGHT_RATIO = 0.33;
+/** Fits the map and its credit above Save, and leaves room to scroll: the map takes every drag. */
+const WINDOW_HEIGHT_RATIO = 0.25;
 
 interface PlaceMapProps {
   /** The map moves when this object changes. */

@@ -116,6 +116,12 @@ describe('adding a place', () => {
 });
 
 describe('a saved place', () => {
+  it('has no name suggestions', async () => {
+    await openSavedPlace();
+
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
   it('is replaced by an edit', async () => {
     const app = await openSavedPlace();
     await app.user.paste(screen.getByLabelText('Name'), '祖母の家');

@@ -23,7 +23,7 @@ export function WatchPlaceFormScreen({ route }: RootScreenProps<'WatchPlaceForm'
     <StackScreenLayout
       title={t(place ? 'watchAreas.form.editTitle' : 'watchAreas.form.addTitle')}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={savePlace} />}>
-      <PlaceLabelField control={control} />
+      <PlaceLabelField control={control} hasSuggestions={!place} />
       <PlacePointField control={control} />
       {place && (
         <DeleteButton

@@ -46,7 +46,7 @@ export const watchAreas = {
     editTitle: 'Edit place',
     label: 'Name',
     labelPlaceholder: 'e.g. Home',
-    suggestions: { home: 'Home', parents: 'Parents', work: 'Work', school: 'School' },
+    suggestions: { home: 'Home', parents: 'Parents', work: 'Work' },
     location: 'Location',
     search: 'Search by facility or district',
     searchPlaceholder: 'Facility or district',
