@@ -2,7 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
+import { spacing } from '@/theme';
 
+const VERTICAL_MARGIN = spacing.xs;
 const MIN_SIZE = 72;
 const MAX_SIZE = 280;
 
@@ -17,7 +19,7 @@ export function OnboardingIllustration({ name }: OnboardingIllustrationProps): R
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
-        setSize(Math.min(layout.width, layout.height, MAX_SIZE))
+        setSize(Math.min(layout.width, layout.height - 2 * VERTICAL_MARGIN, MAX_SIZE))
       }
       style={styles.container}>
       <View style={[StyleSheet.absoluteFill, styles.illustration]}>
@@ -28,6 +30,6 @@ export function OnboardingIllustration({ name }: OnboardingIllustrationProps): R
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, maxHeight: MAX_SIZE + 40 },
+  container: { flexGrow: 1, maxHeight: MAX_SIZE + 2 * spacing.xxl },
   illustration: { alignItems: 'center', justifyContent: 'center' },
 });

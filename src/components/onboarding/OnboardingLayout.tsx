@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
 import type { IllustrationName } from '@/components/illustrations/Illustration';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
+import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { Typography } from '@/components/ui/Typography';
 import type { OnboardingStep } from '@/constants/onboardingSteps';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { SCREEN_INSET, spacing } from '@/theme';
 
@@ -32,6 +34,7 @@ export function OnboardingLayout({
 }: OnboardingLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isCompact = useIsShortWindow();
+  const [isScrolled, handleScroll] = useIsScrolled();
   const paddingHorizontal = isCompact ? SCREEN_INSET : spacing.xl;
   const paddingBottom = Math.max(insets.bottom, spacing.xs);
 
@@ -40,7 +43,11 @@ export function OnboardingLayout({
       <View style={{ paddingHorizontal, paddingTop: insets.top }}>
         <OnboardingHeader step={step} />
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
+      <ScrollEdge isVisible={isScrolled} />
+      <ScrollView
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={[styles.content, { paddingHorizontal }]}>
         {/* Unreadable settings also lead here, which would otherwise look like a loss of all data. */}
         <StorageFaultCallout />
         <OnboardingIllustration name={illustration} />
@@ -63,7 +70,7 @@ export function OnboardingLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.xxs, paddingBottom: spacing.sm },
   texts: { gap: spacing.sm },
   actions: { gap: spacing.xxs, paddingTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 export const dataPack = {
   missing: {
     title: 'Offline data is needed',
-    message: 'It shows the map and shelters with no signal.',
+    message: 'With it, the map and shelters work even when you have no signal.',
   },
   damaged: {
     title: 'Offline data cannot be read',
