@@ -21,6 +21,8 @@ export function ActionFooter({ children }: ActionFooterProps): ReactElement {
         {
           backgroundColor: colors.surface,
           borderTopColor: colors.border,
+          // Fades the content out, as above the tab bar.
+          boxShadow: `0 0 6px 4px ${colors.background}`,
           paddingBottom: Math.max(insets.bottom, spacing.sm),
         },
       ]}>
