@@ -84,6 +84,7 @@ export function TextField({
         }}
         style={[
           styles.input,
+          isWrapping && styles.wrappingInput,
           inputProps.multiline && styles.multilineInput,
           {
             color: colors.text,
@@ -113,5 +114,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // iOS aligns multiline text to the top, so one line must fill the minimum height.
+  wrappingInput: { lineHeight: textSizes.subheading.lineHeight },
   multilineInput: { minHeight: 72, textAlignVertical: 'top' },
 });
