@@ -2,8 +2,8 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
+import { DeletionProgressView } from '@/components/settings/DeletionProgressView';
 import { useServices } from '@/hooks/useServices';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { useAppStore, useStoreSelector } from '@/redux/hooks';
@@ -20,7 +20,6 @@ interface AppContentProps {
 }
 
 export function AppContent({ navigationRef }: AppContentProps): ReactElement {
-  const { t } = useTranslation();
   const { system } = useServices();
   const { persistence } = useAppStore();
   const [isRehydrated, setIsRehydrated] = useState(false);
@@ -42,13 +41,13 @@ export function AppContent({ navigationRef }: AppContentProps): ReactElement {
     <>
       <StatusBar style="auto" />
       {isRehydrated && !isDeletingData && <AppSync />}
-      {isReady && !isDeletingData ? (
+      {isDeletingData && <DeletionProgressView />}
+      {!isDeletingData && !isReady && <LoadingIndicator />}
+      {!isDeletingData && isReady && (
         // The screens have their own boundary, so that alerts still arrive after one of them fails.
         <ErrorBoundary FallbackComponent={CrashView}>
           <AppNavigator navigationRef={navigationRef} />
         </ErrorBoundary>
-      ) : (
-        <LoadingIndicator message={isDeletingData ? t('settings.deleteAll.progress') : undefined} />
       )}
       <ToastHost />
     </>
