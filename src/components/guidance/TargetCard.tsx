@@ -8,6 +8,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
@@ -23,6 +24,8 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const { colors } = useTheme();
   const romanizedName = useRomanizedName(facility);
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const caption = romanizedName || (isCompact ? '' : t(`facility.types.${facility.type}`));
   const targetWarning = useTargetWarning(facility);
   // The warning reports closed and full. With large text, the pill would take a line of its own.
   const hasStatusPill = targetWarning === null && !isLargeText;
@@ -45,9 +48,9 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
             language="ja">
             {facility.name}
           </Typography>
-          {!isCompact && (
+          {caption !== '' && !isShortWindow && (
             <Typography variant="caption" color="textSecondary">
-              {romanizedName || t(`facility.types.${facility.type}`)}
+              {caption}
             </Typography>
           )}
         </View>

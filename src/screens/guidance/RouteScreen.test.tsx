@@ -42,6 +42,11 @@ describe('a loaded route', () => {
     expect(getSummary()).toHaveAccessibleName(ROUTE_SUMMARY);
   });
 
+  it("shows the target's romanised name in English", async () => {
+    await renderRoute();
+    expect(screen.getByText('Higashi Shogakko')).toBeOnTheScreen();
+  });
+
   it('shows hours for a long walk', async () => {
     await renderRoute({
       backend: { routes: { shortest: createWalkingRoute({ durationS: 4_500 }) } },
