@@ -23,6 +23,21 @@ describe('clusterFacilities', () => {
     ]);
   });
 
+  it.each([
+    [15, 200, 2],
+    [14, 400, 1],
+  ])(
+    'at zoom %d, puts pins 50 points (%d m) apart in %d group(s)',
+    (zoom, distanceM, groupCount) => {
+      const facilities = [
+        SPREAD_FACILITIES[0],
+        createFacility({ id: 'b', ...createPoint(distanceM) }),
+      ];
+
+      expect(clusterFacilities(facilities, zoom)).toHaveLength(groupCount);
+    },
+  );
+
   it.each([10, 18])(
     'makes one site, shelter first, of facilities at one spot at zoom %d',
     (zoom) => {

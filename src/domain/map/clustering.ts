@@ -4,10 +4,13 @@ import { compareFacilityTypes } from '@/domain/facilities/facilityFilter';
 import { computeDistanceM } from '@/domain/geo/geodesy';
 import type { Coordinate, Facility } from '@/types/api';
 
+import { NEIGHBOURHOOD_ZOOM } from './camera';
 import { WORLD_SIZE } from './projection';
 
 /** Pins closer than this, in points, would cover one another. */
 const CLUSTER_RADIUS = 40;
+/** Below `NEIGHBOURHOOD_ZOOM`, pins that merely do not touch would hide the map between them. */
+const OVERVIEW_CLUSTER_RADIUS = 64;
 /** About the grounds of a school. */
 const SITE_RADIUS_M = 100;
 
@@ -38,7 +41,7 @@ export function clusterFacilities(facilities: Facility[], zoom: number): Facilit
   const clusterIndex = new Supercluster<{ facility: Facility }>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: CLUSTER_RADIUS,
+    radius: zoom < NEIGHBOURHOOD_ZOOM ? OVERVIEW_CLUSTER_RADIUS : CLUSTER_RADIUS,
     extent: WORLD_SIZE,
   }).load(
     facilities.map((facility) => ({
