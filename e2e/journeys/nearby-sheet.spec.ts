@@ -1,3 +1,5 @@
+import type { Locator, Page } from '@playwright/test';
+
 import type { AppDriver } from '../support/appDriver';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -7,9 +9,39 @@ import {
   ORDER,
   SEDIMENT_ALERT,
 } from '../support/sceneNotices';
+import { waitForStableLayout } from '../support/waitForStableLayout';
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const REGULAR_STATUS_BAR_HEIGHT = 47;
+
+async function setDisplay(page: Page, viewport: typeof SMALL_VIEWPORT, fontScale: number) {
+  await page.setViewportSize(viewport);
+  await page.evaluate((scale) => window.shirubePreview.setFontScale(scale), fontScale);
+  await page.evaluate(waitForStableLayout);
+}
+
+async function expectAboveTabBar(element: Locator) {
+  const tabBarTop = (await element.page().getByRole('tablist').boundingBox())!.y;
+  await expect
+    .poll(() => element.evaluate((node) => node.getBoundingClientRect().bottom))
+    .toBeLessThan(tabBarTop);
+}
+
+function launchWithThreeAlerts(app: AppDriver) {
+  return app.launchApp({
+    storedNotices: [
+      ORDER,
+      SEDIMENT_ALERT,
+      { ...ORDER, id: 'order-2', alertLevel: 3, level: 'warning' },
+    ],
+    storedState: { watchAreas: { places: [createParentsHome('en')] } },
+    responses: { '/notices': createNoticePage([]) },
+  });
+}
 
 async function launchOnSmallPhone(app: AppDriver, alertLevel: number) {
-  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.page.setViewportSize(SMALL_VIEWPORT);
   await app.launchApp({
     storedNotices: [{ ...ORDER, alertLevel }],
     responses: { '/notices': createNoticePage([]) },
@@ -40,7 +72,7 @@ test('the expanded sheet shows the type chips and the hazard chips on a small ph
   page,
   t,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await app.launchApp();
 
   await pressButton(page, t('map.sheet.expand'));
@@ -56,15 +88,8 @@ for (const alertLevel of [3, 4, 5]) {
   }) => {
     await launchOnSmallPhone(app, alertLevel);
 
-    const tabBarTop = (await page.getByRole('tablist').boundingBox())!.y;
-    for (const element of [
-      page.getByText(/upper floor/),
-      page.getByRole('button', { name: /^Route/ }),
-    ]) {
-      await expect
-        .poll(() => element.evaluate((node) => node.getBoundingClientRect().bottom))
-        .toBeLessThan(tabBarTop);
-    }
+    await expectAboveTabBar(page.getByText(/upper floor/));
+    await expectAboveTabBar(page.getByRole('button', { name: /^Route/ }));
   });
 }
 
@@ -93,4 +118,88 @@ test('the expanded sheet lists the alerts whose banners it covers', async ({ app
 
   // The covered banner on the map, and its copy in the sheet.
   await expect(page.getByRole('button', { name: /Landslide risk/ })).toHaveCount(2);
+});
+
+test('with several alerts, the sheet returns to half height once the advice fits', async ({
+  app,
+  page,
+  t,
+}) => {
+  await launchWithThreeAlerts(app);
+  await setDisplay(page, REGULAR_VIEWPORT, 2);
+  await expect(page.getByRole('button', { name: t('map.sheet.collapse') })).toBeAttached();
+
+  await setDisplay(page, REGULAR_VIEWPORT, 1);
+
+  await expect(page.getByRole('button', { name: t('map.sheet.expand') })).toBeAttached();
+});
+
+test('the expanded sheet stays below the status bar after a resize', async ({ app, page, t }) => {
+  await launchOnSmallPhone(app, 4);
+  const card = page.getByRole('heading', { name: /^Everyone/ });
+  const handle = page.getByRole('button', { name: t('map.sheet.collapse') });
+  await expect(card).toBeVisible();
+
+  // The snap races with the new snap points, so one resize can pass by chance.
+  for (let resizeCount = 0; resizeCount < 4; resizeCount += 1) {
+    await setDisplay(page, REGULAR_VIEWPORT, 1);
+    await setDisplay(page, SMALL_VIEWPORT, 1);
+    await setDisplay(page, REGULAR_VIEWPORT, 2);
+
+    await expect
+      .poll(() => handle.evaluate((node) => node.parentElement!.getBoundingClientRect().top))
+      .toBeGreaterThanOrEqual(REGULAR_STATUS_BAR_HEIGHT);
+  }
+});
+
+test('the half-open sheet shows most of the first hazard chip on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+
+  await app.launchApp();
+
+  await expect(page.getByRole('checkbox', { name: 'Flood', exact: true })).toBeInViewport({
+    ratio: 0.6,
+  });
+});
+
+test('at 200% text, the first distance is above the tab bar under a note', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp({ device: { isPositioningEnabled: false } });
+
+  await setDisplay(page, REGULAR_VIEWPORT, 2);
+
+  await expectAboveTabBar(page.getByText(/^\d+\sm$/).first());
+});
+
+test('at 200% text, the hazard banner is whole under an order', async ({ app, page }) => {
+  await app.launchApp({
+    storedNotices: [
+      {
+        ...ORDER,
+        translations: {
+          en: { ...ORDER.translations.en, areaName: 'Honmachi, Sakaemachi and Konyamachi' },
+        },
+      },
+    ],
+    device: { permissions: { location: 'denied' } },
+    responses: { '/notices': createNoticePage([]) },
+  });
+
+  await setDisplay(page, REGULAR_VIEWPORT, 2);
+
+  await expect(page.getByText(/^Inundation/)).toBeInViewport({ ratio: 1 });
+});
+
+test('at 200% text, the list of three alerts is whole', async ({ app, page, t }) => {
+  await launchWithThreeAlerts(app);
+  await pressButton(page, t('alerts.banner.showMore', { hiddenCount: 1 }));
+
+  await setDisplay(page, REGULAR_VIEWPORT, 2);
+
+  await expect(page.getByText(/^Around Parents/)).toBeInViewport({ ratio: 1 });
 });

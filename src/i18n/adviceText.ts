@@ -10,7 +10,7 @@ import { formatHazardSummary } from './hazardFormat';
 import { getTranslator } from './index';
 import { formatHeadline, formatLevelLabel, getPublishedText } from './noticeText';
 
-/** Names the place that the advice is for, and the predicted hazard there. */
+/** The predicted hazard at the advice's place. The card names a saved place above this text. */
 export function formatAdviceHazard(
   { hazardTypes, place }: EvacuationAdvice,
   state: HazardReportState,
@@ -24,9 +24,7 @@ export function formatAdviceHazard(
       ? { ...state, report: narrowHazardReport(state.report, hazardTypes) }
       : state;
   const hazard = formatHazardSummary(t, narrowedState);
-  return place.useCurrent
-    ? t('alerts.advice.positionHazard', { hazard })
-    : t('alerts.advice.placeHazard', { placeName: place.label, hazard });
+  return t(`alerts.advice.${place.useCurrent ? 'positionHazard' : 'placeHazard'}`, { hazard });
 }
 
 export function formatDestinationCaption(

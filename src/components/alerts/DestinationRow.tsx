@@ -12,6 +12,7 @@ import type { MeasuredFacility } from '@/domain/facilities/facilityIndex';
 import { getCompassPoint } from '@/domain/geo/angles';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useOpenStatusLabels } from '@/hooks/facilityStatuses/useOpenStatusLabels';
+import { hasLongName } from '@/i18n/facilityFormat';
 import { formatDistance } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
 
@@ -39,6 +40,7 @@ export function DestinationRow({
   const romanizedName = useRomanizedName(facility);
   const statusLabels = useOpenStatusLabels(facility);
   const isInline = width / fontScale < MIN_WIDTH_FOR_DISTANCE_COLUMN;
+  const icon = <FacilityTypeIcon type={facility.type} />;
   const distance = (
     <FacilityDistance distanceM={distanceM} bearingDeg={bearingDeg} isInline={isInline} />
   );
@@ -56,17 +58,16 @@ export function DestinationRow({
       accessibilityLabel={spokenFacts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('FacilityDetail', { facilityId: facility.id })}
       style={styles.row}>
-      <View style={isInline && styles.firstLineIcon}>
-        <FacilityTypeIcon type={facility.type} />
-      </View>
+      {!isInline && icon}
       <View style={styles.texts}>
-        <Typography variant="subheading" language="ja">
+        <Typography variant={hasLongName(facility) ? 'body' : 'subheading'} isBold language="ja">
           {facility.name}
         </Typography>
         {!isCompact && romanizedName !== '' && (
           <Typography variant="caption">{romanizedName}</Typography>
         )}
         <View style={styles.facts}>
+          {isInline && icon}
           {isInline && distance}
           <OpenStatusPill facility={facility} hasTime={!(isCompact && isInline)} />
         </View>
@@ -78,7 +79,6 @@ export function DestinationRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  firstLineIcon: { alignSelf: 'flex-start', marginTop: spacing.xs },
   texts: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 });

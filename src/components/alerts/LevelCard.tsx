@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme';
 import type { NoticeColors } from '@/theme/alertLevelColors';
@@ -20,6 +21,7 @@ export function LevelCard({
   children,
 }: LevelCardProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View
@@ -31,7 +33,13 @@ export function LevelCard({
         ]}>
         {header}
       </View>
-      <View style={isCompact ? styles.compactBody : styles.section}>{children}</View>
+      <View
+        style={[
+          isCompact ? styles.compactBody : styles.section,
+          isLargeText && styles.largeTextBody,
+        ]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -41,4 +49,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   compactHeader: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
   compactBody: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  // The leading of large text already separates the parts.
+  largeTextBody: { gap: spacing.xxs, paddingBottom: spacing.xxs },
 });

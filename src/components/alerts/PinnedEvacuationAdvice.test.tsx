@@ -45,7 +45,7 @@ function renderOffline(statusAgeMinutes) {
 }
 
 function getDestination() {
-  return screen.getByRole('button', { name: /^Nearest place to go/ });
+  return screen.getByRole('button', { name: /^Nearest facility/ });
 }
 
 it.each([
@@ -79,12 +79,12 @@ it('shares the answer as text', async () => {
     'Alert level 4 · 本町・栄町 · 9 Jul 2027 14:10',
     'Everyone: evacuate from dangerous places',
     '',
-    'Nearest place to go (Flood)',
+    'Nearest facility (Flood)',
     '東小学校',
     '栄町5-14-1',
     'Flood: go to floor 2 (2F) or higher',
     '',
-    'If it is already dangerous outside, go to an upper floor or a sturdy building nearby.',
+    'Too dangerous outside? Go to an upper floor or a sturdy building\u00a0nearby.',
   ]);
 });
 
@@ -146,7 +146,7 @@ it('offline, offers a facility that was reported full over 6 hours ago', async (
 it('says so when no facility qualifies', async () => {
   await renderWithOrder({ hazardTypes: ['fire'] });
 
-  expect(screen.getByText('No suitable facility is available')).toBeOnTheScreen();
+  expect(screen.getByText('No suitable facility')).toBeOnTheScreen();
 });
 
 it.each([

@@ -14,6 +14,7 @@ interface PinnedEvacuationAdviceProps {
   isFullHeight: boolean;
   /** The other alerts are then listed with the card, most urgent first. */
   areBannersCovered: boolean;
+  minHeight?: number;
   /** Excludes the other alerts, whose height would keep the sheet expanded. */
   onCardHeightChange?: (height: number) => void;
 }
@@ -22,6 +23,7 @@ interface PinnedEvacuationAdviceProps {
 export function PinnedEvacuationAdvice({
   isFullHeight,
   areBannersCovered,
+  minHeight,
   onCardHeightChange,
 }: PinnedEvacuationAdviceProps): ReactElement {
   const nowMs = useCurrentTime();
@@ -34,7 +36,7 @@ export function PinnedEvacuationAdvice({
   ));
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, advice && { minHeight }]}>
       {banners.slice(0, cardIndex)}
       <View onLayout={({ nativeEvent }) => onCardHeightChange?.(nativeEvent.layout.height)}>
         {advice && <PinnedAdviceCard advice={advice} isFullHeight={isFullHeight} />}

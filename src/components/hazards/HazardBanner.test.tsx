@@ -56,7 +56,7 @@ it('says that it describes the city hall when location is denied', async () => {
 it('says that it describes the last known position when the fix is stale', async () => {
   await renderApp({ device: { fixAgeMs: 600_000 } });
 
-  expect(getBanner()).toHaveAccessibleName('Risks at your last position, Outside the mapped zones');
+  expect(getBanner()).toHaveAccessibleName('Risks at last position, Outside the mapped zones');
 });
 
 it('shows an error for an unreadable tile', async () => {

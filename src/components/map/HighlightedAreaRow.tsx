@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
 import { clearHighlightedArea, selectHighlightedArea } from '@/redux/slices/mapSlice';
@@ -13,13 +14,14 @@ import { spacing } from '@/theme';
 export function HighlightedAreaRow(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const dispatch = useStoreDispatch();
   const area = useStoreSelector(selectHighlightedArea);
   if (area === null) return null;
 
   return (
     <View style={[styles.row, { backgroundColor: colors.primaryTint }]}>
-      <Icon name="scan-outline" size={24} />
+      {!isLargeText && <Icon name="scan-outline" size={24} />}
       <View style={styles.label}>
         <Typography variant="caption" color="primary">
           {t('map.highlightedArea')}

@@ -8,8 +8,9 @@ import { NearbySheet } from '@/components/nearby/NearbySheet';
 import { useSheetLayout } from '@/hooks/map/useSheetLayout';
 import { useViewSize } from '@/hooks/useViewSize';
 import { useStoreSelector } from '@/redux/hooks';
+import { selectIsOnline } from '@/redux/slices/deviceSlice';
 import { selectHighlightedArea } from '@/redux/slices/mapSlice';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
 import type { DataPack } from '@/types/dataPack';
 
 import { FacilityMap } from './FacilityMap';
@@ -20,7 +21,7 @@ import { StatusBarScrim } from './StatusBarScrim';
 
 const OVERLAY_MARGIN = spacing.sm;
 /** The offline badge and the captions, with the position between them, at 100% text. */
-const MAP_LABELS_HEIGHT = 84;
+const OFFLINE_LABELS_HEIGHT = 84;
 
 interface MapSheetLayoutProps {
   pack: DataPack;
@@ -32,7 +33,9 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const bannerTop = useSafeAreaInsets().top + spacing.xs;
   const { fontScale } = useWindowDimensions();
   const controlsHeight = useMapControlsHeight() + 2 * spacing.xs;
-  const minMapHeight = Math.max(controlsHeight, MAP_LABELS_HEIGHT * fontScale);
+  const captionHeight = textSizes.label.lineHeight * fontScale + 2 * spacing.xs;
+  const isOnline = useStoreSelector(selectIsOnline);
+  const minMapHeight = Math.max(controlsHeight, isOnline ? 0 : OFFLINE_LABELS_HEIGHT * fontScale);
   const [bannerHeight, setBannerHeight] = useState(0);
   const [limitedCardHeight, setLimitedCardHeight] = useState(0);
   const [areBannersExpanded, setAreBannersExpanded] = useState(false);
@@ -40,17 +43,22 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(hasHighlightedArea);
   const [isLayerPickerVisible, setIsLayerPickerVisible] = useState(false);
 
-  const { initialPosition, ...sheetLayout } = useSheetLayout(
-    height,
-    height - bannerTop - limitedCardHeight - minMapHeight,
-  );
+  const { initialPosition, minHalfHeight, ...sheetLayout } = useSheetLayout({
+    screenHeight: height,
+    maxHalfHeight: height - bannerTop - limitedCardHeight - minMapHeight,
+    expandedHeight: height - bannerTop + spacing.xxs,
+  });
   const { collapsedHeight, halfHeight } = sheetLayout;
   const halfSheetTop = height - halfHeight;
   const sheetTop = useSharedValue(halfSheetTop);
   const needsCollapsedSheet = hasHighlightedArea || areBannersExpanded;
   const isRowCountLimited = !isSheetCollapsed || needsCollapsedSheet;
-  const maxCardHeight =
-    height - bannerTop - controlsHeight - (isSheetCollapsed ? collapsedHeight : height / 2);
+  const heightAboveSheet =
+    height - bannerTop - (isSheetCollapsed ? collapsedHeight : minHalfHeight);
+  // The full list of alerts takes precedence over the controls, but not over the attribution.
+  const maxCardHeight = heightAboveSheet - (areBannersExpanded ? captionHeight : controlsHeight);
+  const areControlsCovered =
+    areBannersExpanded && limitedCardHeight + controlsHeight > heightAboveSheet;
   const mapInsets = {
     top: bannerTop + bannerHeight,
     bottom: isSheetCollapsed ? collapsedHeight : halfHeight,
@@ -83,13 +91,14 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
       </View>
       <Animated.View
         style={[styles.controls, controlsOffset, isLayerPickerVisible && styles.hidden]}>
-        <MapControls direction="column" onLayersPress={() => setIsLayerPickerVisible(true)} />
+        {!areControlsCovered && (
+          <MapControls direction="column" onLayersPress={() => setIsLayerPickerVisible(true)} />
+        )}
       </Animated.View>
       <NearbySheet
         pack={pack}
         {...sheetLayout}
         defaultPosition={needsCollapsedSheet ? 'collapsed' : initialPosition}
-        expandedHeight={height - bannerTop + spacing.xxs}
         animatedTop={sheetTop}
         onCollapsedChange={setIsSheetCollapsed}
       />

@@ -16,8 +16,12 @@ const MIN_WIDTHS_WITH_ICONS: Record<Language, number> = { ja: 375, en: 410 };
 /** Only two chips fit with large text, and finding an AED is time-critical. */
 const LARGE_TEXT_TYPES: FacilityType[] = ['shelter', 'aed', 'emergency_shelter'];
 
+interface FacilityTypeChipsProps {
+  isCompact?: boolean;
+}
+
 /** Has no container: the parent lays the chips out. */
-export function FacilityTypeChips(): ReactElement[] {
+export function FacilityTypeChips({ isCompact }: FacilityTypeChipsProps): ReactElement[] {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useStoreDispatch();
@@ -32,6 +36,7 @@ export function FacilityTypeChips(): ReactElement[] {
       role="checkbox"
       icon={hasIcons ? type : undefined}
       label={t(`facility.shortTypes.${type}`)}
+      isCompact={isCompact}
       isSelected={types.includes(type)}
       onPress={() => dispatch(toggleFacilityType(type))}
     />

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { Facility } from '@/types/api';
 
 import { FacilityTypeChips } from './FacilityTypeChips';
 import { HazardChipRow } from './HazardChipRow';
+
+/** Below this width at 100% text, regular type chips would fill the row and hide the hazard chips. */
+const MIN_WIDTH_FOR_REGULAR_CHIPS = 360;
 
 interface FilterChipsProps {
   facilities: Facility[];
@@ -15,6 +19,10 @@ interface FilterChipsProps {
 
 /** Facility types come first, because finding an AED is time-critical. */
 export function FilterChips({ facilities, isStacked }: FilterChipsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  // With large text even compact type chips fill the row.
+  const isCompact = !useIsLargeText() && width / fontScale < MIN_WIDTH_FOR_REGULAR_CHIPS;
+
   if (isStacked) {
     return (
       <View>
@@ -26,12 +34,16 @@ export function FilterChips({ facilities, isStacked }: FilterChipsProps): ReactE
     );
   }
   return (
-    <HazardChipRow facilities={facilities}>
-      <FacilityTypeChips />
+    <HazardChipRow facilities={facilities} isCompact={isCompact}>
+      <View style={isCompact ? styles.compactTypes : styles.types}>
+        <FacilityTypeChips isCompact={isCompact} />
+      </View>
     </HazardChipRow>
   );
 }
 
 const styles = StyleSheet.create({
+  types: { flexDirection: 'row', columnGap: spacing.xs },
+  compactTypes: { flexDirection: 'row', columnGap: spacing.xxs },
   typeRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

@@ -13,11 +13,17 @@ import type { Facility, HazardType } from '@/types/api';
 
 interface HazardChipRowProps {
   facilities: Facility[];
+  /** Narrower chips without icons, so that a partly visible chip shows its label. */
+  isCompact?: boolean;
   /** Scrolls with the hazard chips, before them. */
   children?: ReactNode;
 }
 
-export function HazardChipRow({ facilities, children }: HazardChipRowProps): ReactElement {
+export function HazardChipRow({
+  facilities,
+  isCompact,
+  children,
+}: HazardChipRowProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const { width } = useWindowDimensions();
@@ -48,7 +54,8 @@ export function HazardChipRow({ facilities, children }: HazardChipRowProps): Rea
           }>
           <Chip
             role="checkbox"
-            icon={hazardType}
+            icon={isCompact ? undefined : hazardType}
+            isCompact={isCompact}
             label={t(`facility.hazardTypes.${hazardType}`)}
             isSelected={hazardType === filter.hazardType}
             onPress={() => dispatch(toggleHazardType(hazardType))}

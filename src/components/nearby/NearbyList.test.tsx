@@ -24,7 +24,7 @@ describe('a Nearby row', () => {
     [{ hazards: ['flood', 'tsunami'] }, /Suits: Flood, Tsunami/],
     [{ hazards: [] }, /Hazards not stated/],
     [{ isRestricted: true }, /Restricted/],
-    [{ type: 'aed', aedHours: '24時間' }, /24時間/],
+    [{ type: 'aed', aedHours: '24時間' }, /24 hours/],
   ])('shows %j', async (fields, expectedText) => {
     await renderApp({ pack: { facilities: [createFacility(fields)] } });
 
@@ -98,8 +98,8 @@ describe('the origin of Nearby', () => {
 
   it.each([
     [{ permissions: { location: 'denied' } }, 'No location access. Using city hall.'],
-    [{ position: null }, 'Finding your position. Distances from city hall.'],
-    [{ isPositioningEnabled: false }, 'Position unknown. Using city hall.'],
+    [{ position: null }, 'Finding your position. Using city hall.'],
+    [{ isPositioningEnabled: false }, 'No position. Using city hall.'],
     [{ fixAgeMs: 600_000 }, 'Distances are from your position at 14:10.'],
   ])('is stated for %j', async (device, expectedText) => {
     await renderApp({ device });

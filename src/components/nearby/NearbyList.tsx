@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { PinnedEvacuationAdvice } from '@/components/alerts/PinnedEvacuationAdvice';
 import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
 import { FacilityList } from '@/components/facility/FacilityList';
+import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useSheetItems } from '@/hooks/facilities/useSheetItems';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectSheetView } from '@/redux/slices/mapSlice';
 import { spacing } from '@/theme';
@@ -30,6 +32,8 @@ interface NearbyListProps extends Pick<
   areBannersCovered?: boolean;
   /** Only the first line shows, which must be the title and not a fragment of the advice. */
   isCollapsed?: boolean;
+  /** Applies at full height. */
+  minAdviceHeight?: number;
   /** Receives 0 when there is no advice. */
   onAdviceHeightChange?: (height: number) => void;
   /** Receives the height of the notes between the chips and the first row. */
@@ -44,6 +48,7 @@ export function NearbyList({
   isFullHeight,
   areBannersCovered = false,
   isCollapsed = false,
+  minAdviceHeight,
   onAdviceHeightChange,
   onNotesHeightChange,
   children,
@@ -53,42 +58,54 @@ export function NearbyList({
   const tabBarHeight = useBottomTabBarHeight();
   const view = useStoreSelector(selectSheetView);
   const { items, isBeyondRadius } = useSheetItems(pack);
+  const [isScrolled, handleScroll] = useIsScrolled();
 
   return (
-    <FacilityList
-      {...listProps}
-      items={items}
-      bottomInset={tabBarHeight}
-      ListHeaderComponent={
-        <View style={items.length === 0 && styles.headerAboveMessage}>
-          {children}
-          {view.kind === 'nearby' && !isCollapsed && (
-            <PinnedEvacuationAdvice
-              isFullHeight={isFullHeight}
-              areBannersCovered={areBannersCovered}
-              onCardHeightChange={onAdviceHeightChange}
-            />
-          )}
-          <StorageFaultCallout />
-          <View>
-            <NearbyTitle />
-            {view.kind === 'nearby' && (
-              <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
+    <>
+      <ScrollEdge isVisible={isScrolled} />
+      <FacilityList
+        {...listProps}
+        onScroll={handleScroll}
+        items={items}
+        bottomInset={tabBarHeight}
+        ListHeaderComponent={
+          <View style={items.length === 0 && styles.headerAboveMessage}>
+            {children}
+            {view.kind === 'nearby' && !isCollapsed && (
+              <PinnedEvacuationAdvice
+                isFullHeight={isFullHeight}
+                areBannersCovered={areBannersCovered}
+                minHeight={isFullHeight ? minAdviceHeight : undefined}
+                onCardHeightChange={onAdviceHeightChange}
+              />
             )}
+            <View style={styles.notes}>
+              <StorageFaultCallout />
+            </View>
+            <View>
+              <NearbyTitle />
+              {view.kind === 'nearby' && (
+                <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
+              )}
+            </View>
+            <View
+              style={styles.notes}
+              onLayout={({ nativeEvent }) => onNotesHeightChange?.(nativeEvent.layout.height)}>
+              <OriginNote />
+              {isBeyondRadius && (
+                <ListNote
+                  tone="caution"
+                  icon="warning"
+                  message={t('map.nearby.noneWithinRadius')}
+                />
+              )}
+            </View>
           </View>
-          <View
-            style={styles.notes}
-            onLayout={({ nativeEvent }) => onNotesHeightChange?.(nativeEvent.layout.height)}>
-            <OriginNote />
-            {isBeyondRadius && (
-              <ListNote tone="caution" icon="warning" message={t('map.nearby.noneWithinRadius')} />
-            )}
-          </View>
-        </View>
-      }
-      ListEmptyComponent={EmptyListMessage}
-      ListFooterComponent={view.kind === 'nearby' ? WeatherStrip : null}
-    />
+        }
+        ListEmptyComponent={EmptyListMessage}
+        ListFooterComponent={view.kind === 'nearby' ? WeatherStrip : null}
+      />
+    </>
   );
 }
 

@@ -32,7 +32,7 @@ const SNAP_INDEXES: Record<SheetPosition, number> = { collapsed: 0, half: 1, exp
 
 interface NearbySheetProps extends Pick<
   ComponentProps<typeof NearbyList>,
-  'onAdviceHeightChange' | 'onNotesHeightChange'
+  'minAdviceHeight' | 'onAdviceHeightChange' | 'onNotesHeightChange'
 > {
   pack: DataPack;
   /** The sheet opens here, and returns here whenever this changes. */
@@ -86,10 +86,15 @@ export function NearbySheet({
     if (snapIndex !== SNAP_INDEXES.expanded) listRef.current?.scrollToTop();
   }, [onCollapsedChange, snapIndex]);
 
-  const snapToHalf = useCallback(() => sheetRef.current?.snapToIndex(SNAP_INDEXES.half), []);
-  const revealMap = useEffectEvent(() =>
-    sheetRef.current?.snapToIndex(isCameraOnArea ? SNAP_INDEXES.collapsed : SNAP_INDEXES.half),
-  );
+  const requestedPosition = useRef(defaultPosition);
+  const snapTo = useCallback((position: SheetPosition) => {
+    requestedPosition.current = position;
+    sheetRef.current?.snapToIndex(SNAP_INDEXES[position]);
+  }, []);
+  const snapToHalf = useCallback(() => snapTo('half'), [snapTo]);
+  // A snap requested while `snapPoints` change ends at an old point, which is reported as closed.
+  const repeatSnap = useCallback(() => snapTo(requestedPosition.current), [snapTo]);
+  const revealMap = useEffectEvent(() => snapTo(isCameraOnArea ? 'collapsed' : 'half'));
   const revealList = useEffectEvent(() => {
     if (!isExpanded) snapToHalf();
   });
@@ -97,18 +102,18 @@ export function NearbySheet({
   useEffect(() => revealMap(), [cameraRequestId]);
   // Last, so that it overrides the two effects above. BottomSheet ignores a snap before its layout.
   useEffect(() => {
-    if (isLaidOut) sheetRef.current?.snapToIndex(SNAP_INDEXES[defaultPosition]);
-  }, [isLaidOut, defaultPosition]);
+    if (isLaidOut) snapTo(defaultPosition);
+  }, [isLaidOut, defaultPosition, snapTo]);
   useHardwareBack(isExpanded, snapToHalf);
 
   const renderHandle = useCallback(
     () => (
       <SheetHandle
         isExpanded={isExpanded}
-        onPress={isExpanded ? snapToHalf : () => sheetRef.current?.expand()}
+        onPress={() => snapTo(isExpanded ? 'half' : 'expanded')}
       />
     ),
-    [isExpanded, snapToHalf],
+    [isExpanded, snapTo],
   );
 
   return (
@@ -120,6 +125,7 @@ export function NearbySheet({
       animateOnMount={false}
       animatedIndex={animatedIndex}
       animatedPosition={animatedTop}
+      onClose={repeatSnap}
       // By default the whole sheet is one accessible element with an English name.
       accessible={false}
       accessibilityRole={null}

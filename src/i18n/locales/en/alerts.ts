@@ -69,19 +69,18 @@ export const alerts = {
   advice: {
     title: 'Where to evacuate',
     instructions: {
-      upperFloor:
-        'If it is already dangerous outside, go to an upper floor or a sturdy building nearby.',
+      upperFloor: 'Too dangerous outside? Go to an upper floor or a sturdy building\u00a0nearby.',
       upperFloorNow:
         'If it is dangerous outside, go to an upper floor or a sturdy building nearby now.',
       highGround: 'Go to high ground or a tsunami evacuation building now.',
     },
     placePrefix: '{{placeName}}: ',
     positionHazard: 'Predicted here: {{hazard}}',
-    placeHazard: '{{placeName}} (predicted): {{hazard}}',
+    placeHazard: 'Predicted there: {{hazard}}',
     tsunamiNotMapped: 'Tsunami zones are not on this map',
-    nearestFor: 'Nearest place to go ({{hazards}})',
+    nearestFor: 'Nearest facility ({{hazards}})',
     onlyIfPossible: 'Only if you can get there',
-    noDestination: 'No suitable facility is available',
+    noDestination: 'No suitable facility',
     noDestinationMessage: 'Follow the city’s instructions.',
     noPack: 'Download the offline data on the Map to see where to go.',
     routes: {

@@ -31,19 +31,14 @@ export const map = {
   origin: {
     cityHall: 'Distances are from city hall.',
     markedPoint: 'Distances are from the marked point.',
-    denied: 'No location access. Using city hall.',
-    unavailable: 'Position unknown. Using city hall.',
-    searching: 'Finding your position. Distances from city hall.',
-    stale: 'Distances are from your position at {{time}}.',
+    denied: 'No location access. Using\u00a0city\u00a0hall.',
+    unavailable: 'No position. Using\u00a0city\u00a0hall.',
+    searching: 'Finding your position. Using\u00a0city\u00a0hall.',
+    stale: 'Distances are from your position\u00a0at\u00a0{{time}}.',
     clear: 'Clear',
     clearMarkedPoint: 'Clear the marked point',
     allow: 'Allow',
     settings: 'Settings',
-  },
-  aedHours: {
-    daily: 'Daily {{start}}–{{end}}',
-    weekdays: 'Weekdays {{start}}–{{end}}',
-    withRemark: '{{hours}}*',
   },
   favourites: {
     title: 'Favourites',

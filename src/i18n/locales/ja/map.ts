@@ -42,11 +42,6 @@ export const map: JapaneseTranslation<typeof english> = {
     allow: '許可',
     settings: '設定',
   },
-  aedHours: {
-    daily: '毎日 {{start}}\u2060～\u2060{{end}}',
-    weekdays: '平日 {{start}}\u2060～\u2060{{end}}',
-    withRemark: '{{hours}}※',
-  },
   favourites: {
     title: 'お気に入り',
     emptyTitle: 'お気に入りはまだありません',
