@@ -39,7 +39,7 @@ export function ShelterPickerModal({
       onRequestClose={onClose}>
       <ScreenContainer>
         <View style={[styles.header, { marginTop: insets.top }]}>
-          <Typography variant="heading" role="heading">
+          <Typography variant="subheading" role="heading">
             {t('safety.shelter.choose')}
           </Typography>
           <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />

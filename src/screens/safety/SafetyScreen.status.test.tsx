@@ -15,6 +15,12 @@ async function renderFilledForm(status = 'Safe', message = 'At home') {
 }
 
 describe('My status', () => {
+  it('closes the keyboard on Return, so that Save is in view', async () => {
+    await renderTab('Safety');
+
+    expect(screen.getByLabelText('Message')).toHaveProp('submitBehavior', 'blurAndSubmit');
+  });
+
   it('keeps an over-long message in the field and counts it', async () => {
     await renderFilledForm('Safe', '𠮷'.repeat(101));
 

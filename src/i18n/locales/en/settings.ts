@@ -123,7 +123,7 @@ export const settings = {
     message:
       'Your safety records, contacts, favourites, places, notices and maps will be deleted. Alerts stop until you set up again. This cannot be undone.',
     progress: 'Deleting your data',
-    progressMessage: 'Keep the app open. It returns to setup when this is done.',
+    progressMessage: 'Keep the app open.\nIt will return to setup.',
     succeeded: 'All data deleted',
     failed: 'Some data could not be deleted. Please use Delete all data in Settings again.',
   },

@@ -21,7 +21,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     title: 'わたしの状況',
     message: 'メッセージ',
     messagePlaceholder: '例：自宅にいます',
-    saved: 'この端末に保存しました。ご家族には「共有」でお知らせください。',
+    saved: '端末に保存しました。\n連絡は「共有」から。',
     lastSaved: '{{time}} に保存：{{status}}',
   },
   emergencyWarning: '保存では通報されません。\n救助や救急は119番へ。',
@@ -59,7 +59,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     deleted: '記録を削除しました',
   },
   messageBoard: {
-    open: '災害用伝言板 (web171) を開く',
+    open: '災害用伝言板 (web171)\u00a0を開く',
     openFailed: 'ブラウザを開けませんでした。{{url}} を開くか、171におかけください。',
     voice: '災害用伝言ダイヤル',
     voiceSteps: '171で「1」とご自身の番号を押して録音します（災害時に開設）。',
