@@ -91,7 +91,10 @@ test('other lists', async ({ app, page, t }) => {
   await weatherChip.click();
   await app.captureScene('list-filtered-empty', {
     prepareVariant: () =>
-      weatherChip.evaluate((chip) => chip.scrollIntoView({ block: 'nearest', inline: 'center' })),
+      weatherChip.evaluate((chip) => {
+        chip.style.scrollMarginRight = '16px';
+        chip.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+      }),
   });
 
   await replaceNotices(app, []);

@@ -6,6 +6,7 @@ import type { WeatherSymbol } from '@/types/api';
 import type { AppDriver } from '../support/appDriver';
 import { test } from '../support/fixtures';
 import { createNoticePage, getRelativeTimestamp } from '../support/sceneNotices';
+import { createScrollOptions } from '../support/scrolling';
 
 const PASSING_STORM: [WeatherSymbol, number][] = [
   ['heavy_rain', 32],
@@ -27,16 +28,10 @@ async function launchWithWeather(app: AppDriver, response: object | number | 'pe
   await app.page.getByRole('button', { name: app.t('map.sheet.expand') }).click();
 }
 
-/** `scrollIntoView` would also scroll the clipped containers around the sheet. */
-function scrollListToEnd(element: Element) {
-  let list = element.parentElement;
-  while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-  if (list) list.scrollTop = list.scrollHeight;
-}
-
 function captureStrip(app: AppDriver, sceneName: string) {
   const heading = app.page.getByRole('heading', { name: app.t('weather.title') });
-  return app.captureScene(sceneName, { prepareVariant: () => heading.evaluate(scrollListToEnd) });
+  const strip = heading.locator('../..');
+  return app.captureScene(sceneName, createScrollOptions(strip));
 }
 
 test('forecast', async ({ app }) => {

@@ -23,7 +23,7 @@ export const facility: JapaneseTranslation<typeof english> = {
   restrictionExplanation: '利用できる方が限られています。',
   floorCondition: '{{hazard}}：{{minFloor}}階以上',
   hazardsNotStated: '対応する災害の記載なし',
-  suitedHazards: '{{hazards}}に対応',
+  suitedHazards: '対応：{{hazards}}',
   publishedTextLabel: '{{label}}',
   untranslatedCondition: '利用条件：',
   aedHours: { withRemark: '{{hours}}※', untranslated: '利用時間は詳細を参照' },
