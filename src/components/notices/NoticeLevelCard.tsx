@@ -32,11 +32,13 @@ export function NoticeLevelCard({
   const regularVariant = useIsShortWindow() ? 'subheading' : 'heading';
   const noticeColors = useNoticeColors(notice, state);
   const requiredAction = state === 'active' ? formatRequiredAction(notice, language) : null;
+  // With large text, the padding would push the advice's distance out of the first view.
+  const isCompact = isLargeText && requiredAction !== null;
   const textColor = { color: noticeColors.foreground };
 
   const header = (
     <>
-      <View style={[styles.facts, isLargeText && styles.compactFacts]}>
+      <View style={[styles.facts, isCompact && styles.compactFacts]}>
         <LevelPills notice={notice} surfaceColors={noticeColors} />
         <Typography variant="caption" style={textColor}>
           {formatNoticeAge(notice.issuedAt, language, nowMs)}
@@ -51,7 +53,7 @@ export function NoticeLevelCard({
   );
 
   return (
-    <LevelCard noticeColors={noticeColors} header={header} isCompact={isLargeText}>
+    <LevelCard noticeColors={noticeColors} header={header} isCompact={isCompact}>
       {children}
     </LevelCard>
   );

@@ -178,10 +178,10 @@ describe('advice', () => {
   it('puts the level 5 instruction before the headline', async () => {
     await renderDetail([{ ...ORDER, alertLevel: 5 }]);
 
-    const texts = screen.getAllByText(/go to an upper floor|^Emergency Safety Measures/);
+    const texts = screen.getAllByText(/to an upper floor|^Emergency Safety Measures/);
 
     expect(texts.map(({ props }) => props.children)).toEqual([
-      expect.stringContaining('go to an upper floor'),
+      expect.stringContaining('to an upper floor'),
       'Emergency Safety Measures (flood)',
     ]);
   });
