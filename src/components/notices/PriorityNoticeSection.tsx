@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
+import { Typography } from '@/components/ui/Typography';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatHeadline } from '@/i18n/noticeText';
 import { spacing } from '@/theme';
@@ -30,7 +30,10 @@ export function PriorityNoticeSection({
   const navigation = useNavigation();
 
   return (
-    <Section title={t('alerts.advice.moreUrgent')}>
+    <View style={styles.section}>
+      <Typography role="heading" variant="caption" isBold>
+        {t('alerts.advice.moreUrgent')}
+      </Typography>
       <NoticeLevelCard notice={notice} state="active" nowMs={nowMs}>
         {children}
         <Button
@@ -41,10 +44,12 @@ export function PriorityNoticeSection({
           style={styles.link}
         />
       </NoticeLevelCard>
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Tighter than a Section, so that the distance stays in the first view with large text.
+  section: { gap: spacing.xxs },
   link: { marginTop: spacing.xs },
 });
