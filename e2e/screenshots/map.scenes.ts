@@ -71,7 +71,7 @@ test('map selections', async ({ app, page, t }) => {
 
   await dispatchAction('map/showFacilitiesForHazard', {
     hazardType: 'flood',
-    point: { lat: 34.4183, lon: 138.0335 },
+    point: { lat: 34.4176, lon: 138.0358 },
   });
   await app.captureScene('marked-point');
 

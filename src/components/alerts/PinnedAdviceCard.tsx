@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatRequiredAction } from '@/i18n/alertText';
 import { spacing } from '@/theme';
@@ -19,6 +20,11 @@ import { PlaceHazardText } from './PlaceHazardText';
 /** Below this window height at 100% text, the full card would leave no room for the map. */
 const MIN_HEIGHT_FOR_FULL_CARD = 760;
 
+/** Prevents a last line of one word. */
+function joinLastWords(text: string): string {
+  return text.replace(/ (?=\S+$)/, '\u00a0');
+}
+
 interface PinnedAdviceCardProps {
   advice: EvacuationAdvice;
   /** The list covers the banners, so the card repeats their alert level. */
@@ -28,6 +34,7 @@ interface PinnedAdviceCardProps {
 export function PinnedAdviceCard({ advice, isFullHeight }: PinnedAdviceCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { height, fontScale } = useWindowDimensions();
   const { notice, place, steps, destination } = advice;
   const noticeColors = useNoticeColors(notice, 'active');
@@ -39,6 +46,9 @@ export function PinnedAdviceCard({ advice, isFullHeight }: PinnedAdviceCardProps
     !place.useCurrent && t('alerts.advice.placePrefix', { placeName: place.label }),
     formatRequiredAction(notice, language) ?? t('alerts.advice.title'),
   ];
+  const heading = headingParts.filter(Boolean).join('');
+  // With large text two joined words can exceed a line.
+  const canJoinWords = language === 'en' && !isLargeText;
 
   const actions = <AdviceActions advice={advice} isCompact />;
 
@@ -54,7 +64,7 @@ export function PinnedAdviceCard({ advice, isFullHeight }: PinnedAdviceCardProps
         variant={isCompact ? 'body' : 'subheading'}
         isBold
         style={textColor}>
-        {headingParts.filter(Boolean).join('')}
+        {canJoinWords ? joinLastWords(heading) : heading}
       </Typography>
       {!isCompact && <PlaceHazardText advice={advice} variant="caption" isBold style={textColor} />}
     </>

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // The glyph fills only the middle of its box.
   chevron: { marginHorizontal: -spacing.xxs },
-  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -51,7 +51,7 @@ export const map = {
     fieldLabel: 'Name or address',
     results: 'Search results',
     promptTitle: 'Find a shelter or AED',
-    promptMessage: 'Type in Japanese or in the Latin alphabet. Search works offline.',
+    promptMessage: 'Type in Japanese or in the Latin alphabet.\nSearch works offline.',
     noResultsTitle: 'No facilities found',
     noResultsMessage: 'Try part of the name or the district.',
     resultCount_one: '{{count}} facility',

@@ -77,7 +77,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     },
     placePrefix: '{{placeName}}：',
     positionHazard: '現在地の想定：{{hazard}}',
-    placeHazard: '登録した場所の想定：{{hazard}}',
+    placeHazard: '登録場所の想定：{{hazard}}',
     tsunamiNotMapped: '津波の想定は、この地図では確認できません',
     nearestFor: '最寄りの避難先（{{hazards}}）',
     onlyIfPossible: '移動できる場合の避難先',

@@ -47,7 +47,7 @@ export const map: JapaneseTranslation<typeof english> = {
     emptyTitle: 'お気に入りはまだありません',
     emptyMessage: '施設の画面の星のボタンで登録できます。',
   },
-  site: { title: 'この場所の施設' },
+  site: { title: 'この場所' },
   search: {
     title: '施設を検索',
     fieldLabel: '名称・よみ・住所',
