@@ -203,7 +203,7 @@ describe('advice', () => {
 
     expect(actions.map(({ props }) => props.children)).toEqual([
       LEVEL_4_ACTION,
-      'If you are older or need more time, evacuate from dangerous places',
+      'Older people and anyone who needs time: evacuate from dangerous places',
     ]);
   });
 

@@ -19,7 +19,7 @@ export const notices = {
   levelActions: {
     level1: 'Be ready for a possible disaster',
     level2: 'Check how you would evacuate',
-    level3: 'If you are older or need more time, evacuate from dangerous places',
+    level3: 'Older people and anyone who needs time: evacuate from dangerous places',
     level4: 'Everyone: evacuate from dangerous places',
     level5: 'Your life is in danger. Protect yourself now!',
   },
