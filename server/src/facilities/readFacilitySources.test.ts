@@ -160,7 +160,7 @@ describe('spreadsheet error values', () => {
         一覧: [
           ['名称', '緯度', '経度', header],
           ['第1小学校', 34.42, 138.03, ''],
-          ['第2小学校', 34.5, 138.03, { error: '#N/A' }],
+          ['第2小学校', 34.5, 138.03, { attributes: ' t="e"', result: '<v>#N/A</v>' }],
         ],
       });
       // The content decides the format, and the same file name keeps the messages comparable.

@@ -69,10 +69,34 @@ describe('parseTable', () => {
     const workbook = createWorkbook({
       一覧: [
         ['名称', '緯度'],
-        ['本館', { error }],
+        ['本館', { attributes: ' t="e"', result: `<v>${error}</v>` }],
       ],
     });
     expect(await readValues(workbook)).toEqual([['本館', error]]);
+  });
+
+  it.each([
+    { attributes: '', result: '' },
+    { attributes: ' s="0"', result: '<v></v>' },
+    { attributes: ' t="n"', result: '<v />' },
+  ])('reads a formula with no saved result as #N/A: %j', async (formula) => {
+    const workbook = createWorkbook({
+      一覧: [
+        ['名称', '緯度'],
+        ['本館', formula],
+      ],
+    });
+    expect(await readValues(workbook)).toEqual([['本館', '#N/A']]);
+  });
+
+  it('reads a formula whose result is empty text as empty', async () => {
+    const workbook = createWorkbook({
+      一覧: [
+        ['名称', '緯度'],
+        ['本館', { attributes: ' t="str"', result: '<v></v>' }],
+      ],
+    });
+    expect(await readValues(workbook)).toEqual([['本館', '']]);
   });
 
   it('keeps workbook text that resembles the markup of an error cell', async () => {

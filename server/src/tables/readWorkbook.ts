@@ -8,16 +8,23 @@ import { TableError } from './tableError.js';
 const XML_ENTRY_PATTERN = /\.(xml|rels)$/i;
 /** The start tag of a cell, up to and including the type attribute `t="e"`. */
 const ERROR_CELL_TAG_PATTERN = /(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g;
+/** A formula that a script saved without a result. A cell of type `str` has one: empty text. */
+const UNCALCULATED_CELL_PATTERN =
+  /<c (r="\w+")(?: s="\d+"| t="n")*><f\b[^<>]*>(?:[^<]*<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 
 /**
  * read-excel-file returns an error cell as empty and has no option to keep it. With the type of a
- * formula's text result, the cell is read as `#N/A`, which is what a CSV export holds.
+ * formula's text result, the cell is read as `#N/A`, which is what a CSV export holds. A formula
+ * with no result becomes `#N/A` too, because its value is unknown rather than empty.
  */
 function convertErrorCellsToText(workbookBytes: Buffer): Buffer {
   const entries = unzipSync(workbookBytes, { filter: ({ name }) => XML_ENTRY_PATTERN.test(name) });
   for (const [name, content] of Object.entries(entries)) {
-    const xml = Buffer.from(content).toString();
-    entries[name] = Buffer.from(xml.replace(ERROR_CELL_TAG_PATTERN, '$1"str"'));
+    const xml = Buffer.from(content)
+      .toString()
+      .replace(ERROR_CELL_TAG_PATTERN, '$1"str"')
+      .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>#N/A</v></c>');
+    entries[name] = Buffer.from(xml);
   }
   return Buffer.from(zipSync(entries, { level: 0 }));
 }
