@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { SCROLL_EVENT_INTERVAL_MS } from '@/constants/scroll';
 import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { SCREEN_INSET, spacing } from '@/theme';
 
 import { ScrollEdge } from './ScrollEdge';
-
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScrollContentProps {
   /** The height of whatever covers the bottom of the screen. */

@@ -8,6 +8,7 @@ import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { Typography } from '@/components/ui/Typography';
 import type { OnboardingStep } from '@/constants/onboardingSteps';
+import { SCROLL_EVENT_INTERVAL_MS } from '@/constants/scroll';
 import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { SCREEN_INSET, spacing } from '@/theme';
@@ -46,7 +47,7 @@ export function OnboardingLayout({
       <ScrollEdge isVisible={isScrolled} />
       <ScrollView
         onScroll={handleScroll}
-        scrollEventThrottle={16}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         contentContainerStyle={[styles.content, { paddingHorizontal }]}>
         {/* Unreadable settings also lead here, which would otherwise look like a loss of all data. */}
         <StorageFaultCallout />

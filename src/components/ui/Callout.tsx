@@ -21,8 +21,10 @@ const TONE_ICONS: Record<Tone, IconName> = {
 
 interface CalloutProps {
   tone: Tone;
-  message: string;
   title?: string;
+  message?: string;
+  /** Reduces the vertical padding, for a short window. */
+  isCompact?: boolean;
   /** Omitted with large text, where the message needs the width. */
   icon?: IconName;
   action?: { label: string; onPress: () => void; icon?: IconName };
@@ -34,6 +36,7 @@ export function Callout({
   tone,
   message,
   title,
+  isCompact = false,
   icon = TONE_ICONS[tone],
   action,
   titleAction,
@@ -43,7 +46,12 @@ export function Callout({
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
-    <View style={[styles.callout, { backgroundColor: colors[background] }]}>
+    <View
+      style={[
+        styles.callout,
+        isCompact && styles.compact,
+        { backgroundColor: colors[background] },
+      ]}>
       {!isLargeText && <FirstLineIcon name={icon} color={foreground} />}
       <View style={styles.texts}>
         {title ? (
@@ -63,7 +71,7 @@ export function Callout({
             )}
           </View>
         ) : null}
-        <Typography color={foreground}>{message}</Typography>
+        {message ? <Typography color={foreground}>{message}</Typography> : null}
         {action && (
           <Touchable
             accessibilityLabel={action.label}
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
+  compact: { paddingVertical: spacing.xxs },
   // Not `flex: 1`, whose zero basis would collapse a toast, which is as wide as its message.
   texts: { flexGrow: 1, flexShrink: 1 },
   titleRow: {

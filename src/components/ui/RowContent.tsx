@@ -5,7 +5,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Typography } from './Typography';
+import { LabelValueLayout } from './LabelValueLayout';
+import { Typography, type TypographyProps } from './Typography';
 
 export interface RowContentProps {
   label: string;
@@ -13,6 +14,7 @@ export interface RowContentProps {
   icon?: IconName;
   description?: string;
   value?: string;
+  valueProps?: Pick<TypographyProps, 'language' | 'selectable'>;
   trailing?: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function RowContent({
   icon,
   description,
   value,
+  valueProps,
   trailing,
 }: RowContentProps): ReactElement {
   const isLargeText = useIsLargeText();
@@ -29,17 +32,19 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {icon && !isLargeText && <Icon name={icon} size={22} color="primary" />}
-      <View style={styles.texts}>
-        <View style={styles.firstLine}>
-          <Typography>{label}</Typography>
-          {value ? <Typography isBold>{value}</Typography> : null}
-        </View>
+      <LabelValueLayout>
+        <Typography>{label}</Typography>
+        {value ? (
+          <Typography isBold {...valueProps}>
+            {value}
+          </Typography>
+        ) : null}
         {description ? (
-          <Typography variant="caption" color="textSecondary">
+          <Typography variant="caption" color="textSecondary" style={styles.description}>
             {description}
           </Typography>
         ) : null}
-      </View>
+      </LabelValueLayout>
       {trailing}
     </View>
   );
@@ -47,12 +52,5 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, paddingVertical: spacing.sm },
-  firstLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  description: { width: '100%' },
 });

@@ -9,11 +9,14 @@ import type { Language } from '@/types/device';
 
 const BOLD_VARIANTS: TextVariant[] = ['subheading', 'heading', 'title', 'display'];
 
-interface TypographyProps extends TextProps {
+export interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   isBold?: boolean;
-  /** Selects the font: `ja` for Japanese names in the English UI, `en` for large numerals. */
+  /**
+   * Overrides the app's language for the font and the line breaks: `ja` for Japanese names in the
+   * English UI, `en` for large numerals. `ja` also sets `accessibilityLanguage`.
+   */
   language?: Language;
 }
 
@@ -39,7 +42,7 @@ export function Typography({
       // As in UILabel, which avoids a very short last line. React Native defaults to "none".
       lineBreakStrategyIOS="standard"
       accessibilityLabel={displayedText === children ? undefined : String(children)}
-      // `en` only selects the font of numerals, which are still spoken in the app's language.
+      // Numerals, which use `en`, are still spoken in the app's language.
       accessibilityLanguage={language === 'ja' ? 'ja' : undefined}
       {...textProps}
       style={[styles.text, textSizes[variant], { color: colors[color], fontFamily }, style]}>
