@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PublishedTextRow } from '@/components/common/PublishedTextRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatAedHoursDetail } from '@/i18n/aedHoursFormat';
-
-import { PublishedTextRow } from './PublishedTextRow';
+import { translateAedHours } from '@/i18n/aedHoursFormat';
 
 interface AedHoursRowProps {
   aedHours: string | null;
 }
 
-/** A remark that cannot be translated follows the translated hours, in Japanese. */
+/** The city's Japanese follows a translation, so that it can be checked or shown to a passer-by. */
 export function AedHoursRow({ aedHours }: AedHoursRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const label = t('facility.detail.aedHours');
-  const detail = aedHours === null ? null : formatAedHoursDetail(aedHours, language);
-  if (!detail?.translatedSchedule) {
+  const translation = aedHours === null ? null : translateAedHours(aedHours, language);
+  if (translation === null) {
     return <PublishedTextRow icon="time-outline" label={label} text={aedHours} />;
   }
 
@@ -26,16 +25,14 @@ export function AedHoursRow({ aedHours }: AedHoursRowProps): ReactElement {
       <ListRow
         icon="time-outline"
         label={label}
-        value={detail.translatedSchedule}
-        description={detail.translatedRemark ?? undefined}
+        value={translation.schedule}
+        description={translation.remark ?? undefined}
       />
-      {detail.publishedText !== null && (
-        <PublishedTextRow
-          icon="calendar-outline"
-          label={t('facility.detail.aedHoursRemark')}
-          text={detail.publishedText}
-        />
-      )}
+      <PublishedTextRow
+        icon="language-outline"
+        label={t('facility.detail.publishedAedHours')}
+        text={aedHours}
+      />
     </>
   );
 }

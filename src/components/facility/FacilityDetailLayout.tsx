@@ -8,6 +8,7 @@ import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { CityMap } from '@/components/map/CityMap';
 import { StatusBarScrim } from '@/components/map/StatusBarScrim';
 import { Typography } from '@/components/ui/Typography';
+import { SCROLL_EVENT_INTERVAL_MS } from '@/constants/scroll';
 import { STREET_ZOOM } from '@/domain/map/camera';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, SCREEN_INSET, spacing } from '@/theme';
@@ -54,7 +55,7 @@ export function FacilityDetailLayout({
       </View>
       <ScrollView
         bounces={false}
-        scrollEventThrottle={32}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={({ nativeEvent }) =>
           setIsMapVisible(nativeEvent.contentOffset.y < mapHeight / 2)
         }>

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PublishedTextRow } from '@/components/common/PublishedTextRow';
 import { HazardSummaryRow } from '@/components/hazards/HazardSummaryRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,7 +11,6 @@ import { formatInteger } from '@/i18n/numberFormat';
 import type { Facility } from '@/types/api';
 
 import { AedHoursRow } from './AedHoursRow';
-import { PublishedTextRow } from './PublishedTextRow';
 
 interface FacilityFactsCardProps {
   facility: Facility;

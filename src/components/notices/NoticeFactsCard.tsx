@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PublishedTextRow } from '@/components/facility/PublishedTextRow';
+import { PublishedTextRow } from '@/components/common/PublishedTextRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { getNoticeArea } from '@/domain/alerts/noticeArea';

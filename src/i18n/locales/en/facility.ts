@@ -27,7 +27,11 @@ export const facility = {
   suitedHazards: 'Suits: {{hazards}}',
   publishedTextLabel: '{{label}} (in\u00a0Japanese)',
   untranslatedCondition: 'Condition of use (in\u00a0Japanese):',
-  aedHours: { withRemark: '{{hours}}*', untranslated: 'See details for hours' },
+  aedHours: {
+    withRemark: '{{hours}}*',
+    seeDetails: 'See details for hours',
+    untranslatedRemark: 'Exceptions apply: see the Japanese text',
+  },
   unlisted: {
     title: 'No longer listed',
     message: 'This facility is not in the city’s latest data. Choose another on the map.',
@@ -54,7 +58,7 @@ export const facility = {
     capacityValue_one: '{{formattedCount}} person',
     capacityValue_other: '{{formattedCount}} people',
     aedHours: 'Access hours',
-    aedHoursRemark: 'Note on hours',
+    publishedAedHours: 'As published',
     notes: 'Notes',
     updatedAt: 'Updated {{date}}',
     route: 'Route',

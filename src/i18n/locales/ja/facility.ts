@@ -26,7 +26,11 @@ export const facility: JapaneseTranslation<typeof english> = {
   suitedHazards: '対応：{{hazards}}',
   publishedTextLabel: '{{label}}',
   untranslatedCondition: '利用条件：',
-  aedHours: { withRemark: '{{hours}}※', untranslated: '利用時間は詳細を参照' },
+  aedHours: {
+    withRemark: '{{hours}}※',
+    seeDetails: '利用時間は詳細を参照',
+    untranslatedRemark: '例外があります。原文をご確認ください',
+  },
   unlisted: {
     title: '掲載が終了しました',
     message: '市の最新の一覧にない施設です。地図でほかの施設をお選びください。',
@@ -52,7 +56,7 @@ export const facility: JapaneseTranslation<typeof english> = {
     capacity: '収容人数',
     capacityValue_other: '{{formattedCount}} 人',
     aedHours: '利用できる時間',
-    aedHoursRemark: '利用時間の補足',
+    publishedAedHours: '原文',
     notes: '備考',
     updatedAt: '更新日：{{date}}',
     route: 'ルート',
