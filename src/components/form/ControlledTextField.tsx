@@ -21,8 +21,8 @@ interface ControlledTextFieldProps<Input extends FieldValues, Output> extends Te
 }
 
 /**
- * A TextField bound to a form. It holds the text exactly as typed, because any rewrite would end
- * an IME composition; the schema trims and normalises only the submitted values.
+ * A TextField bound to a form. The schema trims and normalises only the submitted values, because
+ * rewriting the text during input would end an IME composition.
  */
 export function ControlledTextField<Input extends FieldValues, Output>({
   control,

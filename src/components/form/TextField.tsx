@@ -10,7 +10,7 @@ import { FieldError } from './FieldError';
 
 const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'multiline'> {
   label: string;
   /** For a field whose purpose the surrounding screen states, such as search. */
   isLabelHidden?: boolean;
@@ -26,9 +26,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 function createWrappingProps({ submitBehavior, onChangeText }: TextInputProps): TextInputProps {
   return {
     multiline: true,
+    // The field grows instead. While it scrolls itself, iOS leaves it under the keyboard.
+    scrollEnabled: false,
     submitBehavior: submitBehavior ?? 'blurAndSubmit',
-    // React Native for Web reads this in place of `submitBehavior`, which overrides it on a phone.
-    blurOnSubmit: true,
     onChangeText: (text) => onChangeText?.(text.replace(LINE_BREAKS, ' ')),
   };
 }
@@ -70,8 +70,6 @@ export function TextField({
         accessibilityHint={errorMessage}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        // A multiline field grows instead. While it scrolls itself, iOS leaves it under the keyboard.
-        scrollEnabled={!inputProps.multiline && !isWrapping}
         {...inputProps}
         {...(isWrapping && createWrappingProps(inputProps))}
         onFocus={(event) => {
@@ -85,7 +83,6 @@ export function TextField({
         style={[
           styles.input,
           isWrapping && styles.wrappingInput,
-          inputProps.multiline && styles.multilineInput,
           {
             color: colors.text,
             backgroundColor: colors.surface,
@@ -116,5 +113,4 @@ const styles = StyleSheet.create({
   },
   // iOS aligns multiline text to the top, so one line must fill the minimum height.
   wrappingInput: { lineHeight: textSizes.subheading.lineHeight },
-  multilineInput: { minHeight: 72, textAlignVertical: 'top' },
 });
