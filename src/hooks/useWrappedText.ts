@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { joinJapanesePhrases, joinMeasurements } from '@/i18n/lineBreaks';
+import { detectTextLanguage } from '@/i18n/textLanguage';
 import type { Language } from '@/types/device';
 
 /** Text beside an icon in a card gets about this share of the window's width. */
@@ -19,6 +20,8 @@ export function useWrappedText(
 
   return useMemo(() => {
     if (typeof content !== 'string') return content;
-    return joinMeasurements(language === 'ja' ? joinJapanesePhrases(content, lineLength) : content);
+    // English text can quote a Japanese name.
+    const hasJapanese = detectTextLanguage(content, language) === 'ja';
+    return joinMeasurements(hasJapanese ? joinJapanesePhrases(content, lineLength) : content);
   }, [content, language, lineLength]);
 }

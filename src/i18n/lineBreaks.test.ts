@@ -1,4 +1,4 @@
-import { joinJapanesePhrases, joinMeasurements } from './lineBreaks';
+import { joinJapanesePhrases, joinLastWords, joinMeasurements } from './lineBreaks';
 
 /** Shows a word joiner as "+" and a no-break space as "_". */
 function revealJoiners(text: string) {
@@ -60,5 +60,14 @@ describe('joinMeasurements', () => {
     ['2 more', '2 more'],
   ])('turns "%s" into "%s"', (text, expected) => {
     expect(revealJoiners(joinMeasurements(text))).toBe(expected);
+  });
+});
+
+describe('joinLastWords', () => {
+  it.each([
+    ['Leave the area now', 'Leave the area_now'],
+    ['Evacuate', 'Evacuate'],
+  ])('turns "%s" into "%s"', (text, expected) => {
+    expect(revealJoiners(joinLastWords(text))).toBe(expected);
   });
 });

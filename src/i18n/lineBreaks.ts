@@ -56,6 +56,7 @@ const INFLECTED_ENDING = new RegExp(`${HIRAGANA}[、。！？]?$`);
 
 const SEPARATED_PART = /[^\s・「」]+/g;
 const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|mm|MB)\b)/g;
+const LAST_SPACE = / (?=\S+$)/;
 const RANGE_DASH = /(\d)([–〜～])(?=\d)/g;
 
 const phraseParser = new Parser(jaModel);
@@ -107,4 +108,9 @@ export function joinMeasurements(text: string): string {
   return text
     .replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`)
     .replace(RANGE_DASH, `$1${WORD_JOINER}$2${WORD_JOINER}`);
+}
+
+/** Prevents a last line of one word in text that has spaces. */
+export function joinLastWords(text: string): string {
+  return text.replace(LAST_SPACE, NO_BREAK_SPACE);
 }

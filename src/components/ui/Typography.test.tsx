@@ -10,6 +10,12 @@ it('joins the letters of a Japanese phrase', async () => {
   expect(screen.getByText('避\u2060難')).toBeOnTheScreen();
 });
 
+it('joins the letters of a Japanese name in English text', async () => {
+  await render(<Typography language="en">Delete 実家?</Typography>);
+
+  expect(screen.getByText('Delete 実\u2060家?')).toBeOnTheScreen();
+});
+
 it('gives a screen reader the text without joiners', async () => {
   await render(<Typography>避難</Typography>);
 

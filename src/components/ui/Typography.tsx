@@ -14,7 +14,7 @@ export interface TypographyProps extends TextProps {
   color?: ColorToken;
   isBold?: boolean;
   /**
-   * Overrides the app's language for the font and the line breaks: `ja` for Japanese names in the
+   * Overrides the app's language for the font: `ja` for Japanese names in the
    * English UI, `en` for large numerals. `ja` also sets `accessibilityLanguage`.
    */
   language?: Language;
