@@ -33,7 +33,6 @@ export function DataPackDownloadActions({
     <>
       {startLabelKey && (
         <Button
-          variant={phase === 'waitingForWifi' ? 'secondary' : 'primary'}
           icon={phase === 'failed' ? 'refresh' : 'cloud-download-outline'}
           label={t(startLabelKey)}
           isLoading={phase === 'checking' && isPending}

@@ -2,13 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
+import { IconNote } from '@/components/ui/IconNote';
 import { useDataPackUpdate } from '@/hooks/dataPack/useDataPackUpdate';
 import { formatFileSize } from '@/i18n/numberFormat';
 
 import { DataPackProgress } from './DataPackProgress';
 
+interface DataPackUpdateStatusProps {
+  /** Centres the download size, which usually stands above a full-width button. */
+  isCentered?: boolean;
+}
+
 /** The size of the download, its progress, or the reason why it is not running. */
-export function DataPackUpdateStatus(): ReactElement {
+export function DataPackUpdateStatus({
+  isCentered = true,
+}: DataPackUpdateStatusProps): ReactElement {
   const { t } = useTranslation();
   const { phase, failure, latestRelease, isPending, isInstalling } = useDataPackUpdate();
 
@@ -46,5 +54,5 @@ export function DataPackUpdateStatus(): ReactElement {
   const message = latestRelease
     ? t('dataPack.downloadSize', { size: formatFileSize(latestRelease.sizeBytes) })
     : t('dataPack.unknownDownloadSize');
-  return <Callout tone="neutral" icon="phone-portrait-outline" message={message} />;
+  return <IconNote icon="phone-portrait-outline" text={message} isCentered={isCentered} />;
 }

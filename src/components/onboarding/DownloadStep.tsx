@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DataPackDownloadActions } from '@/components/dataPack/DataPackDownloadActions';
 import { DataPackUpdateStatus } from '@/components/dataPack/DataPackUpdateStatus';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
+import { IconNote } from '@/components/ui/IconNote';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useDataPackUpdate } from '@/hooks/dataPack/useDataPackUpdate';
 import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
@@ -17,7 +17,7 @@ import { OnboardingLayout } from './OnboardingLayout';
 export function DownloadStep(): ReactElement {
   const { t } = useTranslation();
   const pack = useDataPack();
-  const { isPending, failure } = useDataPackUpdate();
+  const { isPending, isInstalling, failure } = useDataPackUpdate();
   const { completeOnboarding } = useOnboarding();
   const outcome = pack
     ? t('onboarding.ready.title')
@@ -32,9 +32,10 @@ export function DownloadStep(): ReactElement {
         title={t('onboarding.ready.title')}
         message={t('onboarding.ready.message')}
         actions={<Button icon="map" label={t('common.openMap')} onPress={completeOnboarding} />}>
-        <Callout
-          tone="success"
-          message={t('onboarding.ready.note', { size: formatFileSize(pack.sizeBytes) })}
+        <IconNote
+          icon="checkmark-circle"
+          color="success"
+          text={t('onboarding.ready.note', { size: formatFileSize(pack.sizeBytes) })}
         />
       </OnboardingLayout>
     );
@@ -46,7 +47,7 @@ export function DownloadStep(): ReactElement {
       step="download"
       illustration="download"
       title={t('onboarding.download.title')}
-      message={t('onboarding.download.message')}
+      message={t(`onboarding.download.${isInstalling ? 'progressMessage' : 'message'}`)}
       actions={
         <DataPackDownloadActions
           secondaryAction={
@@ -54,7 +55,7 @@ export function DownloadStep(): ReactElement {
           }
         />
       }>
-      <DataPackUpdateStatus />
+      <DataPackUpdateStatus isCentered={false} />
     </OnboardingLayout>
   );
 }

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
 import { spacing } from '@/theme';
 
-const VERTICAL_MARGIN = spacing.xs;
-const MIN_SIZE = 72;
+const VERTICAL_MARGIN = spacing.sm;
+const MIN_SIZE = 64;
 const MAX_SIZE = 280;
 
 interface OnboardingIllustrationProps {

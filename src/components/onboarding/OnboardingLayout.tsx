@@ -11,6 +11,7 @@ import type { OnboardingStep } from '@/constants/onboardingSteps';
 import { SCROLL_EVENT_INTERVAL_MS } from '@/constants/scroll';
 import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useTheme } from '@/hooks/useTheme';
 import { SCREEN_INSET, spacing } from '@/theme';
 
 import { OnboardingHeader } from './OnboardingHeader';
@@ -33,11 +34,14 @@ export function OnboardingLayout({
   actions,
   children,
 }: OnboardingLayoutProps): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompact = useIsShortWindow();
   const [isScrolled, handleScroll] = useIsScrolled();
   const paddingHorizontal = isCompact ? SCREEN_INSET : spacing.xl;
-  const paddingBottom = Math.max(insets.bottom, spacing.xs);
+  const paddingBottom = Math.max(insets.bottom, spacing.sm);
+  // Fades out text that continues below, as above the tab bar.
+  const boxShadow = `0 0 6px 6px ${colors.background}`;
 
   return (
     <ScreenContainer>
@@ -62,10 +66,12 @@ export function OnboardingLayout({
             color="textSecondary">
             {message}
           </Typography>
-          {children}
+          <View style={!isCompact && styles.details}>{children}</View>
         </View>
       </ScrollView>
-      <View style={[styles.actions, { paddingHorizontal, paddingBottom }]}>{actions}</View>
+      <View style={[styles.actions, { paddingHorizontal, paddingBottom, boxShadow }]}>
+        {actions}
+      </View>
     </ScreenContainer>
   );
 }
@@ -73,5 +79,6 @@ export function OnboardingLayout({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xxs, paddingBottom: spacing.sm },
   texts: { gap: spacing.sm },
+  details: { marginTop: spacing.xs },
   actions: { gap: spacing.xxs, paddingTop: spacing.xs },
 });

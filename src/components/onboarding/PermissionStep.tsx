@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { IconNote } from '@/components/ui/IconNote';
 import type { OnboardingPermission } from '@/constants/onboardingSteps';
 import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
 
 import { OnboardingLayout } from './OnboardingLayout';
-import { OnboardingNote } from './OnboardingNote';
 
 interface PermissionStepProps {
   permission: OnboardingPermission;
@@ -32,7 +32,7 @@ export function PermissionStep({ permission, onNext }: PermissionStepProps): Rea
           <Button variant="text" isCompact label={t('onboarding.skip')} onPress={onNext} />
         </>
       }>
-      <OnboardingNote
+      <IconNote
         icon={permission === 'notifications' ? 'time' : 'lock-closed'}
         text={t(`onboarding.${permission}.note`)}
       />

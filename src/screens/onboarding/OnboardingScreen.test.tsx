@@ -80,6 +80,15 @@ describe('download', () => {
     });
   });
 
+  it('says that the user can continue during the download', async () => {
+    const app = await openDownloadStep(onCellular);
+    holdDownloads(app.fakes.files);
+
+    await pressButton(app, 'Download');
+
+    expect(screen.getByText('You can continue while it downloads.')).toBeOnTheScreen();
+  });
+
   it('leads to the Map, which later launches open directly', async () => {
     const app = await openDownloadStep(onCellular);
     await pressButton(app, 'Download');

@@ -1,11 +1,11 @@
 export const dataPack = {
   missing: {
     title: 'Offline data is needed',
-    message: 'With it, the map and shelters work even when you have no signal.',
+    message: 'Download it to find shelters even when you have no signal.',
   },
   damaged: {
     title: 'Offline data cannot be read',
-    message: 'Please download it again.',
+    message: 'It needs to be downloaded again.',
   },
   download: 'Download',
   downloadWhenOnline: 'Download when online',
@@ -17,7 +17,7 @@ export const dataPack = {
   receivedSize: '{{received}} of {{total}}',
   waitingForWifi: {
     title: 'Waiting for Wi-Fi',
-    message: 'It starts by itself if the app is open.',
+    message: 'The download starts on Wi-Fi while the app is open.',
   },
   offline: {
     title: 'No connection',
@@ -27,11 +27,11 @@ export const dataPack = {
   failures: {
     network: {
       title: 'Could not reach the city',
-      message: 'Check your connection. The app will retry.',
+      message: 'Check your connection. The app will try again by itself.',
     },
     storage: {
       title: 'Not enough free space',
-      message: 'Remove some photos or apps.',
+      message: 'Remove some photos or apps, then try again.',
     },
     corrupt: {
       title: 'The download was damaged',
@@ -54,7 +54,7 @@ export const dataPack = {
     updateNow: 'Update now',
     newRelease: '{{date}} data ({{size}})',
     wifiOnly: 'Update on Wi-Fi only',
-    wifiOnlyDescription: 'Small maps outside the city still use mobile data.',
+    wifiOnlyDescription: 'Maps outside the city still use a little mobile data.',
     currentDataKept: 'The current data works until the update is complete.',
   },
 } as const;

@@ -25,6 +25,7 @@ export const onboarding = {
   download: {
     title: 'Find your way\nwith no signal',
     message: 'Save maps and shelters to this phone.',
+    progressMessage: 'You can continue while it downloads.',
   },
   ready: {
     title: 'You are ready',

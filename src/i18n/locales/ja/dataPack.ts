@@ -4,11 +4,11 @@ import type { dataPack as english } from '../en/dataPack';
 export const dataPack: JapaneseTranslation<typeof english> = {
   missing: {
     title: 'オフラインデータが必要です',
-    message: '電波がなくても、地図と避難所を確認できます。',
+    message: '保存すると、電波がなくても地図と避難所を確認できます。',
   },
   damaged: {
     title: 'オフラインデータを読み込めません',
-    message: '再取得が必要です。',
+    message: '再ダウンロードが必要です。',
   },
   download: 'ダウンロードする',
   downloadWhenOnline: 'ダウンロードを予約',
@@ -25,15 +25,15 @@ export const dataPack: JapaneseTranslation<typeof english> = {
   offline: {
     title: '通信できません',
     message: 'Wi-Fiや電波の状況をご確認ください。',
-    pendingMessage: '通信が戻り次第、自動で取得します。',
+    pendingMessage: '通信が戻ると、ダウンロードが自動で始まります。',
   },
   failures: {
     network: {
-      title: '受信できません',
-      message: '通信状況をご確認ください。自動でも再試行します。',
+      title: 'ダウンロードできません',
+      message: '通信状況をご確認ください。あとで自動でやり直します。',
     },
     storage: {
-      title: '空き容量の不足',
+      title: '空き容量が足りません',
       message: '不要な写真やアプリを削除してください。',
     },
     corrupt: {
@@ -57,7 +57,7 @@ export const dataPack: JapaneseTranslation<typeof english> = {
     updateNow: '今すぐ更新する',
     newRelease: '{{date}}版（{{size}}）',
     wifiOnly: 'Wi-Fiでのみ更新',
-    wifiOnlyDescription: '市外の小さな地図はモバイル通信も使います。',
+    wifiOnlyDescription: '市外の地図には、モバイル通信を少し使います。',
     currentDataKept: '更新が終わるまで、いまのデータを使えます。',
   },
 };

@@ -22,12 +22,13 @@ export const onboarding: JapaneseTranslation<typeof english> = {
   notifications: {
     title: '避難が必要なとき\nお知らせします',
     message: '避難や気象、土砂災害の情報が届きます。',
-    note: 'アプリを閉じると、15分以上遅れる場合があります。緊急速報メールやテレビ、ラジオもご確認ください。',
+    note: 'アプリを閉じている間は、通知が15分以上遅れる場合があります。緊急速報メールやテレビ、ラジオもご確認ください。',
     allow: '通知を許可する',
   },
   download: {
     title: '電波がなくても\n地図を使えます',
     message: '地図と避難所の情報を端末に保存します。',
+    progressMessage: '先に進んでも、ダウンロードは続きます。',
   },
   ready: {
     title: '準備ができました',
