@@ -67,9 +67,7 @@ describe('a slice whose copies are both corrupt', () => {
   it('is named to the resident', async () => {
     await renderCorruptSlices(['family', 'watchAreas']);
 
-    expect(
-      screen.getByText('Please enter again: family contacts, saved places.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Re-enter your family contacts, saved places.')).toBeOnTheScreen();
   });
 
   it('is no longer named after Close', async () => {
@@ -83,7 +81,7 @@ describe('a slice whose copies are both corrupt', () => {
   it('is named in onboarding when it held the settings', async () => {
     await renderCorruptSlices(['settings']);
 
-    expect(screen.getByText('Please enter again: settings.')).toBeOnTheScreen();
+    expect(screen.getByText('Re-enter your settings.')).toBeOnTheScreen();
   });
 
   it('is not named when it was only a cache', async () => {
@@ -130,7 +128,7 @@ describe('the crash screen', () => {
   it('restarts with the contacts intact', async () => {
     const app = await renderCrashedApp();
 
-    await pressButton(app, 'Restart');
+    await pressButton(app, 'Restart the app');
     await pressControl(app, 'tab', 'Safety');
 
     expect(screen.getByText('山田 花子')).toBeOnTheScreen();

@@ -51,7 +51,7 @@ export const common = {
   },
   storageReset: {
     title: 'Data was damaged',
-    message: 'Please enter again: {{names}}.',
+    message: 'Re-enter your {{names}}.',
     names: {
       family: 'family contacts',
       safetyStatuses: 'status history',
@@ -66,7 +66,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your data is still here.',
-    restart: 'Restart',
+    message: 'Your saved data is still on this phone.',
+    restart: 'Restart the app',
   },
 } as const;

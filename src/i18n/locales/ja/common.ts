@@ -66,12 +66,12 @@ export const common: JapaneseTranslation<typeof english> = {
     },
   },
   lostNotices: {
-    title: '情報が古いおそれがあります',
+    title: '避難情報が古いおそれがあります',
     message: 'ラジオや防災行政無線でご確認ください。',
   },
   crash: {
     title: '問題が起きました',
     message: '保存した記録やデータは\n端末に残っています。',
-    restart: '再起動する',
+    restart: 'アプリを再起動',
   },
 };
