@@ -24,7 +24,10 @@ test('facility detail', async ({ app, page, t }) => {
   await page.getByRole('switch', { name: t('facility.favourite.save') }).click();
   await app.captureScene('long-name-full');
 
-  await openDetail('みなも郵便局', 'aed');
+  // About 120 m west of the AED, so that the map shows the position too.
+  const aed = await app.findFacility('みなも郵便局', 'aed');
+  await app.updateDevice({ position: { lat: aed.lat, lon: aed.lon - 0.0013 } });
+  await openDetail(aed.name, 'aed');
   await app.captureScene('aed');
 
   await app.updateDevice({ connectionType: 'none', permissions: { location: 'denied' } });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PublishedTextRow } from '@/components/common/PublishedTextRow';
+import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { translateAedHours } from '@/i18n/aedHoursFormat';
@@ -28,6 +29,7 @@ export function AedHoursRow({ aedHours }: AedHoursRowProps): ReactElement {
         value={translation.schedule}
         description={translation.remark ?? undefined}
       />
+      <Divider />
       <PublishedTextRow
         icon="language-outline"
         label={t('facility.detail.publishedAedHours')}

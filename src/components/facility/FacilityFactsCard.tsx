@@ -29,27 +29,30 @@ export function FacilityFactsCard({ facility }: FacilityFactsCardProps): ReactEl
           count: capacity,
           formattedCount: formatInteger(capacity, language),
         });
+  const isAed = type === 'aed';
+  const notesRow = notes !== '' && (
+    <PublishedTextRow
+      icon="document-text-outline"
+      label={t('facility.detail.notes')}
+      text={notes}
+    />
+  );
 
+  // An AED's hours and notes come first: the notes say where it is inside the building.
   return (
     <ListCard>
+      {isAed && <AedHoursRow aedHours={aedHours} />}
+      {isAed && notesRow}
       <PublishedTextRow
         icon="location-outline"
         label={t('facility.detail.address')}
         text={address}
       />
-      {type === 'aed' ? (
-        <AedHoursRow aedHours={aedHours} />
-      ) : (
+      {!isAed && (
         <ListRow icon="people-outline" label={t('facility.detail.capacity')} value={capacityText} />
       )}
       <HazardSummaryRow point={point} pointLabel={name} />
-      {notes !== '' && (
-        <PublishedTextRow
-          icon="document-text-outline"
-          label={t('facility.detail.notes')}
-          text={notes}
-        />
-      )}
+      {!isAed && notesRow}
       {isNameLong && reading !== '' && (
         <ListRow icon="text-outline" label={t('facility.detail.reading')} description={reading} />
       )}

@@ -38,7 +38,7 @@ describe('Facility Detail', () => {
       { type: 'aed', aedHours: '毎日 24時間（友引を除く）' },
       'Exceptions apply: see the Japanese text',
     ],
-    [{ type: 'aed', aedHours: '毎日 24時間（祝日を除く）' }, 'As published (in Japanese)'],
+    [{ type: 'aed', aedHours: '毎日 24時間（祝日を除く）' }, 'Original (in Japanese)'],
     [{ type: 'aed', aedHours: '毎日 24時間（祝日を除く）' }, '毎日 24時間（祝日を除く）'],
     [{ type: 'aed', aedHours: '9時～日没' }, 'Access hours (in Japanese)'],
     [{ type: 'aed', aedHours: null }, 'Not stated'],
@@ -56,6 +56,18 @@ describe('Facility Detail', () => {
     await renderDetail(fields);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('puts the hours and the notes of an AED before its address', async () => {
+    await renderDetail({ type: 'aed', aedHours: '24時間', notes: '設置場所：1階ロビー' });
+
+    const labels = screen.getAllByText(/^(Access hours|Notes|Address)/);
+
+    expect(labels.map(({ props }) => props.children.split(' ')[0])).toEqual([
+      'Access',
+      'Notes',
+      'Address',
+    ]);
   });
 
   it('tells listed hazards from the others', async () => {

@@ -58,7 +58,7 @@ export const facility = {
     capacityValue_one: '{{formattedCount}} person',
     capacityValue_other: '{{formattedCount}} people',
     aedHours: 'Access hours',
-    publishedAedHours: 'As published',
+    publishedAedHours: 'Original',
     notes: 'Notes',
     updatedAt: 'Updated {{date}}',
     route: 'Route',
