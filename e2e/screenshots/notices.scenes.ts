@@ -66,11 +66,6 @@ test('other lists', async ({ app, page, t }) => {
   await launchWithNotices(app);
   await app.openScreen('Tabs', { screen: 'Notices' });
   await replaceNotices(app, [
-    ORDER,
-    createCancellation(ORDER, {
-      ...LIFT_TEXT,
-      issuedAt: getRelativeTimestamp(-2),
-    }),
     {
       ...ORDER,
       id: 'drill',
@@ -84,8 +79,16 @@ test('other lists', async ({ app, page, t }) => {
           'Honmachi 1 to 6, Sakaemachi 1 to 5, Konyamachi, Kawabatacho and part of Shiroyama',
       }),
     },
+    ...ROUTINE_NOTICES,
   ]);
-  await app.captureScene('list-drill-and-lift');
+  await app.captureScene('list-drill');
+
+  await replaceNotices(app, [
+    ORDER,
+    createCancellation(ORDER, { ...LIFT_TEXT, issuedAt: getRelativeTimestamp(-2) }),
+    SEDIMENT_ALERT,
+  ]);
+  await app.captureScene('list-lift');
 
   const weatherChip = page.getByRole('radio', { name: t('notices.categories.weather') });
   await weatherChip.click();

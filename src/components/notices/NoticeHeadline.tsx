@@ -15,11 +15,12 @@ interface NoticeHeadlineProps {
 export function NoticeHeadline({ notice, hasEnded, role }: NoticeHeadlineProps): ReactElement {
   const language = useLanguage();
   const text = getPublishedText(notice, language);
+  const isBold = role === 'heading' || !hasEnded;
   const color = hasEnded ? 'textSecondary' : 'text';
 
   return (
     <>
-      <Typography role={role} variant="subheading" color={color} isBold={!hasEnded}>
+      <Typography role={role} variant="subheading" color={color} isBold={isBold}>
         {formatHeadline(notice, language)}
       </Typography>
       {text.language !== language && (

@@ -38,7 +38,7 @@ export const NoticeRow = memo(function NoticeRow({
   isUnread,
 }: NoticeRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const language = useLanguage();
   const navigation = useNavigation();
   const noticeColors = useNoticeColors(notice, state);
@@ -47,6 +47,8 @@ export const NoticeRow = memo(function NoticeRow({
   const stateLabel = formatStateLabel(notice, state, language);
   const categoryLabel = t(`notices.categories.${notice.category}`);
   const hasEnded = hasNoticeEnded(state);
+  // In the dark theme `surfaceMuted` is lighter than `surface`, so it would emphasise the row.
+  const endedColor = isDark ? colors.background : colors.surfaceMuted;
   const spokenFacts = [
     isUnread && t('alerts.list.unread'),
     stateLabel,
@@ -64,7 +66,7 @@ export const NoticeRow = memo(function NoticeRow({
       <Card
         style={[
           styles.card,
-          hasEnded && { backgroundColor: colors.surfaceMuted, boxShadow: [] },
+          hasEnded && { backgroundColor: endedColor, boxShadow: [] },
           isUnread && [styles.unreadCard, { borderLeftColor: colors.primary }],
         ]}>
         <View style={styles.firstLine}>

@@ -30,6 +30,7 @@ export function NoticeText({ notice, hasEnded }: NoticeTextProps): ReactElement 
         selectable
         variant={isLargeText ? 'body' : 'subheading'}
         isBold={false}
+        color={hasEnded ? 'textSecondary' : 'text'}
         language={text.language}>
         {text.body}
       </Typography>

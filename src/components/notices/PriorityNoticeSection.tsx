@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatHeadline } from '@/i18n/noticeText';
@@ -36,13 +37,14 @@ export function PriorityNoticeSection({
       </Typography>
       <NoticeLevelCard notice={notice} state="active" nowMs={nowMs}>
         {children}
-        <Button
-          variant="secondary"
-          isCompact
-          label={formatHeadline(notice, language)}
-          onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}
-          style={styles.link}
-        />
+        <View style={styles.link}>
+          <Divider />
+          <ListRow
+            icon="document-text-outline"
+            label={formatHeadline(notice, language)}
+            onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}
+          />
+        </View>
       </NoticeLevelCard>
     </View>
   );
@@ -51,5 +53,6 @@ export function PriorityNoticeSection({
 const styles = StyleSheet.create({
   // Tighter than a Section, so that the distance stays in the first view with large text.
   section: { gap: spacing.xxs },
-  link: { marginTop: spacing.xs },
+  // The row's own padding replaces the card's.
+  link: { marginTop: spacing.xs, marginBottom: -spacing.xs },
 });

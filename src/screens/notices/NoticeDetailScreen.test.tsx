@@ -170,9 +170,7 @@ describe('advice', () => {
 
     await app.user.press(screen.getByRole('radio', { name: 'Home' }));
 
-    expect(
-      screen.getByRole('button', { name: /^Nearest facility.*北中学校.*100 m/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Where to go.*北中学校.*100 m/ })).toBeOnTheScreen();
   });
 
   it('puts the level 5 instruction before the headline', async () => {

@@ -173,6 +173,15 @@ describe('without rows', () => {
     expect(screen.getByRole('heading', { name: 'You are offline' })).toBeOnTheScreen();
   });
 
+  it('refers to the radio once when a notice is also lost', async () => {
+    await renderNoticesTab({
+      device: { connectionType: 'none' },
+      storedState: { notices: { receivedIds: ['lost-1'], readIds: [] } },
+    });
+
+    expect(screen.getAllByText(/radio/)).toHaveLength(1);
+  });
+
   it('offers to clear a filter that matches nothing', async () => {
     const app = await renderList(NEWS);
     await app.user.press(screen.getByRole('radio', { name: 'Weather' }));
