@@ -56,6 +56,24 @@ test('Corrupt storage', async ({ app, t }) => {
   await app.captureScene('storage-reset-onboarding');
 });
 
+test('A failed save', async ({ app, page, t }) => {
+  await app.launchApp();
+  await app.openScreen('ContactForm', {});
+  await page.getByRole('textbox', { name: t('safety.contact.name') }).fill('山田 花子');
+  await page.getByRole('textbox', { name: t('safety.contact.phone') }).fill('09012345678');
+  await page.evaluate(() => {
+    window.shirubePreview.fakes.storage.setItem = () => Promise.reject(new Error('disk full'));
+  });
+
+  // The toast times out, so each variant shows it again.
+  await app.captureScene('save-failed', {
+    prepareVariant: async () => {
+      await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+      await expect(app.getByText(t('common.saveFailed'))).toBeInViewport({ ratio: 1 });
+    },
+  });
+});
+
 test('A lost notice', async ({ app, t }) => {
   await app.launchApp({
     device: { connectionType: 'none' },

@@ -1,45 +1,30 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { Callout } from '@/components/ui/Callout';
-import { useTheme } from '@/hooks/useTheme';
-import { radius, SCREEN_INSET, spacing, type Tone } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-const VISIBILITY_MS = { success: 2_500, error: 6_000 };
+import { ToastCard, type ToastType } from './ToastCard';
 
-export function showToast(type: 'success' | 'error', message: string): void {
+const VISIBILITY_MS = { success: 4_000, error: 6_000 };
+/** Keeps a toast below a header's buttons. */
+const HEADER_CLEARANCE = MIN_TOUCH_SIZE + spacing.xs;
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) => (
+    <ToastCard type="success" message={text1} isVisible={isVisible} />
+  ),
+  error: ({ text1, isVisible }) => <ToastCard type="error" message={text1} isVisible={isVisible} />,
+};
+
+export function showToast(type: ToastType, message: string): void {
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { shadows } = useTheme();
 
-  function renderToast(
-    tone: Tone,
-    message: string | undefined,
-    isVisible: boolean,
-  ): ReactElement | null {
-    if (!message) return null;
-    return (
-      <View aria-hidden={!isVisible} style={[styles.toast, { boxShadow: shadows.floating }]}>
-        <Callout tone={tone} message={message} />
-      </View>
-    );
-  }
-
-  const config: ToastConfig = {
-    success: ({ text1, isVisible }) => renderToast('success', text1, isVisible),
-    error: ({ text1, isVisible }) => renderToast('danger', text1, isVisible),
-  };
-
-  return <Toast config={config} topOffset={insets.top + spacing.xxs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
-
-const styles = StyleSheet.create({
-  // As wide as its message, so that a confirmation leaves the header's buttons uncovered.
-  toast: { marginHorizontal: SCREEN_INSET, borderRadius: radius.control },
-});

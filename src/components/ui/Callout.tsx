@@ -96,8 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { paddingVertical: spacing.xxs },
-  // Not `flex: 1`, whose zero basis would collapse a toast, which is as wide as its message.
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flex: 1 },
   titleRow: {
     zIndex: 1,
     flexDirection: 'row',

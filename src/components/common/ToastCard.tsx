@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
+import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTheme } from '@/hooks/useTheme';
+import { radius, SCREEN_INSET, spacing } from '@/theme';
+
+const TYPE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
+
+export type ToastType = keyof typeof TYPE_ICONS;
+
+interface ToastCardProps {
+  type: ToastType;
+  message: string | undefined;
+  isVisible: boolean;
+}
+
+/** Inverts the theme's colours, so that it differs from callouts and from alert banners. */
+export function ToastCard({ type, message, isVisible }: ToastCardProps): ReactElement | null {
+  const { colors, shadows } = useTheme();
+  const isLargeText = useIsLargeText();
+  if (!message) return null;
+
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.card, { backgroundColor: colors.text, boxShadow: shadows.floating }]}>
+      {!isLargeText && <FirstLineIcon name={TYPE_ICONS[type]} color="surface" />}
+      <Typography color="surface">{message}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginHorizontal: SCREEN_INSET,
+    padding: spacing.sm,
+    borderRadius: radius.control,
+  },
+});
