@@ -74,7 +74,7 @@ test('the heavy-rain scenario leads to a route and ends with the lift', async ({
   const sedimentBanner = page.getByRole('button', {
     name: /^Equivalent to level 4, Landslide risk/,
   });
-  const destination = page.getByRole('button', { name: /^Nearest facility/ });
+  const destination = page.getByRole('button', { name: /^Where to go/ });
   await launchWatching(app, position);
 
   await test.step('the advisory notifies without a banner', async () => {

@@ -64,7 +64,7 @@ test('dragging and scrolling the sheet reaches the weather below the last row', 
   await page.mouse.move(190, 400);
   await page.mouse.wheel(0, 3000);
 
-  await expect(page.getByRole('heading', { name: 'Next 12 hours' })).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Hourly weather' })).toBeInViewport();
 });
 
 test('the expanded sheet shows the type chips and the hazard chips on a small phone', async ({

@@ -1,4 +1,4 @@
-import type { OpenStatus } from '@/types/api';
+import type { OpenStatus, PublishedNotice } from '@/types/api';
 
 import type { AppDriver } from '../support/appDriver';
 import { NEAREST_SHELTER_NAME } from '../support/demoCity';
@@ -11,6 +11,14 @@ import {
   replaceNotices,
   SEDIMENT_ALERT,
 } from '../support/sceneNotices';
+import { scrollToElement } from '../support/scrolling';
+import { waitForStableLayout } from '../support/waitForStableLayout';
+
+const SEVERAL_ALERTS: PublishedNotice[] = [
+  ORDER,
+  SEDIMENT_ALERT,
+  { ...ORDER, id: 'order-2', alertLevel: 3, level: 'warning' },
+];
 
 function launchWithOrder(app: AppDriver) {
   return app.launchApp({
@@ -53,15 +61,26 @@ test('orders on the map', async ({ app, page, t }) => {
   await replaceNotices(app, [SEDIMENT_ALERT]);
   await app.captureScene('map-saved-place');
 
-  await replaceNotices(app, [
-    ORDER,
-    SEDIMENT_ALERT,
-    { ...ORDER, id: 'order-2', alertLevel: 3, level: 'warning' },
-  ]);
+  await replaceNotices(app, SEVERAL_ALERTS);
   await app.captureScene('map-several');
 
   await page.getByRole('button', { name: t('alerts.banner.showMore', { hiddenCount: 1 }) }).click();
   await app.captureScene('map-several-expanded');
+});
+
+test('several alerts in the expanded sheet', async ({ app, page, t }) => {
+  const expandButton = page.getByRole('button', { name: t('map.sheet.expand') });
+  const banners = page.getByRole('button', { name: t('alerts.banner.subjects.level3') });
+  await launchWithOrder(app);
+  await replaceNotices(app, SEVERAL_ALERTS);
+
+  await app.captureScene('map-several-listed', {
+    prepareVariant: async () => {
+      if (await expandButton.isVisible()) await expandButton.click();
+      await page.evaluate(waitForStableLayout);
+      await scrollToElement(banners.last());
+    },
+  });
 });
 
 test('degraded answers', async ({ app, page, t }) => {
@@ -77,6 +96,16 @@ test('degraded answers', async ({ app, page, t }) => {
 
   await app.updateDevice({ permissions: { location: 'denied' } });
   await app.captureScene('map-no-position');
+});
+
+test('an order with a lost notice', async ({ app, t }) => {
+  await app.launchApp({
+    device: { connectionType: 'none' },
+    storedNotices: [ORDER],
+    storedState: { notices: { receivedIds: [ORDER.id, 'lost-1'], readIds: [] } },
+  });
+  await expect(app.getByText(t('common.lostNotices.title'))).toBeVisible();
+  await app.captureScene('map-lost-notice');
 });
 
 test('target warnings', async ({ app }) => {

@@ -34,7 +34,7 @@ export function formatDestinationCaption(
   const t = getTranslator(language);
   return steps.includes('upperFloorNow')
     ? t('alerts.advice.onlyIfPossible')
-    : t('alerts.advice.nearestFor', { hazards: formatHazardTypes(hazardTypes, t) });
+    : t('alerts.advice.destinationFor', { hazards: formatHazardTypes(hazardTypes, t) });
 }
 
 function listDestinationLines(advice: EvacuationAdvice, language: Language): string[] {

@@ -36,7 +36,7 @@ export function LevelCard({
       <View
         style={[
           isCompact ? styles.compactBody : styles.section,
-          isLargeText && styles.largeTextBody,
+          isCompact && isLargeText && styles.largeTextBody,
         ]}>
         {children}
       </View>

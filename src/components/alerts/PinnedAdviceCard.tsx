@@ -7,6 +7,7 @@ import { useNoticeColors } from '@/hooks/alerts/useNoticeColors';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatRequiredAction } from '@/i18n/alertText';
+import { joinLastWords } from '@/i18n/lineBreaks';
 import { spacing } from '@/theme';
 import type { EvacuationAdvice } from '@/types/alerts';
 
@@ -19,11 +20,6 @@ import { PlaceHazardText } from './PlaceHazardText';
 
 /** Below this window height at 100% text, the full card would leave no room for the map. */
 const MIN_HEIGHT_FOR_FULL_CARD = 760;
-
-/** Prevents a last line of one word. */
-function joinLastWords(text: string): string {
-  return text.replace(/ (?=\S+$)/, '\u00a0');
-}
 
 interface PinnedAdviceCardProps {
   advice: EvacuationAdvice;

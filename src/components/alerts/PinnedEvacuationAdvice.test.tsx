@@ -45,7 +45,7 @@ function renderOffline(statusAgeMinutes) {
 }
 
 function getDestination() {
-  return screen.getByRole('button', { name: /^Nearest facility/ });
+  return screen.getByRole('button', { name: /^Where to go/ });
 }
 
 it.each([
@@ -79,12 +79,12 @@ it('shares the answer as text', async () => {
     'Alert level 4 · 本町・栄町 · 9 Jul 2027 14:10',
     'Everyone: evacuate from dangerous places',
     '',
-    'Nearest facility (Flood)',
+    'Where to go (Flood)',
     '東小学校',
     '栄町5-14-1',
     'Flood: go to floor 2 (2F) or higher',
     '',
-    'Too dangerous outside? Go to an upper floor or a sturdy building\u00a0nearby.',
+    'Too dangerous outside? Go to an upper floor or a sturdy building nearby.',
   ]);
 });
 
@@ -141,6 +141,34 @@ it('offline, offers a facility that was reported full over 6 hours ago', async (
   await renderOffline(361);
 
   expect(getDestination()).toHaveTextContent(/東小学校/);
+});
+
+describe('with a lost notice', () => {
+  function renderWithLostNotice() {
+    const order = createEvacuationOrder();
+    return renderApp({
+      pack,
+      device: { connectionType: 'none' },
+      storedNotices: [order],
+      storedState: { notices: { receivedIds: [order.id, 'lost-1'], readIds: [] } },
+    });
+  }
+
+  it('warns once, above the advice', async () => {
+    await renderWithLostNotice();
+
+    const texts = screen.getAllByText(/^Alerts may be out of date|^Everyone: evacuate/);
+    expect(texts).toHaveLength(2);
+    expect(texts[0]).toHaveTextContent('Alerts may be out of date');
+  });
+
+  it('keeps the warning when the favourites replace the advice', async () => {
+    const app = await renderWithLostNotice();
+
+    await app.user.press(screen.getByRole('button', { name: 'Favourites' }));
+
+    expect(screen.getByText('Alerts may be out of date')).toBeOnTheScreen();
+  });
 });
 
 it('says so when no facility qualifies', async () => {

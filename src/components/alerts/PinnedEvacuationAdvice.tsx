@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LostNoticeCallout } from '@/components/common/LostNoticeCallout';
 import { findPinnedPlace } from '@/domain/alerts/localAlerts';
 import { useEvacuationAdvice } from '@/hooks/alerts/useEvacuationAdvice';
 import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
@@ -12,14 +13,14 @@ import { PinnedAdviceCard } from './PinnedAdviceCard';
 
 interface PinnedEvacuationAdviceProps {
   isFullHeight: boolean;
-  /** The other alerts are then listed with the card, most urgent first. */
+  /** Every alert is then listed, as the card or as a banner, most urgent first. */
   areBannersCovered: boolean;
   minHeight?: number;
-  /** Excludes the other alerts, whose height would keep the sheet expanded. */
+  /** Includes the callout above the card, but not the banners, whose height would keep the sheet expanded. */
   onCardHeightChange?: (height: number) => void;
 }
 
-/** Empty unless an active alert covers the user's position or a saved place. */
+/** Has a card only while an active alert covers the user's position or a saved place. */
 export function PinnedEvacuationAdvice({
   isFullHeight,
   areBannersCovered,
@@ -29,8 +30,10 @@ export function PinnedEvacuationAdvice({
   const nowMs = useCurrentTime();
   const alerts = useLocalAlerts(nowMs);
   const advice = useEvacuationAdvice(alerts, findPinnedPlace(alerts), nowMs);
-  const listedAlerts = advice && areBannersCovered ? alerts : [];
-  const cardIndex = listedAlerts.findIndex(({ notice }) => notice.id === advice?.notice.id);
+  const listedAlerts = areBannersCovered ? alerts : [];
+  const cardIndex = advice
+    ? listedAlerts.findIndex(({ notice }) => notice.id === advice.notice.id)
+    : listedAlerts.length;
   const banners = listedAlerts.map((alert) => (
     <NoticeBanner key={alert.notice.id} {...alert} style={styles.banner} />
   ));
@@ -38,7 +41,10 @@ export function PinnedEvacuationAdvice({
   return (
     <View style={[styles.list, advice && { minHeight }]}>
       {banners.slice(0, cardIndex)}
-      <View onLayout={({ nativeEvent }) => onCardHeightChange?.(nativeEvent.layout.height)}>
+      <View
+        style={styles.card}
+        onLayout={({ nativeEvent }) => onCardHeightChange?.(nativeEvent.layout.height)}>
+        {advice && <LostNoticeCallout />}
         {advice && <PinnedAdviceCard advice={advice} isFullHeight={isFullHeight} />}
       </View>
       {banners.slice(cardIndex + 1)}
@@ -48,5 +54,6 @@ export function PinnedEvacuationAdvice({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs },
+  card: { gap: spacing.xxs },
   banner: { borderRadius: radius.card },
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, useWindowDimensions, View } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,7 +9,11 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { listFilterableHazardTypes } from '@/domain/facilities/facilityFilter';
 import { useStoreDispatch, useStoreSelector } from '@/redux/hooks';
 import { selectFacilityFilter, toggleHazardType } from '@/redux/slices/mapSlice';
+import { SCREEN_INSET, spacing } from '@/theme';
 import type { Facility, HazardType } from '@/types/api';
+
+/** Left of the selected chip: room for the end of the chip before it, but not for its label. */
+const SELECTED_CHIP_INSET = spacing.xl;
 
 interface HazardChipRowProps {
   facilities: Facility[];
@@ -34,23 +38,27 @@ export function HazardChipRow({
     [facilities, filter.hazardType],
   );
   const rowRef = useRef<ScrollView>(null);
-  const [chipCenters, setChipCenters] = useState<Partial<Record<HazardType, number>>>({});
-  const selectedChipCenter = filter.hazardType && chipCenters[filter.hazardType];
+  const [chipLayouts, setChipLayouts] = useState<Partial<Record<HazardType, LayoutRectangle>>>({});
+  const selectedLayout = filter.hazardType && chipLayouts[filter.hazardType];
 
   // Hazard Check can select a chip that is out of view, and a filter must never be hidden.
   useEffect(() => {
-    if (!selectedChipCenter) return;
-    rowRef.current?.scrollTo({ x: selectedChipCenter - width / 2, animated: !isMotionReduced });
-  }, [isMotionReduced, selectedChipCenter, width]);
+    if (!selectedLayout) return;
+    const fitsWithoutScroll = selectedLayout.x + selectedLayout.width <= width - SCREEN_INSET;
+    rowRef.current?.scrollTo({
+      x: fitsWithoutScroll ? 0 : selectedLayout.x - SELECTED_CHIP_INSET,
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, selectedLayout, width]);
 
   return (
-    <ChipRow ref={rowRef}>
+    <ChipRow ref={rowRef} fadeColor="surface">
       {children}
       {hazardTypes.map((hazardType) => (
         <View
           key={hazardType}
           onLayout={({ nativeEvent: { layout } }) =>
-            setChipCenters((centers) => ({ ...centers, [hazardType]: layout.x + layout.width / 2 }))
+            setChipLayouts((layouts) => ({ ...layouts, [hazardType]: layout }))
           }>
           <Chip
             role="checkbox"

@@ -12,20 +12,31 @@ export interface ListNoteProps {
   tone: Tone;
   icon: IconName;
   message: string;
+  /** A second line. With large text it passes below the action, which would leave it too narrow. */
+  detail?: string;
   action?: { label: string; accessibilityLabel: string; onPress: () => void };
 }
 
 /** A one-row callout, because the half-open sheet has no room for a full one above its rows. */
-export function ListNote({ tone, icon, message, action }: ListNoteProps): ReactElement {
+export function ListNote({ tone, icon, message, detail, action }: ListNoteProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
+  const detailText = detail && (
+    <Typography variant="caption" color={foreground}>
+      {detail}
+    </Typography>
+  );
+
   return (
     <View style={[styles.note, { backgroundColor: colors[background] }]}>
       {!isLargeText && <Icon name={icon} color={foreground} />}
-      <Typography variant="caption" color={foreground} style={styles.message}>
-        {message}
-      </Typography>
+      <View style={styles.message}>
+        <Typography variant="caption" color={foreground}>
+          {message}
+        </Typography>
+        {!isLargeText && detailText}
+      </View>
       {action && (
         <Touchable
           accessibilityLabel={action.accessibilityLabel}
@@ -36,6 +47,7 @@ export function ListNote({ tone, icon, message, action }: ListNoteProps): ReactE
           </Typography>
         </Touchable>
       )}
+      {isLargeText && detailText && <View style={styles.detailRow}>{detailText}</View>}
     </View>
   );
 }
@@ -53,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   message: { flex: 1, minWidth: '60%', paddingVertical: spacing.xxs },
+  detailRow: { width: '100%', marginTop: -spacing.xxs, paddingBottom: spacing.xxs },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

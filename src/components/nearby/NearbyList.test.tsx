@@ -97,14 +97,24 @@ describe('the origin of Nearby', () => {
   });
 
   it.each([
-    [{ permissions: { location: 'denied' } }, 'No location access. Using city hall.'],
-    [{ position: null }, 'Finding your position. Using city hall.'],
-    [{ isPositioningEnabled: false }, 'No position. Using city hall.'],
+    [{ permissions: { location: 'denied' } }, 'No location access.'],
+    [{ position: null }, 'Finding your position.'],
+    [{ isPositioningEnabled: false }, 'No position.'],
     [{ fixAgeMs: 600_000 }, 'Distances are from your position at 14:10.'],
   ])('is stated for %j', async (device, expectedText) => {
     await renderApp({ device });
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it.each([
+    { permissions: { location: 'denied' } },
+    { position: null },
+    { isPositioningEnabled: false },
+  ])('is named as city hall for %j', async (device) => {
+    await renderApp({ device });
+
+    expect(screen.getByText('Distances from city hall.')).toBeVisible();
   });
 
   it('gets the nearest facility at any distance when none is within 5 km', async () => {

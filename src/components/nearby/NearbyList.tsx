@@ -1,10 +1,8 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PinnedEvacuationAdvice } from '@/components/alerts/PinnedEvacuationAdvice';
-import { StorageFaultCallout } from '@/components/common/StorageFaultCallout';
 import { FacilityList } from '@/components/facility/FacilityList';
 import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
@@ -17,9 +15,8 @@ import type { DataPack } from '@/types/dataPack';
 
 import { EmptyListMessage } from './EmptyListMessage';
 import { FilterChips } from './FilterChips';
-import { ListNote } from './ListNote';
+import { ListNotes } from './ListNotes';
 import { NearbyTitle } from './NearbyTitle';
-import { OriginNote } from './OriginNote';
 
 interface NearbyListProps extends Pick<
   ComponentProps<typeof FacilityList>,
@@ -54,7 +51,6 @@ export function NearbyList({
   children,
   ...listProps
 }: NearbyListProps): ReactElement {
-  const { t } = useTranslation();
   const tabBarHeight = useBottomTabBarHeight();
   const view = useStoreSelector(selectSheetView);
   const { items, isBeyondRadius } = useSheetItems(pack);
@@ -79,27 +75,11 @@ export function NearbyList({
                 onCardHeightChange={onAdviceHeightChange}
               />
             )}
-            <View style={styles.notes}>
-              <StorageFaultCallout />
-            </View>
-            <View>
-              <NearbyTitle />
-              {view.kind === 'nearby' && (
-                <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
-              )}
-            </View>
-            <View
-              style={styles.notes}
-              onLayout={({ nativeEvent }) => onNotesHeightChange?.(nativeEvent.layout.height)}>
-              <OriginNote />
-              {isBeyondRadius && (
-                <ListNote
-                  tone="caution"
-                  icon="warning"
-                  message={t('map.nearby.noneWithinRadius')}
-                />
-              )}
-            </View>
+            <NearbyTitle />
+            {view.kind === 'nearby' && (
+              <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
+            )}
+            <ListNotes isBeyondRadius={isBeyondRadius} onHeightChange={onNotesHeightChange} />
           </View>
         }
         ListEmptyComponent={EmptyListMessage}
@@ -110,6 +90,5 @@ export function NearbyList({
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.xxs },
   headerAboveMessage: { marginBottom: spacing.sm },
 });

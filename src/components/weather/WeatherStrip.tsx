@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TitleRow } from '@/components/layout/TitleRow';
+import { Callout } from '@/components/ui/Callout';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Divider } from '@/components/ui/Divider';
 import { Pill } from '@/components/ui/Pill';
@@ -34,7 +35,7 @@ export function WeatherStrip(): ReactElement {
       />
       {weather.status === 'ready' ? (
         <>
-          <ChipRow>
+          <ChipRow fadeColor="surface">
             {weather.hours.map((hour) => (
               <WeatherHour key={hour.time} hour={hour} />
             ))}
@@ -49,12 +50,16 @@ export function WeatherStrip(): ReactElement {
           </Typography>
         </>
       ) : (
-        <Typography color="textSecondary">{t(`weather.unavailable.${weather.status}`)}</Typography>
+        <Callout
+          tone="neutral"
+          icon={weather.status === 'loading' ? 'time-outline' : 'cloud-offline-outline'}
+          message={t(`weather.unavailable.${weather.status}`)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: spacing.xxs, marginTop: spacing.xxs },
+  strip: { gap: spacing.xxs, marginTop: spacing.xxs, marginBottom: spacing.md },
 });

@@ -5,8 +5,9 @@ const MEASUREMENTS = {
   minHeight: 250,
   maxHeight: 500,
   adviceHeight: null,
-  titleHeight: 50,
+  addedTitleHeight: 50,
   firstRowHeight: 300,
+  minFirstRowHeight: 250,
 };
 
 it.each([
@@ -31,6 +32,12 @@ it('opens the sheet fully for advice that exceeds maxHeight', () => {
     halfHeight: 400,
     initialPosition: 'expanded',
   });
+});
+
+it('opens the sheet fully when the first name and distance exceed maxHeight', () => {
+  expect(
+    computeSheetLayout({ ...MEASUREMENTS, firstRowHeight: 550, minFirstRowHeight: 501 }),
+  ).toEqual({ halfHeight: 500, initialPosition: 'expanded' });
 });
 
 it.each([

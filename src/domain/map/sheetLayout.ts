@@ -9,10 +9,12 @@ interface SheetMeasurements {
   maxHeight: number;
   /** The height that shows the whole advice card; null without advice. */
   adviceHeight: number | null;
-  /** The height of the title row below the advice card. */
-  titleHeight: number;
+  /** What the title row adds to `adviceHeight`, whose bottom gap it replaces. */
+  addedTitleHeight: number;
   /** The height that shows the first row of the list. */
   firstRowHeight: number;
+  /** The height that shows only the first row's name and distance. */
+  minFirstRowHeight: number;
 }
 
 interface SheetLayout {
@@ -22,29 +24,31 @@ interface SheetLayout {
 
 /**
  * The half-open sheet follows its content. With advice it ends below the card or below the title,
- * so that the tab bar cuts neither. Advice that exceeds `maxHeight` opens it fully.
+ * so that the tab bar cuts neither. It opens fully if the advice, or without advice the first
+ * facility's name and distance, would exceed `maxHeight`.
  */
 export function computeSheetLayout({
   defaultHeight,
   minHeight,
   maxHeight,
   adviceHeight,
-  titleHeight,
+  addedTitleHeight,
   firstRowHeight,
+  minFirstRowHeight,
 }: SheetMeasurements): SheetLayout {
   const heightLimit = Math.max(minHeight, maxHeight);
   const limitedDefaultHeight = Math.min(defaultHeight, heightLimit);
 
   if (adviceHeight === null) {
     const halfHeight = Math.min(Math.max(defaultHeight, firstRowHeight), heightLimit);
-    return { halfHeight, initialPosition: 'half' };
+    return { halfHeight, initialPosition: minFirstRowHeight > heightLimit ? 'expanded' : 'half' };
   }
   if (adviceHeight > heightLimit) {
     return { halfHeight: limitedDefaultHeight, initialPosition: 'expanded' };
   }
-  const hasRoomForTitle = adviceHeight + titleHeight <= limitedDefaultHeight;
+  const hasRoomForTitle = adviceHeight + addedTitleHeight <= limitedDefaultHeight;
   return {
-    halfHeight: adviceHeight + (hasRoomForTitle ? titleHeight : 0),
+    halfHeight: adviceHeight + (hasRoomForTitle ? addedTitleHeight : 0),
     initialPosition: 'half',
   };
 }

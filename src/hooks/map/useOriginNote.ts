@@ -39,7 +39,12 @@ export function useOriginNote(): ListNoteProps | null {
     case 'current':
       return null;
     case 'searching':
-      return { tone: 'info', icon: 'navigate-circle-outline', message: t('map.origin.searching') };
+      return {
+        tone: 'info',
+        icon: 'navigate-circle-outline',
+        message: t('map.origin.searching'),
+        detail: t('map.origin.cityHallDetail'),
+      };
     case 'stale': {
       const time = formatRecentTime(staleFixTimeMs ?? nowMs, language, nowMs);
       return { tone: 'caution', icon: 'time-outline', message: t('map.origin.stale', { time }) };
@@ -49,6 +54,7 @@ export function useOriginNote(): ListNoteProps | null {
         tone: 'caution',
         icon: 'business-outline',
         message: t('map.origin.denied'),
+        detail: t('map.origin.cityHallDetail'),
         action: {
           label: t('map.origin.allow'),
           accessibilityLabel: t('common.allowLocation'),
@@ -60,6 +66,7 @@ export function useOriginNote(): ListNoteProps | null {
         tone: 'caution',
         icon: 'business-outline',
         message: t('map.origin.unavailable'),
+        detail: t('map.origin.cityHallDetail'),
         action: {
           label: t('map.origin.settings'),
           accessibilityLabel: t('common.openSettings'),

@@ -45,7 +45,8 @@ export function useSheetLayout({
   const headerHeight = frameHeight + 2 * titleHeight + notesHeight;
   // A row starts with the name and its reading. With large text the third line is the distance.
   const thirdLine = isLargeText ? heading : caption;
-  const rowTextHeight = subheading.lineHeight + caption.lineHeight + thirdLine.lineHeight;
+  const minRowTextHeight = subheading.lineHeight + thirdLine.lineHeight;
+  const rowTextHeight = minRowTextHeight + caption.lineHeight;
   const defaultHeight = Math.round(screenHeight / 2);
   const minHalfHeight = Math.min(defaultHeight, headerHeight + spacing.xs);
   const adviceGap = computeAdviceGap({
@@ -61,8 +62,9 @@ export function useSheetLayout({
       minHeight: minHalfHeight,
       maxHeight: maxHalfHeight,
       adviceHeight: adviceHeight > 0 ? frameHeight + adviceHeight + spacing.xs : null,
-      titleHeight: titleHeight - spacing.xs,
+      addedTitleHeight: titleHeight - spacing.xs,
       firstRowHeight: headerHeight + rowTextHeight * fontScale + spacing.xl,
+      minFirstRowHeight: headerHeight + minRowTextHeight * fontScale,
     }),
     collapsedHeight: frameHeight + titleHeight + spacing.xxs,
     minHalfHeight,

@@ -6,7 +6,6 @@ import { MapBannerCard } from '@/components/map/MapBannerCard';
 import { MapListLayout } from '@/components/map/MapListLayout';
 import { MapSheetLayout } from '@/components/map/MapSheetLayout';
 import { MissingPackView } from '@/components/map/MissingPackView';
-import { OfflineBadge } from '@/components/map/OfflineBadge';
 import { useDataPack } from '@/hooks/dataPack/useDataPack';
 import { useStoreSelector } from '@/redux/hooks';
 
@@ -19,7 +18,6 @@ export function MapScreen(): ReactElement {
     return (
       <TabScreenLayout title={t('common.tabs.Map')}>
         <MapBannerCard />
-        <OfflineBadge />
         <MissingPackView />
       </TabScreenLayout>
     );

@@ -69,7 +69,7 @@ export const alerts = {
   advice: {
     title: 'Where to evacuate',
     instructions: {
-      upperFloor: 'Too dangerous outside? Go to an upper floor or a sturdy building\u00a0nearby.',
+      upperFloor: 'Too dangerous outside? Go to an upper floor or a sturdy building nearby.',
       upperFloorNow:
         'If it is dangerous outside, go to an upper floor or a sturdy building nearby now.',
       highGround: 'Go to high ground or a tsunami evacuation building now.',
@@ -78,7 +78,7 @@ export const alerts = {
     positionHazard: 'Predicted here: {{hazard}}',
     placeHazard: 'Predicted there: {{hazard}}',
     tsunamiNotMapped: 'Tsunami zones are not on this map',
-    nearestFor: 'Nearest facility ({{hazards}})',
+    destinationFor: 'Where to go ({{hazards}})',
     onlyIfPossible: 'Only if you can get there',
     noDestination: 'No suitable facility',
     noDestinationMessage: 'Follow the city’s instructions.',

@@ -1,5 +1,5 @@
 export const weather = {
-  title: 'Next 12 hours',
+  title: 'Hourly weather',
   sources: {
     position: 'Near you',
     cityHall: 'Near city hall',

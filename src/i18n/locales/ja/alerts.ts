@@ -38,8 +38,8 @@ export const alerts: JapaneseTranslation<typeof english> = {
     drill: '訓練です。実際の災害ではありません。',
     ended: {
       expired: '有効期限が過ぎた情報です。',
-      superseded: 'この情報は、更新されています。',
-      lifted: 'この情報は、解除されました。',
+      superseded: 'この情報は更新されています。',
+      lifted: 'この情報は解除されました。',
     },
     openSuccessor: '新しい情報を見る',
     bodyTitle: '本文',
@@ -79,7 +79,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     positionHazard: '現在地の想定：{{hazard}}',
     placeHazard: '登録場所の想定：{{hazard}}',
     tsunamiNotMapped: '津波の想定は、この地図では確認できません',
-    nearestFor: '最寄りの避難先（{{hazards}}）',
+    destinationFor: '避難先（{{hazards}}）',
     onlyIfPossible: '移動できる場合の避難先',
     noDestination: '利用できる施設がありません',
     noDestinationMessage: '市の指示に従ってください。',
@@ -90,8 +90,9 @@ export const alerts: JapaneseTranslation<typeof english> = {
       shortest: '最短ルート',
     },
     moreUrgent: '優先すべき情報があります',
-    notCovered: '現在地と登録した場所は、対象地域の外です。',
-    coverageUnknown: '対象地域か判断できません。対象地域の方は、指示に従ってください。',
+    notCovered: '現在地も登録した場所も、対象地域の外です。',
+    coverageUnknown:
+      '現在地が対象地域かどうか、判断できません。対象地域の方は、指示に従ってください。',
     findFacilities: '避難先を探す',
   },
   target: {

@@ -32,10 +32,11 @@ export const map: JapaneseTranslation<typeof english> = {
   },
   origin: {
     cityHall: '市役所からの距離です。',
+    cityHallDetail: '市役所からの距離です',
     markedPoint: '選んだ地点からの距離です',
-    denied: '位置情報が未許可です\n市役所からの距離です',
-    unavailable: '現在地がわかりません\n市役所からの距離です',
-    searching: '現在地を確認中です\n市役所からの距離です',
+    denied: '位置情報が未許可です',
+    unavailable: '現在地がわかりません',
+    searching: '現在地を確認中です',
     stale: '{{time}} に確認できた位置からの距離です',
     clear: '解除',
     clearMarkedPoint: '選んだ地点を解除',
@@ -45,7 +46,7 @@ export const map: JapaneseTranslation<typeof english> = {
   favourites: {
     title: 'お気に入り',
     emptyTitle: 'お気に入りはまだありません',
-    emptyMessage: '施設の画面の星のボタンで登録できます。',
+    emptyMessage: '施設の星印を押すと登録できます。',
   },
   site: { title: 'この場所' },
   search: {
