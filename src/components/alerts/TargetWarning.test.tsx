@@ -14,7 +14,7 @@ async function renderTarget(screenName, options) {
   return app;
 }
 
-describe.each(['FacilityDetail', 'Route', 'Compass'])('%s', (screenName) => {
+describe.each(['FacilityDetail', 'Route', 'Compass', 'Ar'])('%s', (screenName) => {
   it.each([
     ['closed', 'Closed (as of 14:05)'],
     ['full', 'Full (as of 14:05)'],

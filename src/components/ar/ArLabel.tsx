@@ -8,6 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { ArSite } from '@/domain/guidance/arSites';
+import { isLongName } from '@/domain/guidance/targetName';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDistance } from '@/i18n/numberFormat';
 import { radius, spacing } from '@/theme';
@@ -15,15 +17,18 @@ import { radius, spacing } from '@/theme';
 interface ArLabelProps {
   site: ArSite;
   isTarget: boolean;
+  maxNameLineCount: number;
 }
 
-/** As high as its parent and as wide as its text. A name that is too long keeps its ending. */
-export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
+/** At least as high as its parent, and as wide as its text. */
+export function ArLabel({ site, isTarget, maxNameLineCount }: ArLabelProps): ReactElement {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const navigation = useNavigation();
   const { id: facilityId, name, type } = site.facility;
   const distance = formatDistance(site.distanceM);
+  // With large text, a wrapping name needs the width.
+  const hasIcon = !(useIsLargeText() && isTarget && isLongName(name));
   const typeNames = [type, ...site.otherTypes].map((siteType) => t(`facility.types.${siteType}`));
 
   return (
@@ -38,19 +43,17 @@ export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
           boxShadow: shadows.floating,
         },
       ]}>
-      <FacilityTypeIcon type={type} size={34} />
+      {hasIcon && <FacilityTypeIcon type={type} size={34} />}
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <Typography
-            color={isTarget ? 'onPrimary' : 'text'}
-            isBold
-            language="ja"
-            numberOfLines={1}
-            ellipsizeMode="middle">
-            {name}
-          </Typography>
-          {isTarget && <Icon name="flag" size={15} color="onPrimary" />}
-        </View>
+        <Typography
+          color={isTarget ? 'onPrimary' : 'text'}
+          isBold
+          language="ja"
+          numberOfLines={maxNameLineCount}
+          // The ending tells facilities apart, but Android can keep it only on a single line.
+          ellipsizeMode={maxNameLineCount === 1 ? 'middle' : 'tail'}>
+          {name}
+        </Typography>
         <View style={styles.line}>
           <Typography
             variant="caption"
@@ -61,14 +64,16 @@ export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
           {site.otherTypes.map((otherType) => (
             <FacilityTypeIcon key={otherType} type={otherType} size={18} />
           ))}
-          <Typography
-            variant="caption"
-            color={isTarget ? 'onPrimary' : 'primary'}
-            language="en"
-            isBold
-            style={styles.distance}>
-            {distance}
-          </Typography>
+          <View style={styles.distance}>
+            {isTarget && <Icon name="flag" size={15} color="onPrimary" />}
+            <Typography
+              variant="caption"
+              color={isTarget ? 'onPrimary' : 'primary'}
+              language="en"
+              isBold>
+              {distance}
+            </Typography>
+          </View>
         </View>
       </View>
     </Touchable>
@@ -77,10 +82,11 @@ export function ArLabel({ site, isTarget }: ArLabelProps): ReactElement {
 
 const styles = StyleSheet.create({
   label: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.xxs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
     borderRadius: radius.card,
@@ -90,8 +96,13 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xxs,
   },
-  distance: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xxs },
+  distance: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    marginLeft: 'auto',
+    paddingLeft: spacing.xxs,
+  },
 });

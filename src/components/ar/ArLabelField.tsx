@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -33,8 +33,19 @@ export function ArLabelField({ sites, headingDeg, targetId }: ArLabelFieldProps)
   const rowGap = isLargeText ? labelHeight : 0;
   const rowInterval = labelHeight + STEM_HEIGHT + rowGap;
   const pillHeight = textSizes.label.lineHeight * fontScale + spacing.xs;
-  const rowCount = Math.floor((fieldSize.height - pillHeight + rowGap) / rowInterval);
+  const usableHeight = fieldSize.height - pillHeight;
+
+  // The target's name wraps. Its extra lines move the rows above it up.
+  const [targetLabelHeight, setTargetLabelHeight] = useState(0);
+  const isTargetInView = sites.some(({ facility }) => facility.id === targetId);
+  const extraHeight = isTargetInView ? Math.max(0, targetLabelHeight - labelHeight) : 0;
+  const maxExtraHeight = Math.max(0, usableHeight - labelHeight - STEM_HEIGHT);
+  const maxTargetLineCount =
+    1 + Math.floor(maxExtraHeight / (textSizes.body.lineHeight * fontScale));
+
+  const rowCount = Math.floor((usableHeight - extraHeight + rowGap) / rowInterval);
   const labels = assignLabelRows(sites, Math.max(1, rowCount), targetId);
+  const targetIndex = labels.findIndex(({ facility }) => facility.id === targetId);
   const omittedCount = sites.length - labels.length;
 
   return (
@@ -42,17 +53,25 @@ export function ArLabelField({ sites, headingDeg, targetId }: ArLabelFieldProps)
       {omittedCount > 0 && (
         <Pill label={t('guidance.ar.hints.moreFacilities', { facilityCount: omittedCount })} />
       )}
-      {labels.map(({ rowIndex, ...site }) => (
-        <ArLabelRow
-          key={site.facility.id}
-          headingDeg={headingDeg}
-          bearingDeg={site.bearingDeg}
-          rowOffset={rowIndex * rowInterval}
-          rowWidth={fieldSize.width}
-          labelHeight={labelHeight}>
-          <ArLabel site={site} isTarget={site.facility.id === targetId} />
-        </ArLabelRow>
-      ))}
+      {labels.map(({ rowIndex, ...site }, index) => {
+        const isTarget = index === targetIndex;
+        return (
+          <ArLabelRow
+            key={site.facility.id}
+            headingDeg={headingDeg}
+            bearingDeg={site.bearingDeg}
+            rowOffset={rowIndex * rowInterval + (index > targetIndex ? extraHeight : 0)}
+            rowWidth={fieldSize.width}
+            minLabelHeight={labelHeight}
+            onLabelHeightChange={isTarget ? setTargetLabelHeight : undefined}>
+            <ArLabel
+              site={site}
+              isTarget={isTarget}
+              maxNameLineCount={isTarget ? maxTargetLineCount : 1}
+            />
+          </ArLabelRow>
+        );
+      })}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { computeViewOffset } from '@/domain/guidance/arLabels';
@@ -19,7 +19,8 @@ interface ArLabelRowProps {
   /** The distance from the bottom of the field. */
   rowOffset: number;
   rowWidth: number;
-  labelHeight: number;
+  minLabelHeight: number;
+  onLabelHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -32,7 +33,8 @@ export function ArLabelRow({
   bearingDeg,
   rowOffset,
   rowWidth,
-  labelHeight,
+  minLabelHeight,
+  onLabelHeightChange,
   children,
 }: ArLabelRowProps): ReactElement {
   const [labelWidth, setLabelWidth] = useState(ESTIMATED_LABEL_WIDTH);
@@ -52,11 +54,16 @@ export function ArLabelRow({
     transform: [{ translateX: computeViewOffset(headingDeg.get(), bearingDeg) * maxStemOffset }],
   }));
 
+  function handleLabelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setLabelWidth(layout.width);
+    onLabelHeightChange?.(layout.height);
+  }
+
   return (
     <Animated.View style={[styles.row, rowStyle, visibilityStyle]}>
       <Animated.View
-        style={[styles.label, { height: labelHeight }, labelStyle]}
-        onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}>
+        style={[styles.label, { minHeight: minLabelHeight }, labelStyle]}
+        onLayout={handleLabelLayout}>
         {children}
       </Animated.View>
       <Animated.View style={[styles.stem, stemStyle]}>

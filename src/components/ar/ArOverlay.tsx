@@ -1,8 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TargetWarning } from '@/components/alerts/TargetWarning';
 import { GuidanceNotes } from '@/components/guidance/GuidanceNotes';
 import { BackButton } from '@/components/layout/BackButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
@@ -32,6 +34,7 @@ interface ArOverlayProps {
 
 /** Everything that is drawn over the camera's feed. */
 export function ArOverlay({ pack, fix, positionStatus, target }: ArOverlayProps): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { content, hasFacilitiesInRange, animatedHeadingDeg, sensorWarning } = useArView(
     pack,
@@ -58,6 +61,7 @@ export function ArOverlay({ pack, fix, positionStatus, target }: ArOverlayProps)
           <HeadingStrip headingDeg={animatedHeadingDeg} compassPoint={content?.compassPoint} />
         </ThemeContext>
       </View>
+      {target && <TargetWarning facility={target} heading={t('guidance.ar.targetWarning')} />}
       <GuidanceNotes notes={notes} />
       <ArLabelField
         sites={content?.sites ?? []}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IllustratedMessage } from '@/components/common/IllustratedMessage';
 import { StackScreenLayout } from '@/components/layout/StackScreenLayout';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { usePreviousScreenName } from '@/hooks/guidance/usePreviousScreenName';
 import { useMapNavigation } from '@/hooks/map/useMapNavigation';
 
@@ -12,7 +13,7 @@ interface ArUnavailableProps {
   reason: 'cameraDenied' | 'cameraFailed' | 'noSensor';
   targetId?: string;
   /** The button that removes the cause, such as a permission request. */
-  action?: { label: string; onPress: () => void };
+  action?: { icon: IconName; label: string; onPress: () => void };
 }
 
 /** Always offers another way to the facility. */
@@ -30,8 +31,12 @@ export function ArUnavailable({ reason, targetId, action }: ArUnavailableProps):
 
   const alternative =
     targetId === undefined
-      ? { label: t('common.openMap'), onPress: openMapTab }
-      : { label: t('guidance.openCompass'), onPress: () => openCompass(targetId) };
+      ? ({ icon: 'map-outline', label: t('common.openMap'), onPress: openMapTab } as const)
+      : ({
+          icon: 'compass-outline',
+          label: t('guidance.openCompass'),
+          onPress: () => openCompass(targetId),
+        } as const);
 
   return (
     <StackScreenLayout

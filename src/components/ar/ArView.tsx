@@ -35,14 +35,19 @@ export function ArView({ pack, target }: ArViewProps): ReactElement {
 
   if (permission !== 'granted') {
     const action = {
+      icon: permission === 'denied' ? 'settings-outline' : 'camera-outline',
       label: t(permission === 'denied' ? 'common.openSettings' : 'guidance.ar.allowCamera'),
       onPress: () => void dispatch(enablePermission('camera')),
-    };
+    } as const;
     return <ArUnavailable reason="cameraDenied" targetId={target?.id} action={action} />;
   }
   if (!hasMagnetometer) return <ArUnavailable reason="noSensor" targetId={target?.id} />;
   if (hasCameraFailed) {
-    const action = { label: t('common.retry'), onPress: () => setHasCameraFailed(false) };
+    const action = {
+      icon: 'refresh',
+      label: t('common.retry'),
+      onPress: () => setHasCameraFailed(false),
+    } as const;
     return <ArUnavailable reason="cameraFailed" targetId={target?.id} action={action} />;
   }
   if (fix === null) {

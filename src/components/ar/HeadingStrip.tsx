@@ -11,8 +11,8 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
 const SECTOR_DEG = 360 / COMPASS_POINTS.length;
 /** At 100% text. Only this part of a sector grows with the text. */
-const POINT_WIDTH = 36;
-const POINT_GAP = 60;
+const COMPASS_LABEL_WIDTH = 36;
+const COMPASS_LABEL_GAP = 60;
 /** A full turn with two more points at each end, so that the strip is filled across north. */
 const STRIP_POINTS = [
   ...COMPASS_POINTS.slice(-2),
@@ -36,7 +36,7 @@ export const HeadingStrip = memo(function HeadingStrip({
 }: HeadingStripProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const sectorWidth = POINT_WIDTH * useWindowDimensions().fontScale + POINT_GAP;
+  const sectorWidth = COMPASS_LABEL_WIDTH * useWindowDimensions().fontScale + COMPASS_LABEL_GAP;
   const stripStyle = [styles.strip, { backgroundColor: colors.background }];
   const slidingStyle = useAnimatedStyle(() => {
     const offsetDeg = STRIP_CENTER_DEG - normalizeAngle(headingDeg.get());
@@ -69,7 +69,7 @@ export const HeadingStrip = memo(function HeadingStrip({
               variant="subheading"
               isBold={point === compassPoint}
               color={point === compassPoint ? 'text' : 'textSecondary'}
-              style={styles.point}>
+              style={styles.label}>
               {t(`common.shortCompassPoints.${point}`)}
             </Typography>
             {tick}
@@ -94,12 +94,13 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: spacing.xxs,
     overflow: 'hidden',
     borderRadius: radius.control,
   },
-  sectors: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xxs },
+  sectors: { flexDirection: 'row', justifyContent: 'center' },
   sector: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xxs },
-  point: { flex: 1, textAlign: 'center' },
+  label: { flex: 1, textAlign: 'center' },
   tick: { width: 3, height: 3, borderRadius: radius.full },
   centerMark: { position: 'absolute', bottom: 0, width: 3, height: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
+import { FadingScrollView } from '@/components/layout/FadingScrollView';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -35,12 +35,12 @@ export function CompassLayout({ footer, children }: CompassLayoutProps): ReactEl
         locations={GRADIENT_LOCATIONS}
         style={styles.screen}>
         <StackHeader title={t('guidance.compass.title')} action={<VoiceSwitch />} />
-        <GuidanceScrollView
+        <FadingScrollView
           fadeColor={compassColors.backgroundGradient[1]}
           gap={isShortWindow ? spacing.xs : spacing.sm}
           isFullHeight>
           {children}
-        </GuidanceScrollView>
+        </FadingScrollView>
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
           {footer}
         </View>

@@ -7,7 +7,7 @@ import { TargetCard } from '@/components/guidance/TargetCard';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSampledFix } from '@/hooks/guidance/useSampledFix';
 import { useScreenWakeLock } from '@/hooks/guidance/useScreenWakeLock';
-import { radius } from '@/theme';
+import { spacing } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
 
 import { CompassActions } from './CompassActions';
@@ -34,8 +34,8 @@ export function CompassView({
     <CompassLayout
       footer={fix ? <CompassActions facilityId={facility.id} /> : <NoPositionAction />}>
       <View style={styles.target}>
-        <TargetCard facility={facility} isCompact={isShortWindow} style={styles.targetPart} />
-        <TargetWarning facility={facility} style={styles.targetPart} />
+        <TargetCard facility={facility} isCompact={isShortWindow} />
+        <TargetWarning facility={facility} />
       </View>
       {fix ? (
         <CompassGuidance
@@ -53,7 +53,5 @@ export function CompassView({
 }
 
 const styles = StyleSheet.create({
-  // The name and its warning form one card.
-  target: { borderRadius: radius.card, overflow: 'hidden' },
-  targetPart: { borderRadius: 0 },
+  target: { gap: spacing.xxs },
 });

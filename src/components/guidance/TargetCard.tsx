@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
 import { OpenStatusPill } from '@/components/facility/OpenStatusPill';
 import { Typography } from '@/components/ui/Typography';
+import { isLongName } from '@/domain/guidance/targetName';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -26,9 +27,15 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   const caption = romanizedName || (isCompact ? '' : t(`facility.types.${facility.type}`));
+  const hasCaption = caption !== '' && !(isShortWindow && isLongName(facility.name));
   const targetWarning = useTargetWarning(facility);
   // The warning reports closed and full. With large text, the pill would take a line of its own.
   const hasStatusPill = targetWarning === null && !isLargeText;
+  const captionText = hasCaption && (
+    <Typography variant="caption" color="textSecondary" style={isCompact && styles.fullLine}>
+      {caption}
+    </Typography>
+  );
 
   return (
     <View
@@ -48,13 +55,11 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
             language="ja">
             {facility.name}
           </Typography>
-          {caption !== '' && !isShortWindow && (
-            <Typography variant="caption" color="textSecondary">
-              {caption}
-            </Typography>
-          )}
+          {!isCompact && captionText}
         </View>
         {hasStatusPill && <OpenStatusPill facility={facility} />}
+        {/* A compact card is too narrow for the caption beside the pill. */}
+        {isCompact && captionText}
       </View>
     </View>
   );
@@ -78,5 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xxs,
   },
+  fullLine: { width: '100%', marginTop: -spacing.xxs },
   names: { maxWidth: '100%' },
 });

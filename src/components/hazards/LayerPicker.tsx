@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FadingScrollView } from '@/components/layout/FadingScrollView';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
@@ -40,7 +41,14 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
       onRequestClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
       <View
-        style={[styles.sheet, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}>
+        style={[
+          styles.sheet,
+          {
+            backgroundColor: colors.surface,
+            boxShadow: shadows.floating,
+            paddingBottom: insets.bottom,
+          },
+        ]}>
         <View style={styles.header}>
           <Typography variant="heading" role="heading">
             {t('hazards.picker.title')}
@@ -48,8 +56,7 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
           <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
         </View>
         <Divider />
-        <ScrollView
-          contentContainerStyle={{ paddingHorizontal: SCREEN_INSET, paddingBottom: insets.bottom }}>
+        <FadingScrollView fadeColor={colors.surface} gap={0}>
           {HAZARD_LAYER_IDS.map((layerId) => (
             <Fragment key={layerId}>
               <LayerToggle layerId={layerId} />
@@ -57,7 +64,7 @@ export function LayerPicker({ isVisible, onClose }: LayerPickerProps): ReactElem
             </Fragment>
           ))}
           <LayerOpacitySlider />
-        </ScrollView>
+        </FadingScrollView>
       </View>
     </Modal>
   );

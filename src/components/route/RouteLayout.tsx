@@ -2,12 +2,13 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
 import { TargetCard } from '@/components/guidance/TargetCard';
 import { BackButton } from '@/components/layout/BackButton';
+import { FadingScrollView } from '@/components/layout/FadingScrollView';
 import { CityMap } from '@/components/map/CityMap';
 import { StatusBarScrim } from '@/components/map/StatusBarScrim';
 import type { GuidanceLine } from '@/domain/guidance/straightLine';
+import { isLongName } from '@/domain/guidance/targetName';
 import { computeBounds, STREET_ZOOM } from '@/domain/map/camera';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,9 +16,6 @@ import { radius, SCREEN_INSET, spacing } from '@/theme';
 import type { Coordinate, Facility } from '@/types/api';
 
 import { createRoutePolylines } from './routePolylines';
-
-/** In a short window, a longer name takes three lines or more of the card and covers the map. */
-const MAX_FLOATING_NAME_LENGTH = 16;
 
 interface RouteLayoutProps {
   facility: Facility;
@@ -41,7 +39,8 @@ export function RouteLayout({
 }: RouteLayoutProps): ReactElement {
   const { colors, shadows } = useTheme();
   const safeArea = useSafeAreaInsets();
-  const isNameInPanel = useIsShortWindow() && facility.name.length > MAX_FLOATING_NAME_LENGTH;
+  // In a short window, a floating card with a long name would cover the map.
+  const isNameInPanel = useIsShortWindow() && isLongName(facility.name);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const camera = useMemo(() => {
@@ -79,12 +78,13 @@ export function RouteLayout({
         )}
       </View>
       <View
+        testID="route-panel"
         style={[styles.panel, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
-        <GuidanceScrollView fadeColor={colors.surface} gap={spacing.xs}>
+        <FadingScrollView fadeColor={colors.surface} gap={spacing.xs}>
           {isNameInPanel && <TargetCard facility={facility} isCompact style={styles.panelTarget} />}
           {children}
-        </GuidanceScrollView>
+        </FadingScrollView>
         <View style={[styles.footer, { paddingBottom: Math.max(safeArea.bottom, spacing.sm) }]}>
           {footer}
         </View>

@@ -52,7 +52,7 @@ export function listRouteNotes(
 ): GuidanceNote[] {
   if (state.isLoading && state.failure === null) {
     return [
-      { icon: 'search', isWarning: false, title: t('guidance.route.loading') },
+      { icon: 'hourglass-outline', isWarning: false, title: t('guidance.route.loading') },
       ...positionNotes,
     ];
   }

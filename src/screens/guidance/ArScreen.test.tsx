@@ -87,6 +87,35 @@ describe('AR labels', () => {
   });
 });
 
+describe('the target’s AR label', () => {
+  const facilities = [
+    createFacility(),
+    createFacility({ id: 'shelter-2', name: '西小学校', ...createPoint(310) }),
+  ];
+
+  function getRowOffset(name) {
+    let row = screen.getByText(name);
+    const getTranslateY = () => StyleSheet.flatten(row.props.style)?.transform?.[0].translateY;
+    while (getTranslateY() === undefined) row = row.parent;
+    return -getTranslateY();
+  }
+
+  it('is the only one whose name wraps', async () => {
+    await renderAr({ pack: { facilities } });
+    expect(screen.getByText('東小学校').props.numberOfLines).toBeGreaterThan(5);
+    expect(screen.getByText('西小学校')).toHaveProp('numberOfLines', 1);
+  });
+
+  it('moves the next label above its wrapped name', async () => {
+    await renderAr({ pack: { facilities } });
+    fireEvent(screen.getByText('東小学校'), 'layout', {
+      nativeEvent: { layout: { width: 360, height: 200 } },
+    });
+    await advanceTime(1_000);
+    expect(getRowOffset('西小学校') - getRowOffset('東小学校')).toBeGreaterThan(200);
+  });
+});
+
 describe('AR labels at 200% text', () => {
   const defaultWindow = Dimensions.get('window');
   beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));

@@ -17,6 +17,7 @@ import {
   updateDeviceAndRefresh,
 } from '../../../test/support/guidance';
 
+const LONG_NAME = 'みなも市生涯学習・子育て支援複合センター「うみかぜプラザ」多目的ホール';
 const ALONG_ROUTE = { routePath: createWalkingRoute().path };
 
 const renderCompass = (options, params) => renderGuidanceScreen('Compass', options, params);
@@ -138,7 +139,7 @@ describe('the Compass with a degraded position or sensor', () => {
     [{ headingAccuracyGrade: 1 }, 'Calibrate sensor'],
     [{ hasMagnetometer: false }, 'No compass sensor'],
     [{ hasMagnetometer: false }, 'North of you'],
-    [{ fixAgeMs: 600_000 }, 'Last updated 14:10.'],
+    [{ fixAgeMs: 600_000 }, 'Last updated at 14:10.'],
     [{ position: null }, 'Finding your position'],
     [{ isPositioningEnabled: false }, 'Location is unavailable'],
     [{ permissions: { location: 'denied' } }, 'Your location is needed'],
@@ -177,9 +178,19 @@ describe('the Compass at 200% text', () => {
   beforeEach(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
   afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
 
-  it('does not truncate the facility’s name', async () => {
+  it('shows the whole of a long name, on any number of lines', async () => {
+    await renderCompass({ pack: { facilities: [createFacility({ name: LONG_NAME })] } });
+    expect(screen.getByRole('heading', { name: LONG_NAME })).not.toHaveProp('numberOfLines');
+  });
+
+  it('romanises a short name', async () => {
     await renderCompass();
-    expect(screen.getByRole('heading', { name: '東小学校' })).not.toHaveProp('numberOfLines');
+    expect(screen.getByText('Higashi Shogakko')).toBeOnTheScreen();
+  });
+
+  it('omits the romanisation of a long name', async () => {
+    await renderCompass({ pack: { facilities: [createFacility({ name: LONG_NAME })] } });
+    expect(screen.queryByText('Higashi Shogakko')).toBeNull();
   });
 
   it('puts a warning and its advice before the direction', async () => {

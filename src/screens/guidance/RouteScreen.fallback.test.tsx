@@ -96,7 +96,7 @@ describe('the straight-line fallback', () => {
 
   it('says when part of it has no hazard data', async () => {
     await renderRoute({ device: { connectionType: 'none', position: createPoint(2_300) } });
-    expect(screen.getByText('Hazard data is incomplete.')).toBeOnTheScreen();
+    expect(screen.getByText('Part of the way could not be checked for hazards.')).toBeOnTheScreen();
   });
 
   it.each([

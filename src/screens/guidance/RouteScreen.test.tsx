@@ -1,8 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { GuidanceScrollView } from '@/components/guidance/GuidanceScrollView';
-
 import {
   createFacility,
   createManifestLayer,
@@ -19,7 +17,7 @@ import { getMapRegion, getPolylines } from '../../../test/support/nativeMap';
 
 const OFFLINE = { device: { connectionType: 'none' } };
 const ROUTE_SUMMARY = '7 min, 420 m on foot';
-const MISSING_DATA_NOTE = 'Hazard data is incomplete.';
+const MISSING_DATA_NOTE = 'Part of the way could not be checked for hazards.';
 const FLOOD_DETOUR = createWalkingRoute({
   distanceM: 900,
   durationS: 900,
@@ -34,6 +32,7 @@ const ROUTE_OUT_OF_ZONE = createWalkingRoute({
 
 const renderRoute = (options, params) => renderGuidanceScreen('Route', options, params);
 const listQueries = (app) => app.backend.getRequests('GET /route').map(({ query }) => query);
+const getPanel = () => within(screen.getByTestId('route-panel'));
 const getSummary = () => screen.getByRole('summary');
 
 describe('a loaded route', () => {
@@ -208,16 +207,16 @@ describe('Route at 200% text', () => {
     expect(texts.map(({ props }) => props.children)).toEqual(['210 m in a flood zone', 'Shortest']);
   });
 
-  it.each([
-    { nameLength: 16, expected: false },
-    { nameLength: 17, expected: true },
-  ])(
-    'has a name of $nameLength letters in the panel: $expected',
-    async ({ nameLength, expected }) => {
-      const name = '東'.repeat(nameLength);
-      await renderRoute({ pack: { facilities: [createFacility({ name })] } });
-      const panel = within(screen.UNSAFE_getByType(GuidanceScrollView));
-      expect(panel.queryByRole('heading', { name }) !== null).toBe(expected);
-    },
-  );
+  it('keeps a name of 16 letters above the map', async () => {
+    const name = '東'.repeat(16);
+    await renderRoute({ pack: { facilities: [createFacility({ name })] } });
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    expect(getPanel().queryByRole('heading', { name })).toBeNull();
+  });
+
+  it('moves a name of 17 letters into the panel', async () => {
+    const name = '東'.repeat(17);
+    await renderRoute({ pack: { facilities: [createFacility({ name })] } });
+    expect(getPanel().getByRole('heading', { name })).toBeOnTheScreen();
+  });
 });

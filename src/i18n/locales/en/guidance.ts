@@ -18,7 +18,7 @@ export const guidance = {
   warnings: {
     staleFix: {
       title: 'Position out of date',
-      message: 'Last updated {{time}}.',
+      message: 'Last updated at {{time}}.',
     },
     lowAccuracy: {
       title: 'Low accuracy',
@@ -96,13 +96,14 @@ export const guidance = {
     },
     straightLineWarning: 'Follow the compass. The line may cross rivers or railways.',
     checkingZones: 'Checking for hazard zones…',
-    uncheckedPart: 'Hazard data is incomplete.',
+    uncheckedPart: 'Part of the way could not be checked for hazards.',
     previousRoute: 'Still showing the “{{option}}” route.',
     offRoute: 'You have left the route. The compass leads back to it.',
   },
   ar: {
     title: 'AR view',
     facing: 'Facing {{compassPoint}}',
+    targetWarning: 'Your destination',
     targetSides: { left: 'Turn left', inView: 'This way', right: 'Turn right' },
     hints: {
       standStill: 'Stop and look around',

@@ -20,7 +20,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
   },
   warnings: {
     staleFix: {
-      title: '現在地が未更新です',
+      title: '位置情報が古いままです',
       message: '{{time}} 時点の位置です。',
     },
     lowAccuracy: {
@@ -95,7 +95,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
       notFound: 'ルートが見つかりません',
       requestFailed: 'ルートを取得できません',
     },
-    straightLineWarning: '川や線路に注意して、\nコンパスで進みましょう。',
+    straightLineWarning: 'コンパスで進みましょう。\n点線上の川や線路に注意。',
     checkingZones: '危険な区域を通るか確認しています…',
     uncheckedPart: '危険度が不明な区間があります。',
     previousRoute: '「{{option}}」のルートを表示しています。',
@@ -104,22 +104,23 @@ export const guidance: JapaneseTranslation<typeof english> = {
   ar: {
     title: 'AR表示',
     facing: '{{compassPoint}}を向いています',
+    targetWarning: '目的地の状況',
     targetSides: { left: '左の方向', inView: 'この方向', right: '右の方向' },
     hints: {
-      standStill: '立ち止まって周囲を確認',
-      holdUpright: '端末を立ててください',
-      emptyDirection: '施設のない方向です。\n向きを変えてください。',
-      emptyRange: '1 km 以内に施設はありません',
+      standStill: '立ち止まって、まわりを確かめてください',
+      holdUpright: '端末を立てて、前に向けてください',
+      emptyDirection: 'この方向に施設はありません。\nゆっくり向きを変えてください。',
+      emptyRange: '1 km以内に施設はありません',
       moreFacilities: 'この先に、ほか{{facilityCount}}件',
     },
     allowCamera: 'カメラを許可する',
     cameraDenied: {
       title: 'カメラの許可が必要です',
-      message: '映像に近くの施設を重ねて表示します。\n保存や送信はしません。',
+      message: '映像に近くの施設を重ねて表示します。\n映像の保存や送信はしません。',
     },
     cameraFailed: {
       title: 'カメラを起動できません',
-      message: 'カメラを使用中のアプリを閉じてから、お試しください。',
+      message: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
     },
     noSensor: {
       title: 'この端末ではARを使えません',

@@ -4,14 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
+import { SCROLL_EVENT_INTERVAL_MS } from '@/constants/scroll';
 import { useViewSize } from '@/hooks/useViewSize';
 import { SCREEN_INSET, spacing } from '@/theme';
 
 const VERTICAL_PADDING = spacing.xxs;
 const FADE_LOCATIONS = [0, 0.6] as const;
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
-interface GuidanceScrollViewProps {
+interface FadingScrollViewProps {
   /** The colour behind the bottom edge, as #RRGGBB. */
   fadeColor: string;
   gap: number;
@@ -20,13 +20,13 @@ interface GuidanceScrollViewProps {
   children: ReactNode;
 }
 
-/** The content above a footer. While more lies below, it fades out and ends at a divider. */
-export function GuidanceScrollView({
+/** While more content lies below, it fades out and ends at a chevron and a divider. */
+export function FadingScrollView({
   fadeColor,
   gap,
   isFullHeight = false,
   children,
-}: GuidanceScrollViewProps): ReactElement {
+}: FadingScrollViewProps): ReactElement {
   const [viewSize, handleLayout] = useViewSize();
   const [contentHeight, setContentHeight] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
@@ -46,7 +46,7 @@ export function GuidanceScrollView({
         {children}
       </ScrollView>
       {hasContentBelow && (
-        <View style={styles.edge}>
+        <View testID="scroll-fade" style={styles.edge}>
           <LinearGradient
             colors={[`${fadeColor}00`, fadeColor]}
             locations={FADE_LOCATIONS}
