@@ -1,3 +1,5 @@
+import { computeDestination } from '@/domain/geo/geodesy';
+
 import { DEMO_POINTS, LONGEST_SHELTER_NAME } from '../support/demoCity';
 import { test } from '../support/fixtures';
 import { createScrollOptions } from '../support/scrolling';
@@ -59,7 +61,8 @@ test('banner', async ({ app }) => {
   for (const [sceneName, position] of Object.entries({
     'banner-warning': DEMO_POINTS.sedimentSpecial,
     'banner-plain': DEMO_POINTS.highGround,
-    'coarse-tiles': DEMO_POINTS.neighbouringTown,
+    // No label here crosses the seam with the detailed tiles, which would cut it off.
+    'coarse-tiles': computeDestination(DEMO_POINTS.neighbouringTown, 189, 935),
     'no-tiles': DEMO_POINTS.tokyoStation,
   })) {
     await app.updateDevice({ position });
@@ -76,9 +79,9 @@ test('Layer Picker', async ({ app, page, t }) => {
   await page.getByRole('button', { name: t('common.close'), exact: true }).click();
   await page.evaluate(() => {
     const pack = window.shirubePreview.services.dataPack.getLoadedPack()!;
-    pack.hazardLayers = pack.hazardLayers.filter(({ id }) => id !== 'liquefaction');
+    pack.hazardLayers = pack.hazardLayers.filter(({ id }) => id !== 'seismic_intensity');
   });
   await layersButton.click();
-  const layerSwitch = page.getByRole('switch', { name: t('hazards.layers.liquefaction') });
+  const layerSwitch = page.getByRole('switch', { name: t('hazards.layers.sediment_warning') });
   await app.captureScene('picker-unpublished', createScrollOptions(layerSwitch));
 });

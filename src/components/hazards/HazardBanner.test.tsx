@@ -15,7 +15,7 @@ it('names the zones at the current position, worst first', async () => {
   await renderApp({ pack: { hazardZones: [intensityZone, floodZone] } });
 
   expect(getBanner()).toHaveAccessibleName(
-    'Risks where you are, Inundation 0.5–3.0 m · Intensity 6 upper',
+    'Risks where you are, Inundation 0.5–3.0 m · Seismic intensity 6 upper',
   );
 });
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LabelValueLayout } from '@/components/ui/LabelValueLayout';
 import { Typography } from '@/components/ui/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatZoneValue } from '@/i18n/hazardFormat';
 import { formatDistance } from '@/i18n/numberFormat';
 import { spacing } from '@/theme';
@@ -28,8 +28,10 @@ interface HazardResultRowProps {
   result: HazardLayerResult;
 }
 
+/** The value is at the end of the label's line or, with large text, below the label. */
 export function HazardResultRow({ result }: HazardResultRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const zone = result.status === 'inZone' ? result : null;
   const label = t(zone?.fault ? 'hazards.zones.active_fault' : `hazards.layers.${result.layerId}`);
   const value = formatResult(t, result);
@@ -41,27 +43,31 @@ export function HazardResultRow({ result }: HazardResultRowProps): ReactElement 
       role="group"
       aria-label={[label, value, faultName].filter(Boolean).join(', ')}
       style={styles.row}>
-      <HazardSwatch color={zone?.classes[0]?.colour} />
-      <LabelValueLayout>
-        <Typography>{label}</Typography>
-        <Typography isBold={zone !== null} color={zone ? 'text' : 'textSecondary'}>
-          {value}
-        </Typography>
-        {faultName ? (
+      <HazardSwatch color={zone?.classes[0]?.colour} textVariant="body" />
+      <View style={styles.texts}>
+        <View style={!isLargeText && styles.columns}>
+          <Typography style={!isLargeText && styles.label}>{label}</Typography>
           <Typography
-            variant="caption"
-            color="textSecondary"
-            language="ja"
-            style={styles.faultName}>
-            {faultName}
+            isBold={zone !== null}
+            color={zone ? 'text' : 'textSecondary'}
+            style={!isLargeText && styles.value}>
+            {value}
+          </Typography>
+        </View>
+        {faultName ? (
+          <Typography variant="caption" color="textSecondary">
+            {t('hazards.check.faultName', { name: faultName })}
           </Typography>
         ) : null}
-      </LabelValueLayout>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  faultName: { width: '100%' },
+  row: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
+  texts: { flex: 1 },
+  columns: { flexDirection: 'row', gap: spacing.xs },
+  label: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -35,7 +35,7 @@ it('lists a value, "Outside the zone" or "No data" for every layer', async () =>
     'Inundation depth, Outside the zone',
     'Landslide special warning area, Outside the zone',
     'Active faults, None within 500 m',
-    'Predicted intensity, No data',
+    'Predicted seismic intensity, No data',
   ]);
 });
 
@@ -48,15 +48,22 @@ it('explains the flood depth in one sentence', async () => {
 });
 
 it.each([
-  ['Tachikawa', 'Active fault within 500 m, About 300 m away, Tachikawa'],
-  [null, 'Active fault within 500 m, About 300 m away'],
+  ['Tachikawa', 'Active fault within 500 m, About 300 m, Tachikawa'],
+  [null, 'Active fault within 500 m, About 300 m'],
 ])('gives the distance to a nearby fault named %s', async (faultName, name) => {
   await openHazardCheck({ faults: [createFault(300, faultName)] });
 
   expect(screen.getByRole('group', { name })).toBeOnTheScreen();
 });
 
+it('labels the name of a fault as Japanese', async () => {
+  await openHazardCheck({ faults: [createFault(300, '立川断層')] });
+
+  expect(screen.getByText('Name (in Japanese): 立川断層')).toBeOnTheScreen();
+});
+
 it.each([
+  'Data sources (in Japanese)',
   'Inundation depth (2012)',
   '国土交通省',
   'These maps do not cover tsunami or storm surge.',
