@@ -54,5 +54,5 @@ export function DataPackUpdateStatus({
   const message = latestRelease
     ? t('dataPack.downloadSize', { size: formatFileSize(latestRelease.sizeBytes) })
     : t('dataPack.unknownDownloadSize');
-  return <IconNote icon="phone-portrait-outline" text={message} isCentered={isCentered} />;
+  return <IconNote icon="download" text={message} isCentered={isCentered} />;
 }
