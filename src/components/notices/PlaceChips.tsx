@@ -15,7 +15,7 @@ export function PlaceChips({ places, selectedPlace, onSelect }: PlaceChipsProps)
   const { t } = useTranslation();
 
   return (
-    <ChipRow>
+    <ChipRow fadeColor="surface">
       {places.map((place, index) => (
         <Chip
           key={index}
