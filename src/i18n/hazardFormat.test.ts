@@ -8,7 +8,7 @@ const t = getTranslator('en');
 it.each([
   ['en', 'inundation', '0.5-3', 'Inundation 0.5–3.0 m'],
   ['en', 'inundation', '5+', 'Inundation 5.0 m or more'],
-  ['en', 'seismic_intensity', '5+', 'Intensity 5 upper'],
+  ['en', 'seismic_intensity', '5+', 'Seismic intensity 5 upper'],
   ['en', 'liquefaction', 'high', 'Liquefaction risk: high'],
   ['en', 'active_fault', 'active_fault', 'Active fault within 500 m'],
   ['ja', 'inundation', '0.5-3', '浸水 0.5〜3.0 m'],
