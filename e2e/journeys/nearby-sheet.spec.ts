@@ -176,23 +176,63 @@ test('at 200% text, the first distance is above the tab bar under a note', async
   await expectAboveTabBar(page.getByText(/^\d+\sm$/).first());
 });
 
-test('at 200% text, the hazard banner is whole under an order', async ({ app, page }) => {
-  await app.launchApp({
-    storedNotices: [
-      {
-        ...ORDER,
-        translations: {
-          en: { ...ORDER.translations.en, areaName: 'Honmachi, Sakaemachi and Konyamachi' },
+test.describe('at 200% text under an order, without a position', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.launchApp({
+      storedNotices: [
+        {
+          ...ORDER,
+          translations: {
+            en: { ...ORDER.translations.en, areaName: 'Honmachi, Sakaemachi and Konyamachi' },
+          },
         },
-      },
-    ],
-    device: { permissions: { location: 'denied' } },
-    responses: { '/notices': createNoticePage([]) },
+      ],
+      device: { permissions: { location: 'denied' } },
+      responses: { '/notices': createNoticePage([]) },
+    });
+    await setDisplay(page, REGULAR_VIEWPORT, 2);
   });
 
-  await setDisplay(page, REGULAR_VIEWPORT, 2);
+  test('the sheet opens fully and lists the order', async ({ page }) => {
+    // The covered banner on the map, and its copy in the sheet.
+    await expect(page.getByRole('button', { name: /^Alert level 4/ })).toHaveCount(2);
+  });
 
-  await expect(page.getByText(/^Inundation/)).toBeInViewport({ ratio: 1 });
+  test('lowering the sheet shows the whole hazard banner', async ({ page, t }) => {
+    await pressButton(page, t('map.sheet.collapse'));
+
+    await expect(page.getByRole('button', { name: t('map.sheet.expand') })).toBeAttached();
+    await expect(page.getByText(/^Inundation/)).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('the half-open sheet shows the lost-notice warning and the whole advice', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 430, height: 932 });
+
+  await app.launchApp({
+    device: { connectionType: 'none' },
+    storedNotices: [ORDER],
+    storedState: { notices: { receivedIds: [ORDER.id, 'lost-1'], readIds: [] } },
+  });
+
+  await expectAboveTabBar(page.getByText('Alerts may be out of date'));
+  await expectAboveTabBar(page.getByText(/upper floor/));
+});
+
+test('a filter from Hazard Check scrolls its chip into view', async ({ app, page }) => {
+  await app.launchApp();
+
+  await page.evaluate(() => {
+    window.shirubePreview.store.dispatch({
+      type: 'map/showFacilitiesForHazard',
+      payload: { hazardType: 'earthquake', point: null },
+    });
+  });
+
+  await expect(page.getByRole('checkbox', { name: 'Earthquake' })).toBeInViewport({ ratio: 1 });
 });
 
 test('at 200% text, the list of three alerts is whole', async ({ app, page, t }) => {

@@ -109,7 +109,7 @@ it('names a saved place in its heading', async () => {
     storedState: { watchAreas: { places: [createWatchPlace({ label: 'Home' })] } },
   });
 
-  expect(screen.getByRole('heading', { name: /^Home: Everyone/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: /^Home – Everyone/ })).toBeOnTheScreen();
 });
 
 it('moves to the next facility when the nearest fills', async () => {

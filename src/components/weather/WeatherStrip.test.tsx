@@ -126,7 +126,7 @@ describe('display', () => {
     await renderWithForecast({ connectionType: 'none' });
 
     expect(
-      screen.getByText('The forecast will appear when you are back online.'),
+      screen.getByText('You are offline. The forecast will appear when you reconnect.'),
     ).toBeOnTheScreen();
   });
 });

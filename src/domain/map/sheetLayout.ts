@@ -15,6 +15,8 @@ interface SheetMeasurements {
   firstRowHeight: number;
   /** The height that shows only the first row's name and distance. */
   minFirstRowHeight: number;
+  /** There is an alert or a lost notice. A passing note, such as a stale fix, is not a warning. */
+  hasWarning: boolean;
 }
 
 interface SheetLayout {
@@ -24,8 +26,8 @@ interface SheetLayout {
 
 /**
  * The half-open sheet follows its content. With advice it ends below the card or below the title,
- * so that the tab bar cuts neither. It opens fully if the advice, or without advice the first
- * facility's name and distance, would exceed `maxHeight`.
+ * so that the tab bar cuts neither. It opens fully if the advice exceeds `maxHeight`, or if a
+ * warning leaves no room for the first facility's name and distance.
  */
 export function computeSheetLayout({
   defaultHeight,
@@ -35,13 +37,15 @@ export function computeSheetLayout({
   addedTitleHeight,
   firstRowHeight,
   minFirstRowHeight,
+  hasWarning,
 }: SheetMeasurements): SheetLayout {
   const heightLimit = Math.max(minHeight, maxHeight);
   const limitedDefaultHeight = Math.min(defaultHeight, heightLimit);
 
   if (adviceHeight === null) {
     const halfHeight = Math.min(Math.max(defaultHeight, firstRowHeight), heightLimit);
-    return { halfHeight, initialPosition: minFirstRowHeight > heightLimit ? 'expanded' : 'half' };
+    const isFirstRowDisplaced = hasWarning && minFirstRowHeight > heightLimit;
+    return { halfHeight, initialPosition: isFirstRowDisplaced ? 'expanded' : 'half' };
   }
   if (adviceHeight > heightLimit) {
     return { halfHeight: limitedDefaultHeight, initialPosition: 'expanded' };

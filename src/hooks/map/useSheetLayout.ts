@@ -5,6 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { SHEET_HANDLE_HEIGHT } from '@/components/nearby/SheetHandle';
 import { computeAdviceGap, computeSheetLayout, type SheetPosition } from '@/domain/map/sheetLayout';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useStoreSelector } from '@/redux/hooks';
+import { selectHasLostNotices } from '@/redux/selectors/noticeSelectors';
 import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
 
 const { caption, heading, subheading } = textSizes;
@@ -22,11 +24,12 @@ interface SheetLayout {
   onNotesHeightChange: (height: number) => void;
 }
 
-interface SheetBounds {
+interface SheetInputs {
   screenHeight: number;
   /** Above this height the half-open sheet would leave no usable map. */
   maxHalfHeight: number;
   expandedHeight: number;
+  hasAlerts: boolean;
 }
 
 /** Sizes the Nearby sheet from its content. */
@@ -34,9 +37,11 @@ export function useSheetLayout({
   screenHeight,
   maxHalfHeight,
   expandedHeight,
-}: SheetBounds): SheetLayout {
+  hasAlerts,
+}: SheetInputs): SheetLayout {
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
+  const hasLostNotices = useStoreSelector(selectHasLostNotices);
   const frameHeight = useBottomTabBarHeight() + SHEET_HANDLE_HEIGHT;
   const [adviceHeight, onAdviceHeightChange] = useState(0);
   const [notesHeight, onNotesHeightChange] = useState(0);
@@ -65,6 +70,7 @@ export function useSheetLayout({
       addedTitleHeight: titleHeight - spacing.xs,
       firstRowHeight: headerHeight + rowTextHeight * fontScale + spacing.xl,
       minFirstRowHeight: headerHeight + minRowTextHeight * fontScale,
+      hasWarning: hasAlerts || hasLostNotices,
     }),
     collapsedHeight: frameHeight + titleHeight + spacing.xxs,
     minHalfHeight,

@@ -74,7 +74,7 @@ export const alerts = {
         'If it is dangerous outside, go to an upper floor or a sturdy building nearby now.',
       highGround: 'Go to high ground or a tsunami evacuation building now.',
     },
-    placePrefix: '{{placeName}}: ',
+    placePrefix: '{{placeName}} – ',
     positionHazard: 'Predicted here: {{hazard}}',
     placeHazard: 'Predicted there: {{hazard}}',
     tsunamiNotMapped: 'Tsunami zones are not on this map',

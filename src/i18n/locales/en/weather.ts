@@ -22,7 +22,7 @@ export const weather = {
   },
   unavailable: {
     loading: 'Getting the forecast…',
-    offline: 'The forecast will appear when you are back online.',
+    offline: 'You are offline. The forecast will appear when you reconnect.',
     notPublished: 'The city has no forecast for this area.',
     failed: 'Could not get the forecast. The app will try again shortly.',
   },

@@ -23,6 +23,6 @@ export const weather: JapaneseTranslation<typeof english> = {
     loading: '天気予報を取得しています…',
     offline: '通信が戻ると、天気予報を表示します。',
     notPublished: 'この付近の天気予報は、配信されていません。',
-    failed: '天気予報を取得できません。しばらくしてから自動で取得します。',
+    failed: '天気予報を取得できません。自動で再試行します。',
   },
 };
