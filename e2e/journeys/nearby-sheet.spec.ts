@@ -220,6 +220,7 @@ test('the half-open sheet shows the lost-notice warning and the whole advice', a
 
   await expectAboveTabBar(page.getByText('Alerts may be out of date'));
   await expectAboveTabBar(page.getByText(/upper floor/));
+  await expect(page.getByRole('button', { name: 'Expand the list' })).toBeAttached();
 });
 
 test('a filter from Hazard Check scrolls its chip into view', async ({ app, page }) => {
