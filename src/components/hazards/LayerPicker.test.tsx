@@ -41,7 +41,7 @@ it('has a legend for each layer', async () => {
 it('says which layers the city does not publish', async () => {
   await openLayerPicker({ pack: { manifest: { layers: [createManifestLayer('inundation')] } } });
 
-  expect(screen.getAllByText('The city does not publish this map.')).toHaveLength(5);
+  expect(screen.getAllByText('Not published by the city.')).toHaveLength(5);
 });
 
 it.each([

@@ -68,7 +68,7 @@ export const hazards = {
   summaryRowLabel: 'Hazards here',
   picker: {
     title: 'Hazard maps',
-    notPublished: 'The city does not publish this map.',
+    notPublished: 'Not published by the city.',
     opacity: 'Opacity',
     decreaseOpacity: 'Lighter colours',
     increaseOpacity: 'Stronger colours',

@@ -107,7 +107,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     targetWarning: '目的地の状況',
     targetSides: { left: '左の方向', inView: 'この方向', right: '右の方向' },
     hints: {
-      standStill: '立ち止まって、まわりを確かめてください',
+      standStill: '立ち止まって周囲をご確認ください',
       holdUpright: '端末を立てて、前に向けてください',
       emptyDirection: 'この方向に施設はありません。\nゆっくり向きを変えてください。',
       emptyRange: '1 km以内に施設はありません',
@@ -120,7 +120,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     },
     cameraFailed: {
       title: 'カメラを起動できません',
-      message: 'カメラを使っているほかのアプリを閉じて、もう一度お試しください。',
+      message: 'カメラを使っているほかのアプリを閉じてから、お試しください。',
     },
     noSensor: {
       title: 'この端末ではARを使えません',
