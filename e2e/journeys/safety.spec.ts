@@ -33,7 +33,7 @@ test('acceptance check 11: a contact saves with 11 digits and not with "123"', a
 }) => {
   await app.launchApp();
   await page.getByRole('tab', { name: 'Safety' }).click();
-  await pressButton(page, 'Add a family member');
+  await pressButton(page, 'Add a contact');
   await fillField(page, 'Name', '山田 花子');
 
   await fillField(page, 'Phone number', '123');

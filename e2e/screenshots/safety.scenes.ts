@@ -5,7 +5,8 @@ import type { StoredState } from '../../dev/fakes/storedRows';
 import { createCheckLog, createContact, createSafetyStatus } from '../../test/factories/safety';
 import { fillField, pressButton } from '../support/controls';
 import { NEAREST_SHELTER_NAME } from '../support/demoCity';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { createRevealOptions, isBottomEdgeVisible } from '../support/revealElement';
 import { getRelativeTimestamp } from '../support/sceneNotices';
 import { createScrollOptions } from '../support/scrolling';
 
@@ -97,20 +98,36 @@ function createStoredState(language: Language): StoredState {
   };
 }
 
+/** Runs in the page. For a field so tall that its error is out of view below it. */
+function scrollPastFirstLines(field: HTMLElement): void {
+  const { lineHeight, paddingTop } = getComputedStyle(field);
+  const hiddenLineCount = Math.floor(field.clientHeight / parseFloat(lineHeight) / 3);
+  field.style.scrollMarginTop = `calc(-${hiddenLineCount} * ${lineHeight} - ${paddingTop} + 4px)`;
+  field.scrollIntoView({ block: 'start' });
+}
+
 test('My status', async ({ app, language, page, t }) => {
-  const atCard = createScrollOptions(
-    page.getByRole('button', { name: t('safety.history.open'), exact: true }),
-  );
+  const historyButton = page.getByRole('button', { name: t('safety.history.open'), exact: true });
+  const familyHeading = page.getByRole('heading', { name: t('safety.family.title'), exact: true });
+  const saveButton = page.getByRole('button', { name: t('common.save'), exact: true });
+  const options = page.getByRole('radio');
+  const atCard = createRevealOptions(saveButton, [historyButton, options.nth(0), options.nth(1)]);
   await app.launchApp();
   await app.openScreen('Tabs', { screen: 'Safety' });
   await app.captureScene('empty');
   await app.captureScene(
     'family-empty',
-    createScrollOptions(page.getByRole('heading', { name: t('safety.family.title'), exact: true })),
+    createRevealOptions(page.getByRole('button', { name: t('safety.family.addContact') }), [
+      historyButton,
+      familyHeading,
+    ]),
   );
   await app.captureScene(
     'export-empty',
-    createScrollOptions(app.getByText(t('safety.export.empty'))),
+    createRevealOptions(app.getByText(t('safety.export.states.empty')), [
+      familyHeading,
+      page.getByRole('heading', { name: t('safety.tools.title') }),
+    ]),
   );
 
   await pressButton(page, t('common.save'));
@@ -119,9 +136,18 @@ test('My status', async ({ app, language, page, t }) => {
   const { shortMessage, longMessage, postscript } = USER_TEXTS[language];
   await page.getByRole('radio', { name: t('safety.statuses.safe') }).click();
   await fillField(page, t('safety.myStatus.message'), `${longMessage}${postscript}`);
+  const atMessage = createRevealOptions(saveButton, [
+    historyButton,
+    app.getByText(t('safety.myStatus.message'), { exact: true }),
+  ]);
   await app.captureScene('status-too-long', {
-    prepareVariant: () =>
-      page.getByRole('alert').evaluate((element) => element.scrollIntoView({ block: 'center' })),
+    async prepareVariant() {
+      await atMessage.prepareVariant();
+      if (await saveButton.evaluate(isBottomEdgeVisible)) return;
+      await page
+        .getByRole('textbox', { name: t('safety.myStatus.message') })
+        .evaluate(scrollPastFirstLines);
+    },
   });
 
   await fillField(page, t('safety.myStatus.message'), shortMessage);
@@ -141,6 +167,20 @@ test('My status', async ({ app, language, page, t }) => {
 
   await app.openScreen('StatusHistory');
   await app.captureScene('history-empty');
+});
+
+test('Saved status', async ({ app, language, page, t }) => {
+  await app.launchApp();
+  await app.openScreen('Tabs', { screen: 'Safety' });
+  await page.getByRole('radio', { name: t('safety.statuses.safe') }).click();
+  await fillField(page, t('safety.myStatus.message'), USER_TEXTS[language].shortMessage);
+  await app.captureScene('status-saved', {
+    // The toast's timeout is shorter than the capture of all variants.
+    async prepareVariant() {
+      await pressButton(page, t('common.save'));
+      await expect(app.getByText(t('safety.myStatus.saved')).first()).toBeInViewport();
+    },
+  });
 });
 
 test('Family and history', async ({ app, language, page, t }) => {
@@ -175,7 +215,16 @@ test('Family and history', async ({ app, language, page, t }) => {
 
   await app.openScreen('CheckLogForm', { contactId: 'contact-1' });
   await page.getByRole('radio', { name: t('safety.results.unreachable') }).click();
-  await app.captureScene('check-log-form');
+  await app.captureScene(
+    'check-log-form',
+    createRevealOptions(page.getByRole('textbox', { name: t('safety.checkLog.note') }), [
+      app
+        .getByText(USER_TEXTS[language].mother.name, { exact: true })
+        .filter({ visible: true })
+        .last(),
+      app.getByText(t('safety.checkLog.question')),
+    ]),
+  );
 
   await app.openScreen('ContactDetail', { contactId: 'contact-3' });
   await app.captureScene('contact-unchecked');

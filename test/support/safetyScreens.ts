@@ -16,7 +16,7 @@ export async function submitNewContact(
   name: string,
   phone: string,
 ): Promise<void> {
-  await pressButton(app, 'Add a family member');
+  await pressButton(app, 'Add a contact');
   await fillField(app, 'Name', name);
   await fillField(app, 'Phone number', phone);
   await pressButton(app, 'Save');

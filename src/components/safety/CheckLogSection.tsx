@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDateTime } from '@/i18n/dateFormat';
+import { detectTextLanguage } from '@/i18n/textLanguage';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectCheckLogs } from '@/redux/slices/familySlice';
 import { deleteCheckLog } from '@/redux/thunks/familyThunks';
@@ -33,7 +34,9 @@ export function CheckLogSection({ contactId }: CheckLogSectionProps): ReactEleme
           title={t(`safety.results.${result}`)}
           time={formatDateTime(checkedAt, language)}
           deletion={deleteCheckLog(id)}>
-          {note ? <Typography>{note}</Typography> : null}
+          {note ? (
+            <Typography language={detectTextLanguage(note, language)}>{note}</Typography>
+          ) : null}
         </RecordCard>
       ))}
       {checkLogs.length === 0 && (

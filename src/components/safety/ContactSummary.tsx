@@ -7,7 +7,9 @@ import { Typography } from '@/components/ui/Typography';
 import { getContactInitial } from '@/domain/safety/contactInitial';
 import { formatPhoneNumber } from '@/domain/safety/phoneNumber';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
+import { detectTextLanguage } from '@/i18n/textLanguage';
 import { radius, spacing } from '@/theme';
 import type { CheckResult, FamilyContact } from '@/types/safety';
 
@@ -30,26 +32,32 @@ export function ContactSummary({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const language = useLanguage();
+  const nameLanguage = detectTextLanguage(contact.name, language);
 
   return (
     <View style={styles.summary}>
       {!isLargeText && (
         <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryTint }]}>
-          <Typography color="primary" isBold language="ja">
+          <Typography color="primary" isBold language={nameLanguage}>
             {getContactInitial(contact.name)}
           </Typography>
         </View>
       )}
       <View style={styles.texts}>
         <View style={styles.wrappingRow}>
-          <Typography variant="subheading" language="ja">
+          <Typography variant="subheading" language={nameLanguage}>
             {contact.name}
           </Typography>
           {result && <Pill {...RESULT_APPEARANCE[result]} label={t(`safety.results.${result}`)} />}
         </View>
         <View style={styles.wrappingRow}>
           {contact.relation ? (
-            <Typography variant="caption" color="textSecondary" isBold>
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              isBold
+              language={detectTextLanguage(contact.relation, language)}>
               {contact.relation}
             </Typography>
           ) : null}

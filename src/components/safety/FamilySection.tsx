@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IllustratedMessage } from '@/components/common/IllustratedMessage';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
 import { MAX_CONTACT_COUNT } from '@/constants/safety';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useStoreSelector } from '@/redux/hooks';
@@ -15,6 +13,7 @@ import { selectContacts } from '@/redux/slices/familySlice';
 import { spacing } from '@/theme';
 
 import { ContactCard } from './ContactCard';
+import { FamilyEmptyCard } from './FamilyEmptyCard';
 
 export function FamilySection(): ReactElement | null {
   const { t } = useTranslation();
@@ -58,22 +57,7 @@ export function FamilySection(): ReactElement | null {
         {contacts.map((contact) => (
           <ContactCard key={contact.id} contact={contact} nowMs={nowMs} />
         ))}
-        {isEmpty && (
-          <Card>
-            <IllustratedMessage
-              isCompact
-              illustration="family"
-              title={t('safety.family.emptyTitle')}
-              message={t('safety.family.emptyMessage')}>
-              <Button
-                variant="secondary"
-                icon="add"
-                label={t('safety.family.addContact')}
-                onPress={openContactForm}
-              />
-            </IllustratedMessage>
-          </Card>
-        )}
+        {isEmpty && <FamilyEmptyCard onAdd={openContactForm} />}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatRecentTime } from '@/i18n/dateFormat';
 import { useStoreSelector } from '@/redux/hooks';
@@ -13,6 +14,7 @@ import { spacing } from '@/theme';
 export function LatestStatusCaption(): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const nowMs = useCurrentTime();
   const record = useStoreSelector(selectLatestStatus);
 
@@ -24,7 +26,7 @@ export function LatestStatusCaption(): ReactElement | null {
   const facts = [savedText, record.sharedAt === null && t('safety.history.notShared')];
   return (
     <Typography variant="caption" color="textSecondary" style={styles.caption}>
-      {facts.filter(Boolean).join(t('common.factSeparator'))}
+      {facts.filter(Boolean).join(isLargeText ? '\n' : t('common.factSeparator'))}
     </Typography>
   );
 }

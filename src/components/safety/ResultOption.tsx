@@ -28,6 +28,8 @@ export function ResultOption({
   const isLargeText = useIsLargeText();
   const { icon, tone } = RESULT_APPEARANCE[result];
   const { foreground, background } = TONE_COLORS[tone];
+  // The neutral tone is grey, which would make the selected option look disabled.
+  const labelColor = isSelected && tone !== 'neutral' ? foreground : 'text';
 
   return (
     <Touchable
@@ -39,11 +41,12 @@ export function ResultOption({
         styles.option,
         { backgroundColor: colors.surface, borderColor: colors.controlBorder },
         isSelected && styles.selected,
-        isLargeText && (isSelected ? styles.selectedLabelOnly : styles.labelOnly),
+        isLargeText && styles.labelOnly,
+        isLargeText && isSelected && styles.selectedLabelOnly,
         isSelected && { backgroundColor: colors[background], borderColor: colors[foreground] },
       ]}>
       {!isLargeText && <Icon name={icon} color={isSelected ? foreground : 'textSecondary'} />}
-      <Typography isBold color={isSelected ? foreground : 'text'}>
+      <Typography isBold color={labelColor}>
         {label}
       </Typography>
     </Touchable>
@@ -56,14 +59,13 @@ const styles = StyleSheet.create({
     minWidth: 122,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xxs,
+    gap: spacing.xs,
     padding: spacing.xs,
     borderRadius: radius.control,
     borderWidth: 1,
   },
   // The thicker border marks the choice without colour, and takes its width from the padding.
   selected: { borderWidth: 3, padding: spacing.xs - 2 },
-  // The narrower padding keeps two columns at 200% text, and so keeps Save in view.
-  labelOnly: { justifyContent: 'center', paddingHorizontal: spacing.xxs },
-  selectedLabelOnly: { justifyContent: 'center', paddingHorizontal: spacing.xxs - 2 },
+  labelOnly: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  selectedLabelOnly: { paddingHorizontal: spacing.sm - 2 },
 });

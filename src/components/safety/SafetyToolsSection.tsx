@@ -10,7 +10,7 @@ import { useSafetyLogExport } from '@/hooks/safety/useSafetyLogExport';
 export function SafetyToolsSection(): ReactElement {
   const { t } = useTranslation();
   const { dialVoiceBoard } = useMessageBoard();
-  const { hasRecords, exportLog } = useSafetyLogExport();
+  const { exportState, exportLog } = useSafetyLogExport();
 
   return (
     <Section title={t('safety.tools.title')}>
@@ -24,8 +24,8 @@ export function SafetyToolsSection(): ReactElement {
         <ListRow
           icon="document-text-outline"
           label={t('safety.export.action')}
-          description={t(hasRecords ? 'safety.export.description' : 'safety.export.empty')}
-          onPress={hasRecords ? exportLog : undefined}
+          description={t(`safety.export.states.${exportState}`)}
+          onPress={exportState === 'ready' ? exportLog : undefined}
         />
       </ListCard>
     </Section>

@@ -8,6 +8,7 @@ import { useStatusSharing } from '@/hooks/safety/useStatusSharing';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDateTime, formatRecentTime } from '@/i18n/dateFormat';
+import { detectTextLanguage } from '@/i18n/textLanguage';
 import { deleteStatus } from '@/redux/thunks/safetyThunks';
 import { spacing } from '@/theme';
 import type { SafetyStatus } from '@/types/safety';
@@ -37,7 +38,9 @@ export function StatusRecordCard({ record }: StatusRecordCardProps): ReactElemen
           {facilityName}
         </Typography>
       ) : null}
-      {message ? <Typography selectable>{message}</Typography> : null}
+      {message ? (
+        <Typography language={detectTextLanguage(message, language)}>{message}</Typography>
+      ) : null}
       <View style={styles.footer}>
         <Typography variant="caption" color="textSecondary">
           {sharedAt

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createContacts, createPersonalState } from '../../../test/factories/safety';
+import { createContact, createContacts, createPersonalState } from '../../../test/factories/safety';
 import { fillField, pressButton, pressControl, renderTab } from '../../../test/support/controls';
 import { submitNewContact } from '../../../test/support/safetyScreens';
 
@@ -13,6 +13,25 @@ async function renderContactDetail() {
   await pressButton(app, '山田 花子, 母, Safe, Checked 13:40');
   return app;
 }
+
+describe('a contact in the English UI', () => {
+  function renderContact(overrides) {
+    const family = { contacts: [createContact(overrides)], checkLogs: [] };
+    return renderFamily({ storedState: { family } });
+  }
+
+  it('does not mark a Latin name as Japanese', async () => {
+    await renderContact({ name: 'John Smith' });
+
+    expect(screen.getByText('John Smith')).not.toHaveProp('accessibilityLanguage', 'ja');
+  });
+
+  it('marks a Japanese relationship as Japanese', async () => {
+    await renderContact({ relation: '母' });
+
+    expect(screen.getByText('母')).toHaveProp('accessibilityLanguage', 'ja');
+  });
+});
 
 describe('checking on a contact', () => {
   it.each([
@@ -97,7 +116,7 @@ describe('the contact detail', () => {
 
   it('shows an edited phone number', async () => {
     const app = await renderContactDetail();
-    await pressButton(app, 'Edit details');
+    await pressButton(app, 'Edit contact');
 
     await fillField(app, 'Phone number', '+81 80 1111 2222');
     await pressButton(app, 'Save');
@@ -107,7 +126,7 @@ describe('the contact detail', () => {
 
   it('returns to the list after the contact is deleted', async () => {
     const app = await renderContactDetail();
-    await pressButton(app, 'Edit details');
+    await pressButton(app, 'Edit contact');
 
     await pressButton(app, 'Delete this contact');
     await pressButton(app, 'Delete');
@@ -118,7 +137,7 @@ describe('the contact detail', () => {
 
   it('deletes a contact with unsaved edits without asking to discard them', async () => {
     const app = await renderContactDetail();
-    await pressButton(app, 'Edit details');
+    await pressButton(app, 'Edit contact');
     await fillField(app, 'Name', 'Hanako');
 
     await pressButton(app, 'Delete this contact');
@@ -149,7 +168,7 @@ describe('the contact form', () => {
 
   it('asks before it discards input', async () => {
     const app = await renderFamily();
-    await pressButton(app, 'Add a family member');
+    await pressButton(app, 'Add a contact');
     await fillField(app, 'Name', '山田');
 
     await pressButton(app, 'Back');
@@ -162,7 +181,7 @@ describe('the contact form', () => {
       storedState: { family: { contacts: createContacts(20), checkLogs: [] } },
     });
 
-    expect(screen.queryByLabelText('Add a family member')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Add a contact')).not.toBeOnTheScreen();
     expect(screen.getByText(/^You can save up to 20 contacts/)).toBeOnTheScreen();
   });
 });

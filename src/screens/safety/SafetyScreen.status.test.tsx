@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPersonalState } from '../../../test/factories/safety';
-import { pressButton, renderTab } from '../../../test/support/controls';
+import { createPersonalState, createSafetyStatus } from '../../../test/factories/safety';
+import { launchApp } from '../../../test/renderApp';
+import { pressButton, pressControl, renderTab } from '../../../test/support/controls';
+import { createTestPhone } from '../../../test/support/createTestPhone';
 import { fillStatusForm } from '../../../test/support/safetyScreens';
 
 function getRecords({ store }) {
@@ -117,6 +119,15 @@ describe('the history', () => {
     return app;
   }
 
+  it('shows every line of a stored message', async () => {
+    const records = [createSafetyStatus({ message: 'At home\nNo power' })];
+    const app = await renderTab('Safety', { storedState: { safetyStatuses: { records } } });
+
+    await pressButton(app, 'History');
+
+    expect(screen.getByText(/^At home/)).toHaveProp('children', 'At home\nNo power');
+  });
+
   it('shares a record with its original time', async () => {
     const app = await renderHistory();
 
@@ -160,6 +171,19 @@ describe('the export', () => {
     expect(screen.getByText('Available once you save a status or a contact.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Export the safety log/ })).toBeNull();
   });
+
+  it.each([/family/, /safetyStatuses/])(
+    'is unavailable while the slice %s is unreadable',
+    async (keyPattern) => {
+      const phone = await createTestPhone({ storedState: createPersonalState() });
+      phone.fakes.storage.failReads(keyPattern);
+
+      await pressControl(await launchApp(phone), 'tab', 'Safety');
+
+      expect(screen.getByText(/^Not available until your saved records/)).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: /^Export the safety log/ })).toBeNull();
+    },
+  );
 
   it('shows a failed file write', async () => {
     const app = await renderTab('Safety', { storedState: createPersonalState() });

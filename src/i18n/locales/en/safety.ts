@@ -64,7 +64,7 @@ export const safety = {
   family: {
     title: 'Family',
     add: 'Add',
-    addContact: 'Add a family member',
+    addContact: 'Add a contact',
     emptyTitle: 'No family added yet',
     emptyMessage: 'Add people to check on. Their details stay on this phone.',
     limitReached: 'You can save up to {{maxCount}} contacts. To add another, delete one first.',
@@ -79,9 +79,9 @@ export const safety = {
     boardContact: 'Check on message board for {{name}}',
   },
   contact: {
-    title: 'Family member',
+    title: 'Family contact',
     addTitle: 'New contact',
-    editTitle: 'Edit details',
+    editTitle: 'Edit contact',
     name: 'Name',
     namePlaceholder: 'e.g. Hanako Yamada',
     phone: 'Phone number',
@@ -108,8 +108,11 @@ export const safety = {
   tools: { title: 'More' },
   export: {
     action: 'Export the safety log',
-    description: 'A text file of your statuses, contacts and check logs.',
-    empty: 'Available once you save a status or a contact.',
+    states: {
+      ready: 'A text file of your statuses, contacts and check logs.',
+      empty: 'Available once you save a status or a contact.',
+      unreadable: 'Not available until your saved records can be read.',
+    },
     failed: 'Could not export. Check the free space on your phone and try again.',
     heading: 'Shirube safety log',
     exportedAt: 'Exported {{time}}',

@@ -21,10 +21,10 @@ export const safety: JapaneseTranslation<typeof english> = {
     title: 'わたしの状況',
     message: 'メッセージ',
     messagePlaceholder: '例：自宅にいます',
-    saved: '端末に保存しました。\n連絡は「共有」から。',
+    saved: 'この端末に保存しました。「共有」で家族に伝えられます。',
     lastSaved: '{{time}} に保存：{{status}}',
   },
-  emergencyWarning: '保存では通報されません。\n救助や救急は119番へ。',
+  emergencyWarning: '保存しても通報されません。\n救助や救急は119番へ。',
   shelter: {
     choose: '避難先を選ぶ',
     change: '避難先を変更、{{facilityName}}',
@@ -75,7 +75,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     add: '追加',
     addContact: '家族を追加',
     emptyTitle: '家族が未登録です',
-    emptyMessage: '安否を知りたい方を登録できます。\n連絡先は端末だけに保存します。',
+    emptyMessage: '安否を知りたい方を登録できます。連絡先は端末だけに保存します。',
     limitReached:
       '登録できるのは{{maxCount}}人までです。追加するには、連絡先を1件削除してください。',
     notChecked: '未確認',
@@ -118,8 +118,11 @@ export const safety: JapaneseTranslation<typeof english> = {
   tools: { title: 'その他' },
   export: {
     action: '安否の記録を書き出す',
-    description: '履歴と連絡先をファイルにします。',
-    empty: '状況か連絡先を保存すると使えます。',
+    states: {
+      ready: '履歴と連絡先をファイルにします。',
+      empty: '状況か連絡先を保存すると使えます。',
+      unreadable: '保存した記録を読み込めるまで使えません。',
+    },
     failed: '書き出せませんでした。端末の空き容量を確認して、もう一度お試しください。',
     heading: 'しるべ防災ナビ 安否の記録',
     exportedAt: '{{time}} 作成',
