@@ -1,5 +1,6 @@
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { createRevealOptions } from '../support/revealElement';
 import { createScrollOptions } from '../support/scrolling';
 
 test('Settings', async ({ app, page, t }) => {
@@ -45,7 +46,11 @@ test('Settings with nothing set up', async ({ app, page, t }) => {
   await app.openScreen('About');
   await app.captureScene(
     'about-no-pack',
-    createScrollOptions(page.getByRole('heading', { name: t('settings.about.dataTitle') })),
+    createRevealOptions(app.getByText(t('settings.about.noPack')).locator('../..'), [
+      page.getByRole('heading', { name: t('common.appName') }).locator('../..'),
+      app.getByText(t('settings.about.disclaimer')).locator('../..'),
+      page.getByRole('heading', { name: t('settings.about.dataTitle') }),
+    ]),
   );
   await pressButton(page, t('common.back'));
 

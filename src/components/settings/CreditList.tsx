@@ -3,12 +3,16 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import { useLanguage } from '@/hooks/useLanguage';
+import { detectTextLanguage } from '@/i18n/textLanguage';
 
 interface CreditListProps {
   credits: { subject: string; lines: string[] }[];
 }
 
 export function CreditList({ credits }: CreditListProps): ReactElement {
+  const language = useLanguage();
+
   return (
     <Card>
       {credits.map(({ subject, lines }) => (
@@ -16,9 +20,15 @@ export function CreditList({ credits }: CreditListProps): ReactElement {
           <Typography variant="caption" isBold>
             {subject}
           </Typography>
-          <Typography variant="caption" color="textSecondary" language="ja">
-            {lines.join('\n')}
-          </Typography>
+          {lines.map((line) => (
+            <Typography
+              key={line}
+              variant="caption"
+              color="textSecondary"
+              language={detectTextLanguage(line, language)}>
+              {line}
+            </Typography>
+          ))}
         </View>
       ))}
     </Card>

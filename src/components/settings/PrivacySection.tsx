@@ -29,9 +29,7 @@ export function PrivacySection<Topic extends string>({
               <FirstLineIcon name={icons[topic]} size={22} />
               <Typography isBold>{statements[topic].title}</Typography>
             </View>
-            <Typography selectable color="textSecondary">
-              {statements[topic].body}
-            </Typography>
+            <Typography color="textSecondary">{statements[topic].body}</Typography>
           </View>
         ))}
       </ListCard>

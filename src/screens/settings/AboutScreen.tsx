@@ -13,7 +13,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/hooks/useServices';
 
 const FONT_CREDITS = [
-  { subject: 'Noto Sans JP', lines: ['© 2014–2021 Adobe', 'SIL Open Font License 1.1'] },
+  { subject: 'Noto Sans JP', lines: ['Copyright 2014–2021 Adobe', 'SIL Open Font License 1.1'] },
   { subject: 'Google Sans', lines: ['SIL Open Font License 1.1'] },
   { subject: 'Ionicons', lines: ['MIT License'] },
   { subject: 'Material Design Icons', lines: ['Apache License 2.0'] },

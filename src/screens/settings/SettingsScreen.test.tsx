@@ -15,7 +15,7 @@ describe('the readiness card', () => {
     expect(screen.getByRole('heading', { name: 'One thing to fix' })).toBeOnTheScreen();
   });
 
-  it.each(['Last contact at 14:20', /an alert can take 15 minutes or much longer/])(
+  it.each(['Last reached the city at 14:20', /an alert can take 15 minutes or much longer/])(
     'says %s',
     async (text) => {
       await renderTab('Settings');

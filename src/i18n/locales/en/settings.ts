@@ -4,7 +4,7 @@ export const settings = {
     checking: 'Checking your setup',
     fixCount_one: 'One thing to fix',
     fixCount_other: '{{count}} things to fix',
-    lastContactAt: 'Last contact at {{time}}',
+    lastContactAt: 'Last reached the city at {{time}}',
     noContact: 'City not reached yet',
     items: {
       offlineData: 'Offline data',
@@ -38,7 +38,7 @@ export const settings = {
     contactFailed: 'Could not reach the city. Check your connection.',
     fixFailed: 'Could not change this. Please use your phone’s settings.',
     backgroundDelay:
-      'If you quit the app, or the phone saves power, an alert can be 15 minutes late or more. Keep your phone’s own emergency alerts on.',
+      'If you quit the app, or the phone saves power, an alert can be 15 minutes late or more. Keep your phone’s emergency alerts (緊急速報メール) on.',
   },
   testNotification: {
     action: 'Send a test notification',
@@ -78,11 +78,11 @@ export const settings = {
         body: 'The squares of your watch areas and of alerts still in force for you. The city keeps them with the token. Outside the city, your square is also used to download the map.',
       },
       weather: {
-        title: 'Weather: a square’s centre',
+        title: 'Weather: your rough location',
         body: 'The forecast is requested for the centre of your 1 km square, not for your exact position.',
       },
       route: {
-        title: 'Route: its two ends',
+        title: 'Route: start and destination',
         body: 'Your exact position and destination are sent only while Route is open. They go without the token and are never logged or stored.',
       },
     },

@@ -25,7 +25,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     fixLabel: '{{item}}：{{fix}}',
     problems: {
       offlineData: '地図と避難所の表示に必要です。',
-      notifications: '許可されていません。',
+      notifications: '許可がないと、音やバナーが出ません。',
       evacuationOff: '避難情報の通知がオフです。',
       backgroundLocation: 'アプリを閉じても移動先の情報が届きます。',
       pushConnection: '市に接続できていません。',
