@@ -21,11 +21,16 @@ const USER_TEXTS = {
   },
 };
 
-test('Alert Setup', async ({ app, page, t }) => {
-  const atSection = createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') }));
+test('Alert Setup', async ({ app }) => {
   await app.launchApp();
   await app.openScreen('AlertSetup');
   await app.captureScene('setup');
+});
+
+test('watch areas', async ({ app, page, t }) => {
+  const atSection = createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') }));
+  await app.launchApp();
+  await app.openScreen('Tabs', { screen: 'Settings' });
   await app.captureScene('areas-default', atSection);
 
   await app.updateDevice({ permissions: { backgroundLocation: 'denied' } });
@@ -52,7 +57,7 @@ test('saved places', async ({ app, language, page, t }) => {
     createWatchPlace({ id: 'work', label: work, ...DEMO_POINTS.tokyoStation }),
   ];
   await app.launchApp({ storedState: { watchAreas: { places } } });
-  await app.openScreen('AlertSetup');
+  await app.openScreen('Tabs', { screen: 'Settings' });
   await app.captureScene(
     'areas-full',
     createScrollOptions(page.getByRole('heading', { name: t('watchAreas.title') })),

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ControlledTextField } from '@/components/form/ControlledTextField';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import type { WatchPlaceControl } from '@/hooks/watchAreas/useWatchPlaceForm';
 import { spacing } from '@/theme';
 import { MAX_PLACE_LABEL_LENGTH } from '@/validations/watchAreas.schemas';
@@ -31,7 +32,7 @@ export function PlaceLabelField({ control, hasSuggestions }: PlaceLabelFieldProp
         maxLength={MAX_PLACE_LABEL_LENGTH}
       />
       {hasSuggestions && (
-        <View style={styles.suggestions}>
+        <ChipRow>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -41,7 +42,7 @@ export function PlaceLabelField({ control, hasSuggestions }: PlaceLabelFieldProp
               onPress={() => field.onChange(suggestion)}
             />
           ))}
-        </View>
+        </ChipRow>
       )}
     </View>
   );
@@ -49,5 +50,4 @@ export function PlaceLabelField({ control, hasSuggestions }: PlaceLabelFieldProp
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xxs },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
 });

@@ -14,21 +14,24 @@ interface PlaceSearchRowProps {
 
 /** Shows a facility as a landmark: its address matters here, and its type and status do not. */
 export function PlaceSearchRow({ facility, onPress }: PlaceSearchRowProps): ReactElement {
-  const details = [useRomanizedName(facility), facility.address].filter(Boolean);
+  const romanizedName = useRomanizedName(facility);
 
   return (
     <Touchable
-      accessibilityLabel={[facility.name, ...details].join(', ')}
+      accessibilityLabel={[facility.name, romanizedName, facility.address]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress(facility)}
       style={styles.row}>
       <Typography language="ja" isBold>
         {facility.name}
       </Typography>
-      {details.map((detail) => (
-        <Typography key={detail} language="ja" variant="caption" color="textSecondary">
-          {detail}
+      {romanizedName ? <Typography variant="caption">{romanizedName}</Typography> : null}
+      {facility.address ? (
+        <Typography language="ja" variant="caption" color="textSecondary">
+          {facility.address}
         </Typography>
-      ))}
+      ) : null}
     </Touchable>
   );
 }

@@ -34,6 +34,14 @@ describe('adding a place', () => {
     expect(app.pushFake.getTopics()).toEqual(['mesh_51385002', 'mesh_51385022']);
   });
 
+  it.each(['Parents', 'Work', 'School'])('takes the suggested name %s', async (name) => {
+    const app = await openNewPlace();
+
+    await app.user.press(screen.getByRole('radio', { name }));
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
+  });
+
   it('takes the point from a search by address', async () => {
     const school = createFacility({
       name: '北小学校',

@@ -38,7 +38,7 @@ export const watchAreas = {
     introduction: 'Get alerts for your home and your family’s homes.',
     delayTitle: 'Alerts can be late',
     delayMessage:
-      'With the app closed, an alert can take 15 minutes or much longer. Keep your phone’s emergency alerts on\n(緊急速報メール).',
+      'With the app closed, an alert can take 15 minutes or much longer. Keep your phone’s emergency alerts (緊急速報メール) on.',
     done: 'Done',
   },
   form: {
@@ -46,7 +46,7 @@ export const watchAreas = {
     editTitle: 'Edit place',
     label: 'Name',
     labelPlaceholder: 'e.g. Home',
-    suggestions: { home: 'Home', parents: 'Parents', work: 'Work' },
+    suggestions: { home: 'Home', parents: 'Parents', work: 'Work', school: 'School' },
     location: 'Location',
     search: 'Search by facility or district',
     searchPlaceholder: 'Facility or district',

@@ -48,7 +48,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     editTitle: '場所を編集',
     label: '名前',
     labelPlaceholder: '例：自宅',
-    suggestions: { home: '自宅', parents: '実家', work: '職場' },
+    suggestions: { home: '自宅', parents: '実家', work: '職場', school: '学校' },
     location: '位置',
     search: '施設名・町名で検索',
     searchPlaceholder: '施設名・町名で検索',
