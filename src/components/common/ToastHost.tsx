@@ -3,13 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
-
 import { ToastCard, type ToastType } from './ToastCard';
 
 const VISIBILITY_MS = { success: 4_000, error: 6_000 };
-/** Keeps a toast below a header's buttons. */
-const HEADER_CLEARANCE = MIN_TOUCH_SIZE + spacing.xs;
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) => (
@@ -26,5 +22,6 @@ export function showToast(type: ToastType, message: string): void {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  // Over the screen's title; any lower, a toast would cover the form that it reports on.
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top} />;
 }
