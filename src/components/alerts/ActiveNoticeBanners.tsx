@@ -25,21 +25,20 @@ export function ActiveNoticeBanners({
   const visibleAlerts = isExpanded ? alerts : alerts.slice(0, collapsedCount);
 
   return (
-    <View style={styles.list}>
-      {visibleAlerts.map((alert, index) => (
-        <View key={alert.notice.id} style={styles.row}>
-          <NoticeBanner {...alert} style={styles.banner} />
-          {hiddenCount > 0 && index === collapsedCount - 1 && (
-            <BannerToggle hiddenCount={hiddenCount} isExpanded={isExpanded} onPress={onToggle} />
-          )}
-        </View>
-      ))}
+    <View style={styles.row}>
+      <View style={styles.list}>
+        {visibleAlerts.map((alert) => (
+          <NoticeBanner key={alert.notice.id} {...alert} />
+        ))}
+      </View>
+      {hiddenCount > 0 && (
+        <BannerToggle hiddenCount={hiddenCount} isExpanded={isExpanded} onPress={onToggle} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 1 },
   row: { flexDirection: 'row' },
-  banner: { flex: 1 },
+  list: { flex: 1, gap: 1 },
 });
