@@ -11,15 +11,19 @@ import { Typography } from '@/components/ui/Typography';
 import { SCROLL_EVENT_INTERVAL_MS } from '@/constants/scroll';
 import { STREET_ZOOM } from '@/domain/map/camera';
 import { useTheme } from '@/hooks/useTheme';
-import { radius, SCREEN_INSET, spacing } from '@/theme';
+import { useViewSize } from '@/hooks/useViewSize';
+import { MIN_TOUCH_SIZE, radius, SCREEN_INSET, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
 
 import { FavouriteButton } from './FavouriteButton';
 
 const MAP_HEIGHT_RATIO = 0.2;
+const TOOLBAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.xs;
 
 interface FacilityDetailLayoutProps {
   facility: Facility;
+  /** Holds the name. Once it has scrolled away, the toolbar shows the name. */
+  heading: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -27,6 +31,7 @@ interface FacilityDetailLayoutProps {
 /** A map of `facility` above the content. Once its pin has scrolled away, the toolbar is opaque. */
 export function FacilityDetailLayout({
   facility,
+  heading,
   footer,
   children,
 }: FacilityDetailLayoutProps): ReactElement {
@@ -35,6 +40,8 @@ export function FacilityDetailLayout({
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const camera = useMemo(() => ({ center: facility, zoom: STREET_ZOOM }), [facility]);
   const [isMapVisible, setIsMapVisible] = useState(true);
+  const [isHeadingVisible, setIsHeadingVisible] = useState(true);
+  const [headingSize, handleHeadingLayout] = useViewSize();
 
   return (
     <ScreenContainer>
@@ -46,7 +53,7 @@ export function FacilityDetailLayout({
         ]}>
         {isMapVisible && <StatusBarScrim />}
         <BackButton isFloating={isMapVisible} />
-        {!isMapVisible && (
+        {!isHeadingVisible && (
           <Typography aria-hidden variant="subheading" language="ja" numberOfLines={1}>
             {facility.name}
           </Typography>
@@ -56,9 +63,11 @@ export function FacilityDetailLayout({
       <ScrollView
         bounces={false}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        onScroll={({ nativeEvent }) =>
-          setIsMapVisible(nativeEvent.contentOffset.y < mapHeight / 2)
-        }>
+        onScroll={({ nativeEvent }) => {
+          const offset = nativeEvent.contentOffset.y;
+          setIsMapVisible(offset < mapHeight / 2);
+          setIsHeadingVisible(offset + TOOLBAR_HEIGHT < mapHeight + headingSize.height);
+        }}>
         <View style={{ height: top + mapHeight + radius.sheet }}>
           <CityMap
             camera={camera}
@@ -67,7 +76,12 @@ export function FacilityDetailLayout({
             isInteractive={false}
           />
         </View>
-        <View style={[styles.content, { backgroundColor: colors.background }]}>{children}</View>
+        <View style={[styles.content, { backgroundColor: colors.background }]}>
+          <View testID="facility-heading" style={styles.heading} onLayout={handleHeadingLayout}>
+            {heading}
+          </View>
+          {children}
+        </View>
       </ScrollView>
       <ActionFooter>{footer}</ActionFooter>
     </ScreenContainer>
@@ -88,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  heading: { gap: spacing.sm },
   content: {
     gap: spacing.sm,
     marginTop: -radius.sheet,

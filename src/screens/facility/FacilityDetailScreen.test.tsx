@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createFacility, createFacilityStatus } from '../../../test/factories';
@@ -23,6 +23,29 @@ async function toggleFavourite(app) {
   await app.user.press(getFavouriteSwitch());
   await advanceTime(100);
 }
+
+describe("the toolbar's copy of the name", () => {
+  function scrollTo(offset) {
+    const heading = screen.getByTestId('facility-heading');
+    fireEvent(heading, 'layout', { nativeEvent: { layout: { width: 358, height: 100 } } });
+    fireEvent.scroll(heading, { nativeEvent: { contentOffset: { y: offset } } });
+  }
+  const countNames = () => screen.getAllByText('東小学校', { includeHiddenElements: true }).length;
+
+  it('is absent while the heading is in view', async () => {
+    await renderDetail();
+    const initialCount = countNames();
+    scrollTo(150);
+    expect(countNames()).toBe(initialCount);
+  });
+
+  it('appears once the heading has scrolled away', async () => {
+    await renderDetail();
+    const initialCount = countNames();
+    scrollTo(600);
+    expect(countNames()).toBe(initialCount + 1);
+  });
+});
 
 describe('Facility Detail', () => {
   it.each([

@@ -27,9 +27,13 @@ export function FacilityDetailScreen({ route }: RootScreenProps<'FacilityDetail'
       {(facility, pack) => (
         <FacilityDetailLayout
           facility={facility}
+          heading={
+            <>
+              <TargetWarning facility={facility} />
+              <FacilityHeading facility={facility} cityHall={pack.manifest.cityHall} />
+            </>
+          }
           footer={<FacilityActions facilityId={facility.id} />}>
-          <TargetWarning facility={facility} />
-          <FacilityHeading facility={facility} cityHall={pack.manifest.cityHall} />
           <FacilityConditions facility={facility} />
           {facility.type === 'aed' ? (
             <Button
