@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { NOTICE_CATEGORIES } from '@/constants/notices';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { NoticeCategory } from '@/types/api';
 
 interface CategoryChipsProps {
@@ -14,6 +15,7 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ selectedCategory, onSelect }: CategoryChipsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <ChipRow>
@@ -23,6 +25,7 @@ export function CategoryChips({ selectedCategory, onSelect }: CategoryChipsProps
           role="radio"
           label={category ? t(`notices.categories.${category}`) : t('alerts.list.allCategories')}
           isSelected={category === selectedCategory}
+          isCompact={isLargeText}
           onPress={() => onSelect(category)}
         />
       ))}
