@@ -91,8 +91,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     },
     moreUrgent: '優先すべき情報があります',
     notCovered: '現在地も登録した場所も、対象地域の外です。',
-    coverageUnknown:
-      '現在地が対象地域かどうか、判断できません。対象地域の方は、指示に従ってください。',
+    coverageUnknown: '現在地が対象地域か判断できません。対象地域の方は、指示に従ってください。',
     findFacilities: '避難先を探す',
   },
   target: {
