@@ -29,13 +29,8 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const caption = romanizedName || (isCompact ? '' : t(`facility.types.${facility.type}`));
   const hasCaption = caption !== '' && !(isShortWindow && isLongName(facility.name));
   const targetWarning = useTargetWarning(facility);
-  // The warning reports closed and full. With large text, the pill would take a line of its own.
-  const hasStatusPill = targetWarning === null && !isLargeText;
-  const captionText = hasCaption && (
-    <Typography variant="caption" color="textSecondary" style={isCompact && styles.fullLine}>
-      {caption}
-    </Typography>
-  );
+  // The warning reports closed and full, so the pill is omitted where it would take its own line.
+  const hasStatusPill = targetWarning === null && !isLargeText && !(isShortWindow && hasCaption);
 
   return (
     <View
@@ -55,11 +50,13 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
             language="ja">
             {facility.name}
           </Typography>
-          {!isCompact && captionText}
+          {hasCaption && (
+            <Typography variant="caption" color="textSecondary">
+              {caption}
+            </Typography>
+          )}
         </View>
         {hasStatusPill && <OpenStatusPill facility={facility} />}
-        {/* A compact card is too narrow for the caption beside the pill. */}
-        {isCompact && captionText}
       </View>
     </View>
   );
@@ -83,6 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xxs,
   },
-  fullLine: { width: '100%', marginTop: -spacing.xxs },
   names: { maxWidth: '100%' },
 });
