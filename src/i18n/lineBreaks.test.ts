@@ -57,6 +57,7 @@ describe('joinMeasurements', () => {
     ['5.0–10.0 m', '5.0+–+10.0_m'],
     ['8:30〜17:15', '8:30+〜+17:15'],
     ['9:00～18:00', '9:00+～+18:00'],
+    ['Seismic intensity 6 lower', 'Seismic intensity 6_lower'],
     ['2 more', '2 more'],
   ])('turns "%s" into "%s"', (text, expected) => {
     expect(revealJoiners(joinMeasurements(text))).toBe(expected);

@@ -55,7 +55,7 @@ const FALSE_PHRASE_BOUNDARY = new RegExp(
 const INFLECTED_ENDING = new RegExp(`${HIRAGANA}[、。！？]?$`);
 
 const SEPARATED_PART = /[^\s・「」]+/g;
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|mm|MB)\b)/g;
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|mm|MB|lower|upper)\b)/g;
 const LAST_SPACE = / (?=\S+$)/;
 const RANGE_DASH = /(\d)([–〜～])(?=\d)/g;
 
