@@ -38,6 +38,7 @@ export function PlaceLabelField({ control, hasSuggestions }: PlaceLabelFieldProp
               key={suggestion}
               role="radio"
               label={suggestion}
+              isCompact
               isSelected={field.value === suggestion}
               onPress={() => field.onChange(suggestion)}
             />

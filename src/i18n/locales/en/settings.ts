@@ -38,7 +38,7 @@ export const settings = {
     contactFailed: 'Could not reach the city. Check your connection.',
     fixFailed: 'Could not change this. Please use your phone’s settings.',
     backgroundDelay:
-      'If you quit the app, or the phone saves power, an alert can be 15 minutes late or more. Keep your phone’s emergency alerts (緊急速報メール) on.',
+      'If you quit the app, or the phone saves power, an alert can be 15 minutes late or more. Keep your phone’s emergency alerts (緊急速報メール) turned on.',
   },
   testNotification: {
     action: 'Send a test notification',

@@ -38,7 +38,7 @@ export const watchAreas = {
     introduction: 'Get alerts for your home and your family’s homes.',
     delayTitle: 'Alerts can be late',
     delayMessage:
-      'With the app closed, an alert can take 15 minutes or much longer. Keep your phone’s emergency alerts (緊急速報メール) on.',
+      'With the app closed, an alert can take 15 minutes or much longer. Keep your phone’s emergency alerts (緊急速報メール) turned on.',
     done: 'Done',
   },
   form: {
