@@ -79,6 +79,8 @@ describe('parseTable', () => {
     { attributes: '', result: '' },
     { attributes: ' s="0"', result: '<v></v>' },
     { attributes: ' t="n"', result: '<v />' },
+    { attributes: ' t="str"', result: '' },
+    { attributes: ' cm="1"', result: '\n  <v/>\n' },
   ])('reads a formula with no saved result as #N/A: %j', async (formula) => {
     const workbook = createWorkbook({
       一覧: [

@@ -8,9 +8,16 @@ import { TableError } from './tableError.js';
 const XML_ENTRY_PATTERN = /\.(xml|rels)$/i;
 /** The start tag of a cell, up to and including the type attribute `t="e"`. */
 const ERROR_CELL_TAG_PATTERN = /(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g;
-/** A formula that a script saved without a result. A cell of type `str` has one: empty text. */
-const UNCALCULATED_CELL_PATTERN =
-  /<c (r="\w+")(?: s="\d+"| t="n")*><f\b[^<>]*>(?:[^<]*<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+/** A cell that holds a formula and no value, or an empty one. Captures the attributes and that value. */
+const VALUELESS_FORMULA_PATTERN =
+  /<(?:\w+:)?c\b([^<>]*)>\s*<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?\s*(<(?:\w+:)?v\s*(?:\/>|><\/(?:\w+:)?v>))?\s*<\/(?:\w+:)?c>/g;
+const TYPE_ATTRIBUTE_PATTERN = /\st=["'](\w+)["']/;
+
+/** An empty value is a result only in a cell of type `str`. Otherwise a script saved no result. */
+function markMissingResult(cell: string, attributes: string, emptyValue?: string): string {
+  if (emptyValue && TYPE_ATTRIBUTE_PATTERN.exec(attributes)?.[1] === 'str') return cell;
+  return `<c${attributes.replace(TYPE_ATTRIBUTE_PATTERN, '')} t="str"><v>#N/A</v></c>`;
+}
 
 /**
  * read-excel-file returns an error cell as empty and has no option to keep it. With the type of a
@@ -23,7 +30,7 @@ function convertErrorCellsToText(workbookBytes: Buffer): Buffer {
     const xml = Buffer.from(content)
       .toString()
       .replace(ERROR_CELL_TAG_PATTERN, '$1"str"')
-      .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>#N/A</v></c>');
+      .replace(VALUELESS_FORMULA_PATTERN, markMissingResult);
     entries[name] = Buffer.from(xml);
   }
   return Buffer.from(zipSync(entries, { level: 0 }));
