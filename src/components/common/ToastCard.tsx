@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,27 +16,36 @@ interface ToastCardProps {
   type: ToastType;
   message: string | undefined;
   isVisible: boolean;
+  onDismiss: () => void;
 }
 
 /** Inverts the theme's colours, so that it differs from callouts and from alert banners. */
-export function ToastCard({ type, message, isVisible }: ToastCardProps): ReactElement | null {
+export function ToastCard({
+  type,
+  message,
+  isVisible,
+  onDismiss,
+}: ToastCardProps): ReactElement | null {
   const { colors, shadows } = useTheme();
   const isLargeText = useIsLargeText();
   if (!message) return null;
 
   return (
-    <View
+    <Touchable
+      accessibilityLabel={message}
+      onPress={() => onDismiss()}
       aria-hidden={!isVisible}
       style={[styles.card, { backgroundColor: colors.text, boxShadow: shadows.floating }]}>
-      {!isLargeText && <FirstLineIcon name={TYPE_ICONS[type]} color="surface" />}
+      {!isLargeText && <Icon name={TYPE_ICONS[type]} color="surface" />}
       <Typography color="surface">{message}</Typography>
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.xs,
     marginHorizontal: SCREEN_INSET,
     paddingHorizontal: spacing.sm,

@@ -8,10 +8,12 @@ import { ToastCard, type ToastType } from './ToastCard';
 const VISIBILITY_MS = { success: 4_000, error: 6_000 };
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) => (
-    <ToastCard type="success" message={text1} isVisible={isVisible} />
+  success: ({ text1, isVisible, hide }) => (
+    <ToastCard type="success" message={text1} isVisible={isVisible} onDismiss={hide} />
   ),
-  error: ({ text1, isVisible }) => <ToastCard type="error" message={text1} isVisible={isVisible} />,
+  error: ({ text1, isVisible, hide }) => (
+    <ToastCard type="error" message={text1} isVisible={isVisible} onDismiss={hide} />
+  ),
 };
 
 export function showToast(type: ToastType, message: string): void {

@@ -48,6 +48,15 @@ describe('My status', () => {
     expect(app.fakes.links.openedUrls).toEqual([expectedUrl]);
   });
 
+  it('closes its confirmation on a tap', async () => {
+    const app = await renderFilledForm();
+    await pressButton(app, 'Save');
+
+    await pressButton(app, /^Saved on this phone/);
+
+    expect(screen.queryByText(/^Saved on this phone/)).not.toBeOnTheScreen();
+  });
+
   it('shows a failed write and keeps the message', async () => {
     const app = await renderFilledForm();
     app.fakes.storage.failWrites(/safetyStatuses/);

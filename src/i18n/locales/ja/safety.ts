@@ -21,7 +21,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     title: 'わたしの状況',
     message: 'メッセージ',
     messagePlaceholder: '例：自宅にいます',
-    saved: 'この端末に保存しました。「共有」で家族に伝えられます。',
+    saved: '端末に保存しました。ご家族には共有が必要です。',
     lastSaved: '{{time}} に保存：{{status}}',
   },
   emergencyWarning: '保存しても通報されません。\n救助や救急は119番へ。',
