@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
+import { isLongTargetName } from '@/components/guidance/targetName';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { ArSite } from '@/domain/guidance/arSites';
-import { isLongName } from '@/domain/guidance/targetName';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDistance } from '@/i18n/numberFormat';
@@ -28,7 +28,7 @@ export function ArLabel({ site, isTarget, maxNameLineCount }: ArLabelProps): Rea
   const { id: facilityId, name, type } = site.facility;
   const distance = formatDistance(site.distanceM);
   // With large text, a wrapping name needs the width.
-  const hasIcon = !(useIsLargeText() && isTarget && isLongName(name));
+  const hasIcon = !(useIsLargeText() && isTarget && isLongTargetName(name));
   const typeNames = [type, ...site.otherTypes].map((siteType) => t(`facility.types.${siteType}`));
 
   return (

@@ -5,7 +5,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { FacilityTypeIcon } from '@/components/facility/FacilityTypeIcon';
 import { OpenStatusPill } from '@/components/facility/OpenStatusPill';
 import { Typography } from '@/components/ui/Typography';
-import { isLongName } from '@/domain/guidance/targetName';
 import { useTargetWarning } from '@/hooks/alerts/useTargetWarning';
 import { useRomanizedName } from '@/hooks/facilities/useRomanizedName';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -13,6 +12,8 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 import type { Facility } from '@/types/api';
+
+import { isLongTargetName } from './targetName';
 
 interface TargetCardProps {
   facility: Facility;
@@ -27,7 +28,7 @@ export function TargetCard({ facility, isCompact = false, style }: TargetCardPro
   const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   const caption = romanizedName || (isCompact ? '' : t(`facility.types.${facility.type}`));
-  const hasCaption = caption !== '' && !(isShortWindow && isLongName(facility.name));
+  const hasCaption = caption !== '' && !(isShortWindow && isLongTargetName(facility.name));
   const targetWarning = useTargetWarning(facility);
   // The warning reports closed and full, so the pill is omitted where it would take its own line.
   const hasStatusPill = targetWarning === null && !isLargeText && !(isShortWindow && hasCaption);

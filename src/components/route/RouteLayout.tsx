@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TargetCard } from '@/components/guidance/TargetCard';
+import { isLongTargetName } from '@/components/guidance/targetName';
 import { BackButton } from '@/components/layout/BackButton';
 import { FadingScrollView } from '@/components/layout/FadingScrollView';
 import { CityMap } from '@/components/map/CityMap';
 import { StatusBarScrim } from '@/components/map/StatusBarScrim';
 import type { GuidanceLine } from '@/domain/guidance/straightLine';
-import { isLongName } from '@/domain/guidance/targetName';
 import { computeBounds, STREET_ZOOM } from '@/domain/map/camera';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
@@ -40,7 +40,7 @@ export function RouteLayout({
   const { colors, shadows } = useTheme();
   const safeArea = useSafeAreaInsets();
   // In a short window, a floating card with a long name would cover the map.
-  const isNameInPanel = useIsShortWindow() && isLongName(facility.name);
+  const isNameInPanel = useIsShortWindow() && isLongTargetName(facility.name);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const camera = useMemo(() => {
