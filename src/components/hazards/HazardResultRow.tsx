@@ -56,7 +56,10 @@ export function HazardResultRow({ result }: HazardResultRowProps): ReactElement 
         </View>
         {faultName ? (
           <Typography variant="caption" color="textSecondary">
-            {t('hazards.check.faultName', { name: faultName })}
+            {t('hazards.check.faultName')}
+            <Typography variant="caption" color="textSecondary" language="ja">
+              {faultName}
+            </Typography>
           </Typography>
         ) : null}
       </View>

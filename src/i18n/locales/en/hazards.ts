@@ -83,7 +83,7 @@ export const hazards = {
     noData: 'No data',
     noFault: 'None within 500 m',
     faultDistance: 'About {{distance}}',
-    faultName: 'Name (in Japanese): {{name}}',
+    faultName: 'Name (in Japanese): ',
     noDataMessage: 'There may still be danger. Check the local authority’s hazard map.',
     errorMessage:
       'The risks here are unknown because the saved data is damaged. Download it again.',

@@ -79,7 +79,7 @@ export const hazards: JapaneseTranslation<typeof english> = {
     noData: 'データなし',
     noFault: '500 m以内になし',
     faultDistance: '約{{distance}}',
-    faultName: '{{name}}',
+    faultName: '名称：',
     noDataMessage: '危険がないとは限りません。\n現地のハザードマップをご確認ください。',
     errorMessage: 'データが壊れていて、危険を確認できません。再ダウンロードが必要です。',
     predictionNote: '想定区域の外でも、災害が起こるおそれがあります。',
