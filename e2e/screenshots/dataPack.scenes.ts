@@ -6,7 +6,7 @@ import { stallDownloads } from '../support/stallDownloads';
 const NEW_RELEASE = {
   version: 'next',
   sizeBytes: 6_400_000,
-  date: '2027-09-01T00:00:00Z',
+  date: new Date().toISOString(),
   sha256: '',
 };
 

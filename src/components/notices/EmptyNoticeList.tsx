@@ -36,7 +36,7 @@ export function EmptyNoticeList({ list, onClearFilter }: EmptyNoticeListProps): 
       title={t(`alerts.list.${reason}.title`)}
       message={
         isShortMessage
-          ? t(`notices.shortFeedMessages.${reason}`)
+          ? t(`alerts.list.${reason}.shortMessage`)
           : t(`alerts.list.${reason}.message`)
       }>
       {reason === 'filtered' && (

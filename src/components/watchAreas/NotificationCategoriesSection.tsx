@@ -32,7 +32,7 @@ export function NotificationCategoriesSection(): ReactElement {
           <SwitchRow
             key={category}
             icon={CATEGORY_ICONS[category]}
-            label={t(`notices.categories.${category}`)}
+            label={t(`watchAreas.categories.labels.${category}`)}
             isChecked={categories[category]}
             onChange={(isEnabled) => dispatch(setCategoryEnabled({ category, isEnabled }))}
           />

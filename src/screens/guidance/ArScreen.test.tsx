@@ -132,8 +132,8 @@ describe('AR labels at 200% text', () => {
 
 describe('the AR edge arrow', () => {
   it.each([
-    [90, '東小学校, Turn left, 300 m'],
-    [270, '東小学校, Turn right, 300 m'],
+    [90, '東小学校, To your left, 300 m'],
+    [270, '東小学校, To your right, 300 m'],
   ])('at a heading of %d° says "%s"', async (magneticHeadingDeg, name) => {
     await renderAr({ device: { magneticHeadingDeg } });
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();

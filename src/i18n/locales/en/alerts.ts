@@ -24,11 +24,13 @@ export const alerts = {
       title: 'You are offline',
       message:
         'Notices will arrive when you reconnect. Until then, listen to the radio and the city’s loudspeakers.',
+      shortMessage: 'Notices will arrive when you reconnect.',
     },
     failed: {
       title: 'Could not get notices',
       message:
         'There may be notices that you have not received. Try again, and check the radio or television.',
+      shortMessage: 'There may be notices that you have not received.',
     },
   },
   detail: {
@@ -75,9 +77,9 @@ export const alerts = {
       highGround: 'Go to high ground or a tsunami evacuation building now.',
     },
     placePrefix: '{{placeName}} – ',
-    positionHazard: 'Predicted here: {{hazard}}',
-    placeHazard: 'Predicted there: {{hazard}}',
-    tsunamiNotMapped: 'Tsunami zones are not on this map',
+    positionHazard: 'Risk here: {{hazard}}',
+    placeHazard: 'Risk there: {{hazard}}',
+    tsunamiNotMapped: 'This app has no tsunami zone data',
     destinationFor: 'Where to go ({{hazards}})',
     onlyIfPossible: 'Only if you can get there',
     noDestination: 'No suitable facility',
@@ -90,7 +92,7 @@ export const alerts = {
     },
     moreUrgent: 'More urgent notice',
     notCovered: 'Your location and saved places are outside the area of this notice.',
-    coverageUnknown: 'Cannot tell if you are in this area. If you are, follow this notice.',
+    coverageUnknown: 'We cannot tell if you are in this area. If you are, follow this notice.',
     findFacilities: 'Find a place to go',
   },
   target: {

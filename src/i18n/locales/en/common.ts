@@ -16,7 +16,7 @@ export const common = {
   allowLocation: 'Allow location',
   call119: 'Call 119',
   callFailed: 'This device cannot make calls. Dial {{phoneNumber}} from a phone.',
-  saveFailed: 'Could not save. Check the free space on your phone and try again.',
+  saveFailed: 'Could not save. Free up space and try again.',
   shareFailed: 'Could not open sharing. Please try again.',
   listSeparator: ', ',
   factSeparator: ' · ',

@@ -52,7 +52,7 @@ export const guidance = {
     modes: {
       straight: 'Straight line',
       onRoute: 'Along the route',
-      offRoute: 'Back to the route',
+      offRoute: 'To your destination',
     },
     accuracy: 'Accuracy ±{{distance}}',
     offRoute: { title: 'You have left the route', message: 'The arrow leads back to it.' },
@@ -104,7 +104,7 @@ export const guidance = {
     title: 'AR view',
     facing: 'Facing {{compassPoint}}',
     targetWarning: 'Your destination',
-    targetSides: { left: 'Turn left', inView: 'This way', right: 'Turn right' },
+    targetSides: { left: 'To your left', inView: 'This way', right: 'To your right' },
     hints: {
       standStill: 'Stop and look around',
       holdUpright: 'Hold the phone upright',

@@ -33,10 +33,6 @@ export const notices = {
     around: 'Around {{placeNames}}',
     aroundWithArea: 'Around {{placeNames}} ({{areaName}})',
   },
-  shortFeedMessages: {
-    offline: 'Notices will arrive when you reconnect.',
-    failed: 'There may be notices that you have not received.',
-  },
   channels: {
     info: 'Notices and lifted alerts',
     advisory: 'Advisories',

@@ -5,7 +5,7 @@ export const onboarding = {
   later: 'Later',
   continueToApp: 'Continue',
   location: {
-    title: 'Find the nearest\nplace to evacuate',
+    title: 'Find the nearest\nevacuation site',
     message: 'Your location is used to find the shelters, AEDs and hazards near you.',
     note: 'The city does not record where you go.',
     allow: 'Allow location',

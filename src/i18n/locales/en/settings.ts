@@ -23,7 +23,7 @@ export const settings = {
     fixLabel: '{{item}}: {{fix}}',
     problems: {
       offlineData: 'Needed to show the map and shelters.',
-      notifications: 'Alerts arrive without a sound or banner.',
+      notifications: 'Needed for alert sounds and banners.',
       evacuationOff: 'Evacuation notifications are off.',
       backgroundLocation: 'Lets alerts follow you while the app is closed.',
       pushConnection: 'Not connected to the city.',

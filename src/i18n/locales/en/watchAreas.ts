@@ -1,6 +1,6 @@
 export const watchAreas = {
   title: 'Watch areas',
-  footnote: 'You get alerts for each place’s 1 km square, and all citywide notices.',
+  footnote: 'Each watch area is a 1 km square. You also get citywide notices.',
   currentPosition: 'Where I am',
   addPlace: 'Add a place',
   placeCount: '{{placeCount}} of {{maxCount}}',
@@ -30,6 +30,12 @@ export const watchAreas = {
   },
   categories: {
     title: 'Notify me about',
+    labels: {
+      evacuation: 'Evacuation',
+      weather: 'Weather',
+      sediment_alert: 'Landslide risk',
+      general: 'City news',
+    },
     footnote: 'Anything you turn off still appears in Notices, without a notification.',
     evacuationOff: 'You will not be notified when the city tells you to evacuate.',
   },

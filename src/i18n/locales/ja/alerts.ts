@@ -12,7 +12,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     minutesAgo: '{{minuteCount}}分前',
     yesterday: '昨日 {{time}}',
     loading: 'お知らせを確認しています…',
-    offlineWarning: 'オフラインです。最新の情報ではないおそれがあります。',
+    offlineWarning: 'オフラインです。最新の情報ではない可能性があります。',
     failedWarning: '最新の情報を受信できません。',
     showAll: 'すべて表示する',
     empty: {
@@ -27,10 +27,12 @@ export const alerts: JapaneseTranslation<typeof english> = {
       title: 'オフラインです',
       message:
         '通信が戻るとお知らせが届きます。それまでは、ラジオや防災行政無線で情報をご確認ください。',
+      shortMessage: '通信が戻るとお知らせが届きます。',
     },
     failed: {
       title: '受信できませんでした',
-      message: '未受信のお知らせがあるおそれがあります。テレビやラジオもご確認ください。',
+      message: 'お知らせが届いていない可能性があります。テレビやラジオもご確認ください。',
+      shortMessage: 'お知らせが届いていない可能性があります。',
     },
   },
   detail: {
@@ -78,7 +80,7 @@ export const alerts: JapaneseTranslation<typeof english> = {
     placePrefix: '{{placeName}}：',
     positionHazard: '現在地の想定：{{hazard}}',
     placeHazard: '登録場所の想定：{{hazard}}',
-    tsunamiNotMapped: '津波の想定は、この地図では確認できません',
+    tsunamiNotMapped: '津波の想定は、このアプリでは確認できません',
     destinationFor: '避難先（{{hazards}}）',
     onlyIfPossible: '移動できる場合の避難先',
     noDestination: '利用できる施設がありません',

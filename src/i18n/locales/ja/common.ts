@@ -30,7 +30,7 @@ export const common: JapaneseTranslation<typeof english> = {
   allowLocation: '位置情報を許可する',
   call119: '119番に電話',
   callFailed: 'この端末からは発信できません。電話で {{phoneNumber}} におかけください。',
-  saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  saveFailed: '保存できません。空き容量をご確認ください。',
   shareFailed: '共有の画面を開けませんでした。もう一度お試しください。',
   listSeparator: '・',
   factSeparator: ' ・ ',
@@ -66,7 +66,7 @@ export const common: JapaneseTranslation<typeof english> = {
     },
   },
   lostNotices: {
-    title: '避難情報が古いおそれがあります',
+    title: '最新の避難情報が未確認です',
     message: 'ラジオや防災行政無線でご確認ください。',
   },
   crash: {

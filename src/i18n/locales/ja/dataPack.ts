@@ -20,7 +20,7 @@ export const dataPack: JapaneseTranslation<typeof english> = {
   receivedSize: '{{received}} / {{total}}',
   waitingForWifi: {
     title: 'Wi-Fiの接続待ち',
-    message: 'アプリの使用中につながると、自動で始まります。',
+    message: 'アプリを開いている間にWi-Fiに接続すると、ダウンロードします。',
   },
   offline: {
     title: '通信できません',

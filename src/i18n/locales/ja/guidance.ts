@@ -25,7 +25,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     },
     lowAccuracy: {
       title: '位置の精度が低下中',
-      message: '標識や道も見てください。',
+      message: '標識もご確認ください。',
     },
     calibrateSensor: {
       title: 'センサーの調整が必要',
@@ -55,7 +55,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
     modes: {
       straight: '直線距離',
       onRoute: 'ルートに沿って案内中',
-      offRoute: 'ルートへ戻る方向',
+      offRoute: '目的地までの距離',
     },
     accuracy: '誤差 ±{{distance}}',
     offRoute: { title: 'ルートを外れています', message: '矢印に従うと戻れます。' },
@@ -95,7 +95,7 @@ export const guidance: JapaneseTranslation<typeof english> = {
       notFound: 'ルートが見つかりません',
       requestFailed: 'ルートを取得できません',
     },
-    straightLineWarning: 'コンパスで進みましょう。\n点線上の川や線路に注意。',
+    straightLineWarning: '点線は道ではありません。\n川や線路にご注意ください。',
     checkingZones: '危険な区域を通るか確認しています…',
     uncheckedPart: '危険度が不明な区間があります。',
     previousRoute: '「{{option}}」のルートを表示しています。',

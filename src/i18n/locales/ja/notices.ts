@@ -31,10 +31,6 @@ export const notices: JapaneseTranslation<typeof english> = {
     around: '{{placeNames}}の周辺',
     aroundWithArea: '{{placeNames}}の周辺（{{areaName}}）',
   },
-  shortFeedMessages: {
-    offline: '通信が戻るとお知らせが届きます。',
-    failed: '未受信のお知らせがあるおそれがあります。',
-  },
   channels: {
     info: 'お知らせ・解除',
     advisory: '注意の情報',

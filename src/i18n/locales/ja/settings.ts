@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: JapaneseTranslation<typeof english> = {
   readiness: {
-    ready: '準備できています',
+    ready: '準備完了です',
     checking: '設定を確認中です',
     fixCount_other: '確認が必要：{{count}}件',
     lastContactAt: '市との最終通信 {{time}}',
@@ -17,7 +17,7 @@ export const settings: JapaneseTranslation<typeof english> = {
     },
     fixes: {
       offlineData: '取得',
-      notifications: '有効化',
+      notifications: '許可',
       backgroundLocation: '許可',
       pushConnection: '再接続',
       lastContact: '再取得',
@@ -53,7 +53,7 @@ export const settings: JapaneseTranslation<typeof english> = {
   about: {
     title: 'アプリについて',
     version: 'バージョン {{version}}',
-    summary: '市の防災アプリです。避難所やハザードマップは圏外でも使えます。',
+    summary: '市の防災アプリです。圏外でも、避難所やハザードマップを確認できます。',
     disclaimer:
       '想定を超える災害も起こります。地図だけに頼らず、市の指示と周囲の状況に従ってください。',
     dataTitle: '地図と施設のデータ',
@@ -73,11 +73,11 @@ export const settings: JapaneseTranslation<typeof english> = {
     sent: {
       token: {
         title: '通知用の識別番号（トークン）',
-        body: '通知を届けるための無作為な番号です。お名前や電話番号とは無関係です。',
+        body: '通知を届けるために自動で割り当てる番号です。お名前や電話番号とは無関係です。',
       },
       meshes: {
         title: '約1km四方の区画（メッシュ）',
-        body: '通知を受け取る場所と、受信済みで発令中の情報の区画です。市は識別番号とともに保管します。市外では、地図の取得にも現在地の区画を使います。',
+        body: '通知を受け取る場所の区画と、受信した情報のうち発令中のものの対象区画です。市は識別番号とともに保管します。市外では、地図の取得にも現在地の区画を使います。',
       },
       weather: {
         title: '天気：区画の中心点',

@@ -3,7 +3,7 @@ import type { watchAreas as english } from '../en/watchAreas';
 
 export const watchAreas: JapaneseTranslation<typeof english> = {
   title: '通知を受け取る場所',
-  footnote: '各場所の約1km四方の情報と、市内全域へのお知らせが届きます。',
+  footnote: '通知の対象は、各場所の約1km四方です。市内全域へのお知らせも届きます。',
   currentPosition: '現在地',
   addPlace: '場所を追加',
   placeCount: '{{placeCount}} / {{maxCount}}か所',
@@ -32,6 +32,12 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
   },
   categories: {
     title: '通知する情報',
+    labels: {
+      evacuation: '避難情報',
+      weather: '気象情報',
+      sediment_alert: '土砂災害の情報',
+      general: '市からのお知らせ',
+    },
     footnote: 'オフにした情報は通知されませんが、「お知らせ」には表示されます。',
     evacuationOff: '市が避難指示などを発令しても、通知されません。',
   },
@@ -52,7 +58,7 @@ export const watchAreas: JapaneseTranslation<typeof english> = {
     location: '位置',
     search: '施設名・町名で検索',
     searchPlaceholder: '施設名・町名で検索',
-    searchHint: '場所に近い施設を選びます。',
+    searchHint: '登録する場所に近い施設を選んでください。',
     noResults: '見つかりません。学校名や町名、地図でお探しください。',
     mapHint: '地図をタップして選択',
     noPack: '地図と検索には、オフラインデータが必要です。設定から取得できます。',
