@@ -42,6 +42,10 @@ const EXCEPTION_PATTERN = /^(.+)を除く$/;
 const CLOSED_DAYS_PATTERN = /^休[館園場]日\((.+)\)$/;
 const WEEKDAYS_PATTERN = /^(?:毎週)?([月火水木金土日]+)(?:曜日?)?$/;
 const DAY_SEPARATOR_PATTERN = /[、・]|及び/;
+const WEEKLY_CLOSURE_PATTERN = /^(?:毎週)?(?:[月火水木金土日](?:曜日?)?|土日祝?)$/;
+/** `偶数月第3木曜日`, or either item of `第1・第3火曜日`. */
+const MONTHLY_CLOSURE_PATTERN = /^(?:毎月|[偶奇]数月)?(?:第[1-5]){1,2}(?:[月火水木金土日]曜日?)?$/;
+const IRREGULAR_CLOSURE_TERMS = new Set(['友引', '臨時休業日']);
 
 /** Folds width variants only: NFKC on the whole text would turn `①9:00` into `19:00`. */
 function normalizeText(text: string): string {
@@ -142,7 +146,7 @@ function translateSchedule(text: string): string | null {
   return joinTranslations([translateDays(days), translateTimes(times)], separator);
 }
 
-function translateSentence(text: string): string | null {
+function translateQualifier(text: string): string | null {
   const exceptedDays = EXCEPTION_PATTERN.exec(text)?.[1];
   if (exceptedDays) return translateException(exceptedDays);
 
@@ -154,7 +158,15 @@ function translateSentence(text: string): string | null {
     const timeText = times ? translateTimes(times) : `until ${endTime}`;
     return joinTranslations([translateDays(days), timeText], ' ');
   }
-  return FIXED_SENTENCES.get(text) ?? translateSchedule(text);
+  return FIXED_SENTENCES.get(text) ?? null;
+}
+
+/** A comma after a time ends a sentence too, unless another time follows. */
+function splitSentences(text: string): string[] {
+  return text
+    .replace(/(:\d\d|まで)、(?!\d\d?:)/g, '$1。')
+    .split('。')
+    .filter((sentence) => sentence !== '');
 }
 
 /** Forms that are unambiguous only as the whole text. Bare holidays or dates can be closed days. */
@@ -163,7 +175,7 @@ function translateStandaloneText(text: string): string | null {
 }
 
 /**
- * Translates an AED's schedule or remark from a closed vocabulary of days, dates, times and fixed
+ * Translates an AED's hours from a closed vocabulary of days, dates, times and fixed
  * sentences. Returns null unless all of `publishedText` is in that vocabulary and has one reading.
  */
 export function translateAedHoursText(publishedText: string): string | null {
@@ -171,12 +183,34 @@ export function translateAedHoursText(publishedText: string): string | null {
   const standaloneTranslation = translateStandaloneText(text);
   if (standaloneTranslation) return capitalizeText(standaloneTranslation);
 
-  const sentences = text
-    // A comma after a time ends the sentence, unless another time follows.
-    .replace(/(:\d\d|まで)、(?!\d\d?:)/g, '$1。')
-    .split('。')
-    .filter((sentence) => sentence !== '')
-    .map(translateSentence)
+  const sentences = splitSentences(text)
+    .map((sentence) => translateQualifier(sentence) ?? translateSchedule(sentence))
     .map((sentence) => sentence && capitalizeText(sentence));
   return joinTranslations(sentences, '. ') || null;
+}
+
+/**
+ * Translates the remark that follows a schedule, without capitalising it. Returns null for bare
+ * days or times, which can be the closed ones, as in `8:30～17:15（12:00～13:00）`.
+ */
+export function translateAedHoursRemark(remark: string): string | null {
+  const sentences = splitSentences(normalizeText(remark));
+  return joinTranslations(sentences.map(translateQualifier), '; ') || null;
+}
+
+function isOccasionalClosure(item: string): boolean {
+  return (
+    isClosureItem(item) || MONTHLY_CLOSURE_PATTERN.test(item) || IRREGULAR_CLOSURE_TERMS.has(item)
+  );
+}
+
+/**
+ * True if `remark` is `…を除く` or `休館日（…）` and lists only known closed days. At most one item
+ * may be weekly, since several could exclude most of the week.
+ */
+export function isClosedDaysRemark(remark: string): boolean {
+  const text = normalizeText(remark).replace(/。$/, '');
+  const [, days = ''] = EXCEPTION_PATTERN.exec(text) ?? CLOSED_DAYS_PATTERN.exec(text) ?? [];
+  const otherItems = days.split(DAY_SEPARATOR_PATTERN).filter((item) => !isOccasionalClosure(item));
+  return otherItems.length <= 1 && otherItems.every((item) => WEEKLY_CLOSURE_PATTERN.test(item));
 }

@@ -56,12 +56,14 @@ describe('Facility Detail', () => {
     [{ capacity: 1200 }, '1,200 people'],
     [{ capacity: null }, 'Not stated'],
     [{ type: 'aed', aedHours: '24時間' }, '24 hours'],
-    [{ type: 'aed', aedHours: '毎日 24時間（祝日を除く）' }, 'Except public holidays'],
+    [
+      { type: 'aed', aedHours: '毎日 24時間（祝日を除く）' },
+      'Daily, 24 hours (except public holidays)',
+    ],
     [
       { type: 'aed', aedHours: '毎日 24時間（友引を除く）' },
-      'Exceptions apply: see the Japanese text',
+      'Daily, 24 hours (with exceptions: see the Japanese text)',
     ],
-    [{ type: 'aed', aedHours: '毎日 24時間（祝日を除く）' }, 'Original (in Japanese)'],
     [{ type: 'aed', aedHours: '毎日 24時間（祝日を除く）' }, '毎日 24時間（祝日を除く）'],
     [{ type: 'aed', aedHours: '9時～日没' }, 'Access hours (in Japanese)'],
     [{ type: 'aed', aedHours: null }, 'Not stated'],
@@ -79,6 +81,12 @@ describe('Facility Detail', () => {
     await renderDetail(fields);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('marks the published hours of an AED as Japanese for a screen reader', async () => {
+    await renderDetail({ type: 'aed', aedHours: '24時間' });
+
+    expect(screen.getByText('24時間')).toHaveProp('accessibilityLanguage', 'ja');
   });
 
   it('puts the hours and the notes of an AED before its address', async () => {

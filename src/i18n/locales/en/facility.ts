@@ -30,7 +30,7 @@ export const facility = {
   aedHours: {
     withRemark: '{{hours}}*',
     seeDetails: 'See details for hours',
-    untranslatedRemark: 'Exceptions apply: see the Japanese text',
+    untranslatedRemark: 'with exceptions: see the Japanese text',
   },
   unlisted: {
     title: 'No longer listed',
@@ -58,7 +58,6 @@ export const facility = {
     capacityValue_one: '{{formattedCount}} person',
     capacityValue_other: '{{formattedCount}} people',
     aedHours: 'Access hours',
-    publishedAedHours: 'Original',
     notes: 'Notes',
     updatedAt: 'Updated {{date}}',
     route: 'Route',

@@ -56,7 +56,6 @@ export const facility: JapaneseTranslation<typeof english> = {
     capacity: '収容人数',
     capacityValue_other: '{{formattedCount}} 人',
     aedHours: '利用できる時間',
-    publishedAedHours: '原文',
     notes: '備考',
     updatedAt: '更新日：{{date}}',
     route: 'ルート',
