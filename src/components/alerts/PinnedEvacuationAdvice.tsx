@@ -2,39 +2,34 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LostNoticeCallout } from '@/components/common/LostNoticeCallout';
-import { findPinnedPlace } from '@/domain/alerts/localAlerts';
-import { useEvacuationAdvice } from '@/hooks/alerts/useEvacuationAdvice';
-import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { radius, spacing } from '@/theme';
+import type { EvacuationAdvice, LocalAlert } from '@/types/alerts';
 
 import { NoticeBanner } from './NoticeBanner';
 import { PinnedAdviceCard } from './PinnedAdviceCard';
 
 interface PinnedEvacuationAdviceProps {
+  advice: EvacuationAdvice | null;
+  /** The alerts whose banners the sheet covers, most urgent first. The card replaces its own alert's banner. */
+  coveredAlerts: LocalAlert[];
   isFullHeight: boolean;
-  /** Every alert is then listed, as the card or as a banner, most urgent first. */
-  areBannersCovered: boolean;
   minHeight?: number;
   /** Includes the callout above the card, but not the banners, whose height would keep the sheet expanded. */
   onCardHeightChange?: (height: number) => void;
 }
 
-/** Has a card only while an active alert covers the user's position or a saved place. */
+/** The advice card and the covered alerts, above the list's title. */
 export function PinnedEvacuationAdvice({
+  advice,
+  coveredAlerts,
   isFullHeight,
-  areBannersCovered,
   minHeight,
   onCardHeightChange,
 }: PinnedEvacuationAdviceProps): ReactElement {
-  const nowMs = useCurrentTime();
-  const alerts = useLocalAlerts(nowMs);
-  const advice = useEvacuationAdvice(alerts, findPinnedPlace(alerts), nowMs);
-  const listedAlerts = areBannersCovered ? alerts : [];
   const cardIndex = advice
-    ? listedAlerts.findIndex(({ notice }) => notice.id === advice.notice.id)
-    : listedAlerts.length;
-  const banners = listedAlerts.map((alert) => (
+    ? coveredAlerts.findIndex(({ notice }) => notice.id === advice.notice.id)
+    : coveredAlerts.length;
+  const banners = coveredAlerts.map((alert) => (
     <NoticeBanner key={alert.notice.id} {...alert} style={styles.banner} />
   ));
 

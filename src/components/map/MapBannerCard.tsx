@@ -20,18 +20,15 @@ interface MapBannerCardProps {
   /** The hazard banner yields its row to notices if the advice card states the same hazard. */
   isRowCountLimited?: boolean;
   onExpandedChange?: (isExpanded: boolean) => void;
-  onHasAlertsChange?: (hasAlerts: boolean) => void;
 }
 
 export function MapBannerCard({
   maxHeight,
   isRowCountLimited = false,
   onExpandedChange,
-  onHasAlertsChange,
 }: MapBannerCardProps): ReactElement {
   const { colors, shadows } = useTheme();
   const alerts = useLocalAlerts(useCurrentTime());
-  const hasAlerts = alerts.length > 0;
   const area = useStoreSelector(selectHighlightedArea);
   const maxRowCount = useIsShortWindow() ? 1 : 2;
   const [isToggledOn, setIsToggledOn] = useState(false);
@@ -44,9 +41,6 @@ export function MapBannerCard({
   useEffect(() => {
     onExpandedChange?.(isExpanded);
   }, [isExpanded, onExpandedChange]);
-  useEffect(() => {
-    onHasAlertsChange?.(hasAlerts);
-  }, [hasAlerts, onHasAlertsChange]);
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}>

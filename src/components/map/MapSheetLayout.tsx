@@ -39,7 +39,6 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
   const [bannerHeight, setBannerHeight] = useState(0);
   const [limitedCardHeight, setLimitedCardHeight] = useState(0);
   const [areBannersExpanded, setAreBannersExpanded] = useState(false);
-  const [hasAlerts, setHasAlerts] = useState(false);
   const hasHighlightedArea = useStoreSelector(selectHighlightedArea) !== null;
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(hasHighlightedArea);
   const [isLayerPickerVisible, setIsLayerPickerVisible] = useState(false);
@@ -48,7 +47,6 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
     screenHeight: height,
     maxHalfHeight: height - bannerTop - limitedCardHeight - minMapHeight,
     expandedHeight: height - bannerTop + spacing.xxs,
-    hasAlerts,
   });
   const { collapsedHeight, halfHeight } = sheetLayout;
   const halfSheetTop = height - halfHeight;
@@ -87,7 +85,6 @@ export function MapSheetLayout({ pack }: MapSheetLayoutProps): ReactElement {
             maxHeight={maxCardHeight}
             isRowCountLimited={isRowCountLimited}
             onExpandedChange={setAreBannersExpanded}
-            onHasAlertsChange={setHasAlerts}
           />
         </View>
         <OfflineBadge />

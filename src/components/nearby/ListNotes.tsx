@@ -4,28 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { LostNoticeCallout } from '@/components/common/LostNoticeCallout';
 import { UserDataFaultCallout } from '@/components/common/UserDataFaultCallout';
-import { findPinnedPlace } from '@/domain/alerts/localAlerts';
-import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useStoreSelector } from '@/redux/hooks';
-import { selectSheetView } from '@/redux/slices/mapSlice';
 import { spacing } from '@/theme';
 
 import { ListNote } from './ListNote';
 import { OriginNote } from './OriginNote';
 
 interface ListNotesProps {
+  /** Pinned advice has the lost-notice callout above its card, so the notes omit it. */
+  hasPinnedAdvice: boolean;
   isBeyondRadius?: boolean;
   onHeightChange?: (height: number) => void;
 }
 
 /** The faults and notes between the chips and the first row. */
-export function ListNotes({ isBeyondRadius, onHeightChange }: ListNotesProps): ReactElement {
+export function ListNotes({
+  hasPinnedAdvice,
+  isBeyondRadius,
+  onHeightChange,
+}: ListNotesProps): ReactElement {
   const { t } = useTranslation();
-  const view = useStoreSelector(selectSheetView);
-  const alerts = useLocalAlerts(useCurrentTime());
-  // Pinned advice has the lost-notice callout above its card.
-  const hasPinnedAdvice = view.kind === 'nearby' && findPinnedPlace(alerts) !== null;
 
   return (
     <View

@@ -6,7 +6,11 @@ import { PinnedEvacuationAdvice } from '@/components/alerts/PinnedEvacuationAdvi
 import { FacilityList } from '@/components/facility/FacilityList';
 import { ScrollEdge } from '@/components/layout/ScrollEdge';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
+import { findPinnedPlace } from '@/domain/alerts/localAlerts';
+import { useEvacuationAdvice } from '@/hooks/alerts/useEvacuationAdvice';
+import { useLocalAlerts } from '@/hooks/alerts/useLocalAlerts';
 import { useSheetItems } from '@/hooks/facilities/useSheetItems';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useStoreSelector } from '@/redux/hooks';
 import { selectSheetView } from '@/redux/slices/mapSlice';
@@ -55,6 +59,10 @@ export function NearbyList({
   const view = useStoreSelector(selectSheetView);
   const { items, isBeyondRadius } = useSheetItems(pack);
   const [isScrolled, handleScroll] = useIsScrolled();
+  const nowMs = useCurrentTime();
+  const alerts = useLocalAlerts(nowMs);
+  const pinnedPlace = view.kind === 'nearby' ? findPinnedPlace(alerts) : null;
+  const advice = useEvacuationAdvice(alerts, pinnedPlace, nowMs);
 
   return (
     <>
@@ -67,10 +75,11 @@ export function NearbyList({
         ListHeaderComponent={
           <View style={items.length === 0 && styles.headerAboveMessage}>
             {children}
-            {view.kind === 'nearby' && !isCollapsed && (
+            {!isCollapsed && (
               <PinnedEvacuationAdvice
+                advice={advice}
+                coveredAlerts={areBannersCovered ? alerts : []}
                 isFullHeight={isFullHeight}
-                areBannersCovered={areBannersCovered}
                 minHeight={isFullHeight ? minAdviceHeight : undefined}
                 onCardHeightChange={onAdviceHeightChange}
               />
@@ -79,7 +88,11 @@ export function NearbyList({
             {view.kind === 'nearby' && (
               <FilterChips facilities={pack.facilityIndex.facilities} isStacked={isFullHeight} />
             )}
-            <ListNotes isBeyondRadius={isBeyondRadius} onHeightChange={onNotesHeightChange} />
+            <ListNotes
+              hasPinnedAdvice={advice !== null}
+              isBeyondRadius={isBeyondRadius}
+              onHeightChange={onNotesHeightChange}
+            />
           </View>
         }
         ListEmptyComponent={EmptyListMessage}

@@ -13,10 +13,6 @@ interface SheetMeasurements {
   addedTitleHeight: number;
   /** The height that shows the first row of the list. */
   firstRowHeight: number;
-  /** The height that shows only the first row's name and distance. */
-  minFirstRowHeight: number;
-  /** There is an alert or a lost notice. A passing note, such as a stale fix, is not a warning. */
-  hasWarning: boolean;
 }
 
 interface SheetLayout {
@@ -26,8 +22,7 @@ interface SheetLayout {
 
 /**
  * The half-open sheet follows its content. With advice it ends below the card or below the title,
- * so that the tab bar cuts neither. It opens fully if the advice exceeds `maxHeight`, or if a
- * warning leaves no room for the first facility's name and distance.
+ * so that the tab bar cuts neither. It covers the banners only for advice that exceeds `maxHeight`.
  */
 export function computeSheetLayout({
   defaultHeight,
@@ -36,16 +31,13 @@ export function computeSheetLayout({
   adviceHeight,
   addedTitleHeight,
   firstRowHeight,
-  minFirstRowHeight,
-  hasWarning,
 }: SheetMeasurements): SheetLayout {
   const heightLimit = Math.max(minHeight, maxHeight);
   const limitedDefaultHeight = Math.min(defaultHeight, heightLimit);
 
   if (adviceHeight === null) {
     const halfHeight = Math.min(Math.max(defaultHeight, firstRowHeight), heightLimit);
-    const isFirstRowDisplaced = hasWarning && minFirstRowHeight > heightLimit;
-    return { halfHeight, initialPosition: isFirstRowDisplaced ? 'expanded' : 'half' };
+    return { halfHeight, initialPosition: 'half' };
   }
   if (adviceHeight > heightLimit) {
     return { halfHeight: limitedDefaultHeight, initialPosition: 'expanded' };

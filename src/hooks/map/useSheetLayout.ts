@@ -5,8 +5,6 @@ import { useWindowDimensions } from 'react-native';
 import { SHEET_HANDLE_HEIGHT } from '@/components/nearby/SheetHandle';
 import { computeAdviceGap, computeSheetLayout, type SheetPosition } from '@/domain/map/sheetLayout';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useStoreSelector } from '@/redux/hooks';
-import { selectHasLostNotices } from '@/redux/selectors/noticeSelectors';
 import { MIN_TOUCH_SIZE, spacing, textSizes } from '@/theme';
 
 const { caption, heading, subheading } = textSizes;
@@ -24,12 +22,11 @@ interface SheetLayout {
   onNotesHeightChange: (height: number) => void;
 }
 
-interface SheetInputs {
+interface SheetBounds {
   screenHeight: number;
   /** Above this height the half-open sheet would leave no usable map. */
   maxHalfHeight: number;
   expandedHeight: number;
-  hasAlerts: boolean;
 }
 
 /** Sizes the Nearby sheet from its content. */
@@ -37,11 +34,9 @@ export function useSheetLayout({
   screenHeight,
   maxHalfHeight,
   expandedHeight,
-  hasAlerts,
-}: SheetInputs): SheetLayout {
+}: SheetBounds): SheetLayout {
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const hasLostNotices = useStoreSelector(selectHasLostNotices);
   const frameHeight = useBottomTabBarHeight() + SHEET_HANDLE_HEIGHT;
   const [adviceHeight, onAdviceHeightChange] = useState(0);
   const [notesHeight, onNotesHeightChange] = useState(0);
@@ -50,8 +45,7 @@ export function useSheetLayout({
   const headerHeight = frameHeight + 2 * titleHeight + notesHeight;
   // A row starts with the name and its reading. With large text the third line is the distance.
   const thirdLine = isLargeText ? heading : caption;
-  const minRowTextHeight = subheading.lineHeight + thirdLine.lineHeight;
-  const rowTextHeight = minRowTextHeight + caption.lineHeight;
+  const rowTextHeight = subheading.lineHeight + caption.lineHeight + thirdLine.lineHeight;
   const defaultHeight = Math.round(screenHeight / 2);
   const minHalfHeight = Math.min(defaultHeight, headerHeight + spacing.xs);
   const adviceGap = computeAdviceGap({
@@ -69,8 +63,6 @@ export function useSheetLayout({
       adviceHeight: adviceHeight > 0 ? frameHeight + adviceHeight + spacing.xs : null,
       addedTitleHeight: titleHeight - spacing.xs,
       firstRowHeight: headerHeight + rowTextHeight * fontScale + spacing.xl,
-      minFirstRowHeight: headerHeight + minRowTextHeight * fontScale,
-      hasWarning: hasAlerts || hasLostNotices,
     }),
     collapsedHeight: frameHeight + titleHeight + spacing.xxs,
     minHalfHeight,
