@@ -22,7 +22,7 @@ const MIN_WIDTH_FOR_DISTANCE_COLUMN = 280;
 interface DestinationRowProps extends MeasuredFacility {
   /** Tells screen readers why this facility is offered. */
   caption: string;
-  /** Omits the romanised name, and the status time where it would need a line of its own. */
+  /** Omits the status time where it would need a line of its own. */
   isCompact: boolean;
 }
 
@@ -63,9 +63,7 @@ export function DestinationRow({
         <Typography variant={hasLongName(facility) ? 'body' : 'subheading'} isBold language="ja">
           {facility.name}
         </Typography>
-        {!isCompact && romanizedName !== '' && (
-          <Typography variant="caption">{romanizedName}</Typography>
-        )}
+        {romanizedName !== '' && <Typography variant="caption">{romanizedName}</Typography>}
         <View style={styles.facts}>
           {isInline && icon}
           {isInline && distance}

@@ -53,7 +53,7 @@ export function NoticeBanner({ notice, coveredPlaces, style }: NoticeBannerProps
           {shownPlaceLabel}
         </Typography>
       </View>
-      <Icon name="chevron-forward" style={[styles.chevron, textColor]} />
+      <Icon name="chevron-forward" style={textColor} />
     </Touchable>
   );
 }
@@ -66,8 +66,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: 6,
   },
-  // The glyph fills only the middle of its box.
-  chevron: { marginLeft: -6 },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -50,7 +50,7 @@ function getDestination() {
 
 it.each([
   ['action', 'Everyone: evacuate from dangerous places'],
-  ['hazard at the position', 'Predicted here: Inundation 0.5–3.0 m'],
+  ['hazard at the position', 'Risk here: Inundation 0.5–3.0 m'],
   ['conditions of the facility', '洪水：2階以上'],
 ])('shows the %s', async (_name, text) => {
   await renderWithOrder();
@@ -201,5 +201,5 @@ it('sends people to high ground for a tsunami below the level of an order', asyn
 it('does not present the flood map as the tsunami hazard', async () => {
   await renderWithOrder({ hazardTypes: ['tsunami'] });
 
-  expect(screen.getByText(/Tsunami zones are not on this map/)).toBeOnTheScreen();
+  expect(screen.getByText(/This app has no tsunami zone data/)).toBeOnTheScreen();
 });

@@ -99,7 +99,7 @@ describe('the origin of Nearby', () => {
   it.each([
     [{ permissions: { location: 'denied' } }, 'No location access.'],
     [{ position: null }, 'Finding your position.'],
-    [{ isPositioningEnabled: false }, 'No position.'],
+    [{ isPositioningEnabled: false }, 'Location unknown.'],
     [{ fixAgeMs: 600_000 }, 'Distances are from your position at 14:10.'],
   ])('is stated for %j', async (device, expectedText) => {
     await renderApp({ device });

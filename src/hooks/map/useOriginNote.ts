@@ -43,7 +43,7 @@ export function useOriginNote(): ListNoteProps | null {
         tone: 'info',
         icon: 'navigate-circle-outline',
         message: t('map.origin.searching'),
-        detail: t('map.origin.cityHallDetail'),
+        detail: t('map.origin.cityHall'),
       };
     case 'stale': {
       const time = formatRecentTime(staleFixTimeMs ?? nowMs, language, nowMs);
@@ -54,7 +54,7 @@ export function useOriginNote(): ListNoteProps | null {
         tone: 'caution',
         icon: 'business-outline',
         message: t('map.origin.denied'),
-        detail: t('map.origin.cityHallDetail'),
+        detail: t('map.origin.cityHall'),
         action: {
           label: t('map.origin.allow'),
           accessibilityLabel: t('common.allowLocation'),
@@ -66,7 +66,7 @@ export function useOriginNote(): ListNoteProps | null {
         tone: 'caution',
         icon: 'business-outline',
         message: t('map.origin.unavailable'),
-        detail: t('map.origin.cityHallDetail'),
+        detail: t('map.origin.cityHall'),
         action: {
           label: t('map.origin.settings'),
           accessibilityLabel: t('common.openSettings'),

@@ -24,7 +24,15 @@ describe('the Map in a short window', () => {
   it('states the hazard in the advice card', async () => {
     await renderApp({ backend: { notices: [createEvacuationOrder()] } });
 
-    expect(screen.getByText(/^Predicted here/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Risk here/)).toBeOnTheScreen();
+  });
+
+  it('shows the romanised name of the destination in the advice card', async () => {
+    await renderApp({ backend: { notices: [createEvacuationOrder()] } });
+
+    expect(screen.getByRole('button', { name: /^Where to go/ })).toHaveTextContent(
+      /Higashi Shogakko/,
+    );
   });
 
   it('keeps the hazard banner under an alert when there is no position', async () => {
@@ -63,6 +71,6 @@ describe('the Map in a short window', () => {
       backend: { notices: [createEvacuationOrder({ hazardTypes: ['tsunami'] })] },
     });
 
-    expect(screen.getByText('Tsunami zones are not on this map')).toBeOnTheScreen();
+    expect(screen.getByText('This app has no tsunami zone data')).toBeOnTheScreen();
   });
 });

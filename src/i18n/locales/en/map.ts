@@ -29,11 +29,10 @@ export const map = {
     resetFilter: 'Show all facilities',
   },
   origin: {
-    cityHall: 'Distances are from city hall.',
-    cityHallDetail: 'Distances from city hall.',
+    cityHall: 'Distances from city hall.',
     markedPoint: 'Distances are from the marked point.',
     denied: 'No location access.',
-    unavailable: 'No position.',
+    unavailable: 'Location unknown.',
     searching: 'Finding your position.',
     stale: 'Distances are from your position\u00a0at\u00a0{{time}}.',
     clear: 'Clear',

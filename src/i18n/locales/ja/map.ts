@@ -31,10 +31,9 @@ export const map: JapaneseTranslation<typeof english> = {
     resetFilter: 'すべての施設を表示',
   },
   origin: {
-    cityHall: '市役所からの距離です。',
-    cityHallDetail: '市役所からの距離です',
+    cityHall: '市役所からの距離です',
     markedPoint: '選んだ地点からの距離です',
-    denied: '位置情報が未許可です',
+    denied: '位置情報がオフです',
     unavailable: '現在地がわかりません',
     searching: '現在地を確認中です',
     stale: '{{time}} に確認できた位置からの距離です',
