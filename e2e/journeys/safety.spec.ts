@@ -19,7 +19,7 @@ test('acceptance check 10: a message saves at 100 characters and not at 101', as
 
   await fillField(page, 'Message', 'あ'.repeat(100));
   await pressButton(page, 'Save');
-  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await expect(page.getByText('Saved, not yet shared')).toBeVisible();
 
   await app.relaunchApp();
   await page.getByRole('tab', { name: 'Safety' }).click();

@@ -44,6 +44,7 @@ export function ToastCard({
 
 const styles = StyleSheet.create({
   card: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -52,9 +52,9 @@ describe('My status', () => {
     const app = await renderFilledForm();
     await pressButton(app, 'Save');
 
-    await pressButton(app, /^Saved on this phone/);
+    await pressButton(app, /^Saved, not yet shared/);
 
-    expect(screen.queryByText(/^Saved on this phone/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^Saved, not yet shared/)).not.toBeOnTheScreen();
   });
 
   it('shows a failed write and keeps the message', async () => {

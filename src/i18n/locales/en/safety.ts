@@ -12,7 +12,7 @@ export const safety = {
     title: 'My status',
     message: 'Message',
     messagePlaceholder: 'e.g. At home',
-    saved: 'Saved on this phone. Share it to tell others.',
+    saved: 'Saved, not yet shared',
     lastSaved: 'Last saved {{time}}: {{status}}',
   },
   emergencyWarning: 'Saving does not call for help. For rescue or an ambulance, call 119.',

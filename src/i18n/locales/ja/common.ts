@@ -30,7 +30,7 @@ export const common: JapaneseTranslation<typeof english> = {
   allowLocation: '位置情報を許可する',
   call119: '119番に電話',
   callFailed: 'この端末からは発信できません。電話で {{phoneNumber}} におかけください。',
-  saveFailed: '保存できません。空き容量をご確認ください。',
+  saveFailed: '保存できません。\n空き容量が必要です。',
   shareFailed: '共有の画面を開けませんでした。もう一度お試しください。',
   listSeparator: '・',
   factSeparator: ' ・ ',

@@ -20,7 +20,7 @@ export const dataPack: JapaneseTranslation<typeof english> = {
   receivedSize: '{{received}} / {{total}}',
   waitingForWifi: {
     title: 'Wi-Fiの接続待ち',
-    message: 'アプリを開いている間にWi-Fiに接続すると、ダウンロードします。',
+    message: 'アプリを開いていれば、接続後に自動で取得します。',
   },
   offline: {
     title: '通信できません',

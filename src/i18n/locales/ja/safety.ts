@@ -21,7 +21,7 @@ export const safety: JapaneseTranslation<typeof english> = {
     title: 'わたしの状況',
     message: 'メッセージ',
     messagePlaceholder: '例：自宅にいます',
-    saved: '端末に保存しました。ご家族には共有が必要です。',
+    saved: '保存しました（未共有）',
     lastSaved: '{{time}} に保存：{{status}}',
   },
   emergencyWarning: '保存しても通報されません。\n救助や救急は119番へ。',
