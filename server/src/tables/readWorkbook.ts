@@ -8,12 +8,23 @@ import { TableError } from './tableError.js';
 const XML_ENTRY_PATTERN = /\.(xml|rels)$/i;
 /** The start tag of a cell, up to and including the type attribute `t="e"`. */
 const ERROR_CELL_TAG_PATTERN = /(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g;
-/** A cell that holds a formula and no value, or an empty one. Captures the attributes and that value. */
-const VALUELESS_FORMULA_PATTERN =
-  /<(?:\w+:)?c\b([^<>]*)>\s*<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?\s*(<(?:\w+:)?v\s*(?:\/>|><\/(?:\w+:)?v>))?\s*<\/(?:\w+:)?c>/g;
+const NAMESPACE = String.raw`(?:\w+:)?`;
+/** A cell that holds a formula and no value, or an empty one. */
+const VALUELESS_FORMULA_PATTERN = new RegExp(
+  [
+    // The cell's start tag. Captures `attributes`.
+    String.raw`<${NAMESPACE}c\b([^<>]*)>`,
+    // The formula element, which is self-closing in a shared formula.
+    String.raw`<${NAMESPACE}f\b[^<>]*>(?:[^<]*</${NAMESPACE}f>)?`,
+    // `<v/>` or `<v></v>`, if present. Captures `emptyValue`.
+    String.raw`(<${NAMESPACE}v\s*(?:/>|></${NAMESPACE}v>))?`,
+    `</${NAMESPACE}c>`,
+  ].join(String.raw`\s*`),
+  'g',
+);
 const TYPE_ATTRIBUTE_PATTERN = /\st=["'](\w+)["']/;
 
-/** An empty value is a result only in a cell of type `str`. Otherwise a script saved no result. */
+/** `emptyValue` is a result only in a cell of type `str`. Otherwise a script saved no result. */
 function markMissingResult(cell: string, attributes: string, emptyValue?: string): string {
   if (emptyValue && TYPE_ATTRIBUTE_PATTERN.exec(attributes)?.[1] === 'str') return cell;
   return `<c${attributes.replace(TYPE_ATTRIBUTE_PATTERN, '')} t="str"><v>#N/A</v></c>`;
