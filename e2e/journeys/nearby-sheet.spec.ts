@@ -40,6 +40,13 @@ function launchWithThreeAlerts(app: AppDriver) {
   });
 }
 
+/** At 200% text the advice card exceeds the half-open sheet, so the sheet opens fully. */
+async function launchWithExpandedAdvice(app: AppDriver, collapseLabel: string) {
+  await launchWithThreeAlerts(app);
+  await setDisplay(app.page, REGULAR_VIEWPORT, 2);
+  await expect(app.page.getByRole('button', { name: collapseLabel })).toBeAttached();
+}
+
 async function launchOnSmallPhone(app: AppDriver, alertLevel: number) {
   await app.page.setViewportSize(SMALL_VIEWPORT);
   await app.launchApp({
@@ -150,9 +157,7 @@ test('the sheet that opened fully for advice returns to half height in Favourite
   page,
   t,
 }) => {
-  await launchWithThreeAlerts(app);
-  await setDisplay(page, REGULAR_VIEWPORT, 2);
-  await expect(page.getByRole('button', { name: t('map.sheet.collapse') })).toBeAttached();
+  await launchWithExpandedAdvice(app, t('map.sheet.collapse'));
 
   await pressButton(page, t('map.favourites.title'));
 
@@ -165,9 +170,7 @@ test('with several alerts, the sheet returns to half height once the advice fits
   page,
   t,
 }) => {
-  await launchWithThreeAlerts(app);
-  await setDisplay(page, REGULAR_VIEWPORT, 2);
-  await expect(page.getByRole('button', { name: t('map.sheet.collapse') })).toBeAttached();
+  await launchWithExpandedAdvice(app, t('map.sheet.collapse'));
 
   await setDisplay(page, REGULAR_VIEWPORT, 1);
 
